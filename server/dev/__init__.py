@@ -1,0 +1,1 @@
+"""Development entry point, seed data and mock servers. The wheel contains none of it."""

@@ -1,0 +1,55 @@
+"""The commands that `npm run dev`, the end-to-end tests and `npm run generate:api` call."""
+
+import json
+
+import psycopg
+import redis
+import typer
+import uvicorn
+from sqlalchemy import make_url
+
+from dev import settings
+from dev.app import create_dev_app
+from dev.databases import create_database_if_missing, drop_database
+from dev.mock_work_orders import create_mock_work_order_app
+from partrun.api import create_api
+from partrun.core.migration import migrate_database
+
+cli = typer.Typer(pretty_exceptions_enable=False)
+
+
+@cli.command("prepare")
+def prepare_database(reset: bool = False) -> None:
+    """Create and migrate the dev database. With --reset, drop it first."""
+    try:
+        redis.Redis.from_url(settings.REDIS_URL, socket_connect_timeout=5).ping()
+    except redis.RedisError:
+        raise SystemExit("Cannot connect to Redis: start it, or set PARTRUN_REDIS_URL.") from None
+    try:
+        if reset:
+            drop_database(settings.DATABASE_URL)
+        create_database_if_missing(settings.DATABASE_URL)
+    except psycopg.Error as error:
+        raise SystemExit(
+            f"Cannot use PostgreSQL at {make_url(settings.DATABASE_URL)}: start it, or set "
+            f"PARTRUN_DATABASE_URL to a role with CREATEDB ({str(error).splitlines()[0]})."
+        ) from None
+    migrate_database(settings.DATABASE_URL)
+
+
+@cli.command("api")
+def serve_api() -> None:
+    uvicorn.run(create_dev_app(), host=settings.BIND_HOST, port=settings.API_PORT, log_level="warning")
+
+
+@cli.command("work-orders")
+def serve_mock_work_orders() -> None:
+    uvicorn.run(create_mock_work_order_app(), port=settings.WORK_ORDER_PORT, log_level="warning")
+
+
+@cli.command("openapi")
+def print_openapi_document() -> None:
+    print(json.dumps(create_api().openapi(), indent=2))
+
+
+cli()

@@ -1,0 +1,45 @@
+"""Creation and removal of the databases that development, tests and benchmarks use."""
+
+from collections.abc import Iterator
+from contextlib import contextmanager, suppress
+from uuid import uuid4
+
+import psycopg
+from psycopg import sql
+from sqlalchemy import make_url
+
+from dev.settings import DATABASE_URL
+from partrun.core.migration import migrate_database
+
+
+def _execute_database_command(command: sql.SQL, database_url: str) -> None:
+    url = make_url(database_url)
+    maintenance_url = url.set(drivername="postgresql", database="postgres").render_as_string(
+        hide_password=False
+    )
+    with psycopg.connect(maintenance_url, autocommit=True, connect_timeout=5) as connection:
+        connection.execute(command.format(sql.Identifier(str(url.database))))
+
+
+def create_database_if_missing(database_url: str) -> None:
+    with suppress(psycopg.errors.DuplicateDatabase):
+        _execute_database_command(
+            sql.SQL("CREATE DATABASE {} TEMPLATE template0 ENCODING 'UTF8'"), database_url
+        )
+
+
+def drop_database(database_url: str) -> None:
+    _execute_database_command(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)"), database_url)
+
+
+@contextmanager
+def create_temporary_database(name_prefix: str) -> Iterator[str]:
+    """Yield the URL of a new, migrated database on the dev PostgreSQL server, and drop it on exit."""
+    url = make_url(DATABASE_URL).set(database=f"{name_prefix}_{uuid4().hex[:8]}")
+    database_url = url.render_as_string(hide_password=False)
+    create_database_if_missing(database_url)
+    try:
+        migrate_database(database_url)
+        yield database_url
+    finally:
+        drop_database(database_url)

@@ -1,0 +1,41 @@
+"""The route table and the OpenAPI document, neither of which depends on settings."""
+
+from importlib.metadata import version
+
+from fastapi import FastAPI
+from starlette.types import Lifespan
+
+from partrun.auth.router import router as auth_router
+from partrun.core.error_handlers import create_error_schema, register_error_handlers
+from partrun.dashboard.router import router as dashboard_router
+from partrun.orders.approval_router import router as approval_router
+from partrun.orders.router import router as orders_router
+from partrun.organization.router import router as organization_router
+from partrun.stock.router import router as stock_router
+from partrun.work_orders.router import router as work_orders_router
+
+ROUTERS = [
+    approval_router,
+    auth_router,
+    dashboard_router,
+    orders_router,
+    organization_router,
+    stock_router,
+    work_orders_router,
+]
+
+
+def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
+    error_response = {"model": create_error_schema(), "description": "Error"}
+    api = FastAPI(
+        title="Partrun",
+        version=version("partrun"),
+        lifespan=lifespan,
+        docs=None,
+        responses={"4XX": error_response, "5XX": error_response},
+        generate_unique_id_function=lambda route: route.name,
+    )
+    register_error_handlers(api)
+    for router in ROUTERS:
+        api.include_router(router)
+    return api

@@ -1,0 +1,31 @@
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import aclosing, asynccontextmanager
+
+import httpx2
+from fastapi import FastAPI
+from fastapi.staticfiles import StaticFiles
+
+from partrun.api import create_api
+from partrun.core.runtime import Runtime
+from partrun.work_orders.client import WorkOrderClient
+
+
+def create_app(runtime: Runtime, *, work_order_transport: httpx2.AsyncBaseTransport | None = None) -> FastAPI:
+    """Bind the API to its database and external systems."""
+    settings = runtime.settings
+
+    @asynccontextmanager
+    async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
+        async with aclosing(WorkOrderClient(settings, work_order_transport)) as work_order_client:
+            app.state.work_order_client = work_order_client
+            yield
+
+    app = create_api(manage_resources)
+    app.state.runtime = runtime
+    app.state.database_semaphore = asyncio.Semaphore(settings.database_pool_size)
+
+    image_directory = settings.data_directory / "images"
+    image_directory.mkdir(parents=True, exist_ok=True)
+    app.mount("/images", StaticFiles(directory=image_directory))
+    return app

@@ -1,0 +1,1 @@
+"""Infrastructure that every package uses: settings, database, errors, pagination and money."""

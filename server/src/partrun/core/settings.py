@@ -1,0 +1,39 @@
+from pathlib import Path
+from typing import Literal
+
+from pydantic import Field, HttpUrl, SecretStr, ValidationError
+from pydantic_settings import BaseSettings, SettingsConfigDict
+
+ENVIRONMENT_PREFIX = "PARTRUN_"
+
+
+class Settings(BaseSettings):
+    """Configuration read from PARTRUN_* environment variables. Secrets and addresses have no default."""
+
+    model_config = SettingsConfigDict(env_prefix=ENVIRONMENT_PREFIX, env_ignore_empty=True, frozen=True)
+
+    database_url: str
+    database_pool_size: int = Field(default=10, ge=1, le=30)
+    redis_url: str
+    # Prefix of queue and channel names, so that several installations can share one Redis server.
+    redis_namespace: str = "partrun"
+    secret_key: SecretStr = Field(min_length=32)
+    public_url: HttpUrl
+    data_directory: Path
+    bcrypt_rounds: int = Field(default=12, ge=4, le=16)
+
+    work_order_system: Literal["maximo"]
+    work_order_url: HttpUrl
+    work_order_api_key: SecretStr
+
+
+def load_settings() -> Settings:
+    """Read the environment, or exit with one line for each missing or invalid variable."""
+    try:
+        return Settings()
+    except ValidationError as error:
+        messages = [
+            f"{ENVIRONMENT_PREFIX}{str(detail['loc'][0]).upper()}: {detail['msg']}"
+            for detail in error.errors()
+        ]
+        raise SystemExit("\n".join(messages)) from None

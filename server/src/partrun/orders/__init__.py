@@ -1,0 +1,1 @@
+"""Order submission, approval and receiving."""

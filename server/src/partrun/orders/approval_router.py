@@ -1,0 +1,41 @@
+from uuid import UUID
+
+from fastapi import APIRouter
+
+from partrun.core.database import DatabaseSession
+from partrun.core.pagination import Page, RequestedPage
+from partrun.orders import approval
+from partrun.orders.responses import create_order_response
+from partrun.orders.schemas import OrderDetails, OrderResponse, RejectionRequest
+from partrun.organization.dependencies import CurrentApprover
+
+router = APIRouter(tags=["approvals"])
+
+
+@router.get("/approvals")
+def list_approvals(
+    page: RequestedPage, db_session: DatabaseSession, user: CurrentApprover
+) -> Page[OrderDetails]:
+    return Page[OrderDetails].model_validate(approval.list_approvals(db_session, user=user, page=page))
+
+
+@router.post("/orders/{order_id}/approve")
+def approve_order(order_id: UUID, db_session: DatabaseSession, user: CurrentApprover) -> OrderResponse:
+    order = approval.approve_order(db_session, order_id=order_id, user=user)
+    return create_order_response(db_session, order, user)
+
+
+@router.post("/orders/{order_id}/reject")
+def reject_order(
+    order_id: UUID, body: RejectionRequest, db_session: DatabaseSession, user: CurrentApprover
+) -> OrderResponse:
+    order = approval.reject_order(db_session, order_id=order_id, user=user, reason=body.reason)
+    return create_order_response(db_session, order, user)
+
+
+@router.post("/orders/{order_id}/mark-ordered")
+def mark_order_as_ordered(
+    order_id: UUID, db_session: DatabaseSession, user: CurrentApprover
+) -> OrderResponse:
+    order = approval.mark_order_as_ordered(db_session, order_id=order_id, user=user)
+    return create_order_response(db_session, order, user)

@@ -1,0 +1,70 @@
+"""Read access to orders within a user's scope."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, func, select
+from sqlalchemy.orm import Session, joinedload, selectinload
+
+from partrun.core.errors import NotFoundError
+from partrun.core.pagination import PageRequest, RowPage, paginate_rows
+from partrun.orders.models import Order, OrderEvent, OrderLine
+from partrun.orders.schemas import OrderFilters
+from partrun.organization.models import User
+from partrun.organization.scope import is_in_scope
+
+ORDER_SUMMARY_QUERY = select(Order).options(joinedload(Order.requester), selectinload(Order.lines))
+ORDER_DETAILS_QUERY = select(Order).options(
+    joinedload(Order.requester),
+    joinedload(Order.approver),
+    joinedload(Order.business_unit),
+    joinedload(Order.delivery_store),
+    selectinload(Order.lines).options(
+        joinedload(OrderLine.item), joinedload(OrderLine.source_store), joinedload(OrderLine.supplier)
+    ),
+    selectinload(Order.events).joinedload(OrderEvent.actor),
+)
+
+
+def is_visible_order(user: User) -> ColumnElement[bool]:
+    if user.can_approve:
+        return is_in_scope(Order.business_unit_id, user)
+    return Order.user_id == user.id
+
+
+def get_visible_order(db_session: Session, *, order_id: UUID, user: User) -> Order:
+    order = db_session.scalar(ORDER_DETAILS_QUERY.where(Order.id == order_id, is_visible_order(user)))
+    if order is None:
+        raise NotFoundError(f"order_id={order_id} not found")
+    return order
+
+
+def lock_visible_order(db_session: Session, *, order_id: UUID, user: User) -> Order:
+    """Lock the order, then load it, so that joined rows reflect the previous lock holder's commit."""
+    db_session.execute(
+        select(Order.id).where(Order.id == order_id, is_visible_order(user)).with_for_update(key_share=True)
+    )
+    return get_visible_order(db_session, order_id=order_id, user=user)
+
+
+def count_orders(db_session: Session, *conditions: ColumnElement[bool]) -> int:
+    return db_session.scalars(select(func.count()).select_from(Order).where(*conditions)).one()
+
+
+def list_orders(
+    db_session: Session, *, user: User, filters: OrderFilters, page: PageRequest
+) -> RowPage[Order]:
+    statement = ORDER_SUMMARY_QUERY.where(is_visible_order(user))
+    if number := filters.q.upper():
+        statement = statement.where(
+            Order.ref_order_no.contains(number, autoescape=True)
+            | Order.work_order_no.contains(number, autoescape=True)
+        )
+    if filters.status:
+        statement = statement.where(Order.status.in_(filters.status))
+    if filters.date_from:
+        statement = statement.where(Order.created_at >= user.business_unit.get_day_start(filters.date_from))
+    if filters.date_to:
+        statement = statement.where(Order.created_at <= user.business_unit.get_day_end(filters.date_to))
+    return paginate_rows(
+        db_session, statement, sort_columns=[Order.created_at, Order.id], page=page, descending=True
+    )

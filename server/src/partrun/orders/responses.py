@@ -1,0 +1,26 @@
+from sqlalchemy.orm import Session
+
+from partrun.orders.models import Order, OrderAction
+from partrun.orders.schemas import OrderDetails, OrderPermissions, OrderResponse
+from partrun.orders.transitions import can_transition
+from partrun.organization.approvers import has_other_approver
+from partrun.organization.models import User
+
+
+def _get_permissions(db_session: Session, order: Order, user: User) -> OrderPermissions:
+    is_own_order = order.user_id == user.id
+    can_decide = user.can_approve and can_transition(order, OrderAction.APPROVE)
+    return OrderPermissions(
+        can_approve=can_decide and not (is_own_order and has_other_approver(db_session, user)),
+        can_reject=can_decide and not is_own_order,
+        can_cancel=is_own_order and can_transition(order, OrderAction.CANCEL),
+        can_mark_ordered=user.can_approve and can_transition(order, OrderAction.MARK_ORDERED),
+        can_receive=can_transition(order, OrderAction.RECEIVE_PART),
+    )
+
+
+def create_order_response(db_session: Session, order: Order, user: User) -> OrderResponse:
+    # The flush assigns ids to new events.
+    db_session.flush()
+    permissions = _get_permissions(db_session, order, user)
+    return OrderResponse(**dict(OrderDetails.model_validate(order)), permissions=permissions)

@@ -1,0 +1,60 @@
+"""The order state machine, and the only writer of Order.status."""
+
+from collections.abc import Collection
+from typing import NamedTuple
+
+from partrun.core.models import get_current_time
+from partrun.orders.errors import OrderStatusConflictError
+from partrun.orders.models import RECEIVABLE_STATUSES, Order, OrderAction, OrderEvent, OrderStatus
+from partrun.organization.models import User
+
+
+class Transition(NamedTuple):
+    from_statuses: Collection[OrderStatus]
+    to_status: OrderStatus
+
+
+TRANSITIONS = {
+    OrderAction.SUBMIT: Transition([OrderStatus.DRAFT], OrderStatus.PENDING_APPROVAL),
+    OrderAction.APPROVE: Transition([OrderStatus.PENDING_APPROVAL], OrderStatus.APPROVED),
+    OrderAction.AUTO_APPROVE: Transition([OrderStatus.PENDING_APPROVAL], OrderStatus.APPROVED),
+    OrderAction.SELF_APPROVE: Transition([OrderStatus.PENDING_APPROVAL], OrderStatus.APPROVED),
+    OrderAction.REJECT: Transition([OrderStatus.PENDING_APPROVAL], OrderStatus.REJECTED),
+    OrderAction.CANCEL: Transition([OrderStatus.PENDING_APPROVAL], OrderStatus.CANCELLED),
+    OrderAction.MARK_ORDERED: Transition([OrderStatus.APPROVED], OrderStatus.ORDERED),
+    OrderAction.RECEIVE_PART: Transition(RECEIVABLE_STATUSES, OrderStatus.PARTIALLY_DELIVERED),
+    OrderAction.RECEIVE_ALL: Transition(RECEIVABLE_STATUSES, OrderStatus.DELIVERED),
+}
+
+
+def can_transition(order: Order, action: OrderAction) -> bool:
+    return order.status in TRANSITIONS[action].from_statuses
+
+
+def require_transition(order: Order, action: OrderAction) -> None:
+    if not can_transition(order, action):
+        last_actor = next((event.actor for event in reversed(order.events) if event.actor), order.requester)
+        raise OrderStatusConflictError(
+            f"action={action} is not allowed from status={order.status} for order_id={order.id}",
+            status=order.status,
+            actor_name=last_actor.full_name,
+        )
+
+
+def transition_order(
+    order: Order, action: OrderAction, *, actor: User | None, qty: int | None = None, note: str | None = None
+) -> None:
+    """Apply `action` to a locked order and append its timeline event. `actor=None` is the system."""
+    require_transition(order, action)
+    now = get_current_time()
+    order.status = TRANSITIONS[action].to_status
+    order.events.append(OrderEvent(action=action, actor=actor, qty=qty, note=note, created_at=now))
+
+    match order.status:
+        case OrderStatus.APPROVED:
+            order.approver = actor
+            order.approved_at = now
+        case OrderStatus.ORDERED:
+            order.ordered_at = now
+        case OrderStatus.DELIVERED:
+            order.delivered_at = now

@@ -1,0 +1,1 @@
+"""Business units, sites, stores and users, with token verification and the scope predicate."""

@@ -1,0 +1,23 @@
+"""The scope predicate: which business units a user may see."""
+
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, select
+
+from partrun.organization.models import BusinessUnit, Role, User
+
+
+def select_subtree_ids(business_unit_id: UUID) -> Select[UUID]:
+    """Select `business_unit_id` and the ids of all its descendants."""
+    subtree = (
+        select(BusinessUnit.id).where(BusinessUnit.id == business_unit_id).cte(recursive=True, nesting=True)
+    )
+    subtree = subtree.union(select(BusinessUnit.id).where(BusinessUnit.parent_id == subtree.c.id))
+    return select(subtree.c.id)
+
+
+def is_in_scope(business_unit_id: SQLColumnExpression[UUID], user: User) -> ColumnElement[bool]:
+    """Match the user's own business unit and, for an administrator, its descendants."""
+    if user.role == Role.ADMIN:
+        return business_unit_id.in_(select_subtree_ids(user.business_unit_id))
+    return business_unit_id == user.business_unit_id

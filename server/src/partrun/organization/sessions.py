@@ -1,0 +1,63 @@
+"""Session tokens: creation, verification and revocation."""
+
+from datetime import timedelta
+from uuid import UUID
+
+import jwt
+from sqlalchemy import delete, select
+from sqlalchemy.orm import Session, joinedload
+
+from partrun.core.settings import Settings
+from partrun.organization.errors import BusinessUnitInactiveError, UnauthenticatedError, UserInactiveError
+from partrun.organization.models import Store, User, UserSession
+
+SESSION_LIFETIME = timedelta(days=90)
+TOKEN_ALGORITHM = "HS256"
+
+# Selects users with the relationships that ProfileResponse and the scope rules read.
+USER_PROFILE_QUERY = select(User).options(
+    joinedload(User.business_unit, innerjoin=True), joinedload(User.home_store).joinedload(Store.site)
+)
+
+
+def _load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.secret_key.get_secret_value(), TOKEN_ALGORITHM)
+
+
+def require_active_user(user: User) -> None:
+    if not user.business_unit.active:
+        raise BusinessUnitInactiveError("Your business unit is inactive")
+    if not user.active:
+        raise UserInactiveError(f"user_id={user.id} is deactivated")
+
+
+def create_session_token(db_session: Session, settings: Settings, user: User) -> str:
+    require_active_user(user)
+    user_session = UserSession(user_id=user.id)
+    db_session.add(user_session)
+    db_session.flush()
+    claims = {"sid": str(user_session.id), "exp": user_session.created_at + SESSION_LIFETIME}
+    return jwt.encode(claims, _load_signing_key(settings), TOKEN_ALGORITHM)
+
+
+def decode_session_token(settings: Settings, token: str) -> UUID:
+    """Return the id of the UserSession that `token` refers to."""
+    try:
+        claims = jwt.decode(
+            token, _load_signing_key(settings), [TOKEN_ALGORITHM], {"require": ["sid", "exp"]}
+        )
+    except jwt.InvalidTokenError as error:
+        raise UnauthenticatedError(f"The bearer token is invalid: {type(error).__name__}") from None
+    return UUID(claims["sid"])
+
+
+def get_session_user(db_session: Session, session_id: UUID) -> User:
+    user = db_session.scalar(USER_PROFILE_QUERY.join(UserSession).where(UserSession.id == session_id))
+    if user is None:
+        raise UnauthenticatedError("The bearer token is revoked")
+    require_active_user(user)
+    return user
+
+
+def revoke_session(db_session: Session, session_id: UUID) -> None:
+    db_session.execute(delete(UserSession).where(UserSession.id == session_id))

@@ -1,0 +1,92 @@
+from datetime import datetime
+from decimal import Decimal
+from enum import StrEnum
+from typing import NamedTuple
+from uuid import UUID
+
+from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy.ext.hybrid import hybrid_property
+from sqlalchemy.orm import Mapped, mapped_column, relationship
+
+from partrun.catalog.models import Item
+from partrun.core.models import Base, CreatedAt, PrimaryKey, get_current_time
+from partrun.organization.models import Store, User
+
+
+class MovementKind(StrEnum):
+    RECEIPT = "receipt"
+    ISSUE = "issue"
+    RETURN = "return"
+    TRANSFER_OUT = "transfer_out"
+    TRANSFER_IN = "transfer_in"
+    COUNT = "count"
+    REVERSAL = "reversal"
+
+
+class StockKey(NamedTuple):
+    item_id: UUID
+    store_id: UUID
+
+
+class StockLevel(Base):
+    """An item at a store. Only `partrun.stock.ledger` writes on_hand, reserved and unit_cost."""
+
+    __tablename__ = "stock_levels"
+    __table_args__ = (
+        CheckConstraint("0 <= reserved AND reserved <= on_hand", name="reserved_within_on_hand"),
+        Index(None, "store_id", "bin", "item_id"),
+    )
+
+    item_id: Mapped[UUID] = mapped_column(ForeignKey("items.id"), primary_key=True)
+    store_id: Mapped[UUID] = mapped_column(ForeignKey("stores.id"), primary_key=True)
+    bin: Mapped[str] = mapped_column(default="")
+    on_hand: Mapped[int] = mapped_column(default=0)
+    reserved: Mapped[int] = mapped_column(default=0)
+    # Moving average cost, which is the price of an inventory line.
+    unit_cost: Mapped[Decimal]
+    min: Mapped[int] = mapped_column(default=0)
+    # max=0 means that the store does not replenish the item.
+    max: Mapped[int] = mapped_column(default=0)
+    reorder_point: Mapped[int] = mapped_column(default=0)
+    lead_time_days: Mapped[int] = mapped_column(default=0)
+
+    item: Mapped[Item] = relationship(lazy="raise_on_sql")
+    store: Mapped[Store] = relationship(lazy="raise_on_sql")
+
+    @property
+    def key(self) -> StockKey:
+        return StockKey(self.item_id, self.store_id)
+
+    @hybrid_property
+    def available_qty(self) -> int:
+        return self.on_hand - self.reserved
+
+    @hybrid_property
+    def is_low(self) -> bool:
+        return (self.max > 0) & (self.available_qty <= self.reorder_point)
+
+
+class StockMovement(Base):
+    """An append-only ledger entry. A level's on_hand is the sum of its qty_delta values."""
+
+    __tablename__ = "stock_movements"
+    __table_args__ = (
+        Index(None, "store_id", "created_at", "id"),
+        Index(None, "item_id", "store_id", "occurred_at"),
+    )
+
+    id: Mapped[PrimaryKey]
+    item_id: Mapped[UUID] = mapped_column(ForeignKey("items.id"))
+    store_id: Mapped[UUID] = mapped_column(ForeignKey("stores.id"))
+    kind: Mapped[MovementKind]
+    qty_delta: Mapped[int]
+    unit_cost: Mapped[Decimal]
+    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
+    work_order_no: Mapped[str | None] = mapped_column(index=True)
+    order_line_id: Mapped[UUID | None] = mapped_column(ForeignKey("order_lines.id"))
+    occurred_at: Mapped[datetime] = mapped_column(default=get_current_time)
+    created_at: Mapped[CreatedAt]
+
+    item: Mapped[Item] = relationship(lazy="raise_on_sql")
+    store: Mapped[Store] = relationship(lazy="raise_on_sql")
+    user: Mapped[User] = relationship(lazy="raise_on_sql")

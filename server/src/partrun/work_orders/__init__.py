@@ -1,0 +1,1 @@
+"""Lookups in the external work order system."""

@@ -1,0 +1,32 @@
+from enum import StrEnum
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import StringConstraints
+
+from partrun.core.schemas import ApiModel
+
+WorkOrderNo = Annotated[
+    str, StringConstraints(strip_whitespace=True, to_upper=True, pattern=r"^[A-Za-z0-9-]{3,30}$")
+]
+
+
+class WorkOrderStatus(StrEnum):
+    OPEN = "open"
+    CLOSED = "closed"
+    UNKNOWN = "unknown"
+    # The work order system gave no usable response.
+    PENDING = "pending"
+
+
+class WorkOrderCheckRequest(ApiModel):
+    """The site of deliveryStoreId, by default that of the home store, qualifies the number."""
+
+    work_order_no: WorkOrderNo
+    delivery_store_id: UUID | None = None
+
+
+class WorkOrderCheck(ApiModel):
+    work_order_no: str
+    status: WorkOrderStatus
+    description: str | None = None
