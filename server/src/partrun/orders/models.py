@@ -12,6 +12,7 @@ from sqlalchemy import (
     Index,
     Numeric,
     UniqueConstraint,
+    text,
 )
 from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship
@@ -53,6 +54,9 @@ class OrderAction(StrEnum):
     MARK_ORDERED = "mark_ordered"
     RECEIVE_PART = "receive_part"
     RECEIVE_ALL = "receive_all"
+    REVERSE_RECEIPT = "reverse_receipt"
+    CLOSE_REMAINDER = "close_remainder"
+    CLOSE_SHORTFALL = "close_shortfall"
 
 
 class Order(Base):
@@ -63,6 +67,7 @@ class Order(Base):
         Index(None, "business_unit_id", "created_at", "id"),
         Index(None, "business_unit_id", "status", "created_at", "id"),
         Index(None, "work_order_no", "business_unit_id"),
+        Index(None, "delivery_store_id", "status", "kind"),
         Index(
             "ix_orders_numbers_trigram",
             "ref_order_no",
@@ -135,6 +140,7 @@ class OrderLine(Base):
     __tablename__ = "order_lines"
     __table_args__ = (
         UniqueConstraint("order_id", "ref_line_no"),
+        Index(None, "source_store_id", "item_id", postgresql_where=text("qty_reserved > 0")),
         CheckConstraint("qty BETWEEN 1 AND 9999", name="qty_range"),
         CheckConstraint(
             "LEAST(qty_delivered, qty_closed, qty_reserved) >= 0", name="quantities_not_negative"
@@ -173,6 +179,13 @@ class OrderLine(Base):
     @hybrid_property
     def qty_outstanding(self) -> int:
         return self.qty - self.qty_delivered - self.qty_closed
+
+    @property
+    def qty_short(self) -> int:
+        """The outstanding quantity of an open inventory line whose reservation a count removed."""
+        if self.source_store_id is None or self.order.status not in OPEN_STATUSES:
+            return 0
+        return self.qty_outstanding - self.qty_reserved
 
     @property
     def ref_order_no(self) -> str:
@@ -242,6 +255,7 @@ class Receipt(Base):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     created_at: Mapped[CreatedAt]
 
+    user: Mapped[User] = relationship(lazy="raise_on_sql")
     lines: Mapped[list["ReceiptLine"]] = relationship(lazy="raise_on_sql")
 
 
@@ -252,6 +266,7 @@ class ReceiptLine(Base):
     order_line_id: Mapped[UUID] = mapped_column(ForeignKey("order_lines.id"), primary_key=True, index=True)
     qty: Mapped[int]
     # Null when a supplier delivers directly to a work order, which changes no stock.
-    movement_id: Mapped[UUID | None] = mapped_column(ForeignKey("stock_movements.id"))
+    movement_id: Mapped[UUID | None] = mapped_column(ForeignKey("stock_movements.id"), index=True)
+    reversed_at: Mapped[datetime | None]
 
     movement: Mapped[StockMovement | None] = relationship(lazy="raise_on_sql")

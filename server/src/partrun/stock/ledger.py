@@ -2,7 +2,7 @@
 
 from collections.abc import Collection
 from decimal import Decimal
-from uuid import UUID
+from uuid import UUID, uuid4
 
 from sqlalchemy import select, tuple_
 from sqlalchemy.orm import Session
@@ -52,6 +52,44 @@ def release_stock(level: StockLevel, qty: int) -> None:
     level.reserved -= qty
 
 
+def compute_average_cost(on_hand: int, unit_cost: Decimal, movement: StockMovement) -> Decimal:
+    """Return the moving average after `movement` is applied to `on_hand` units at `unit_cost`."""
+    stock_value = on_hand * unit_cost + movement.qty_delta * movement.unit_cost
+    return round_unit_price(stock_value / (on_hand + movement.qty_delta))
+
+
+def append_movement(db_session: Session, level: StockLevel, movement: StockMovement) -> StockMovement:
+    """Apply a new `movement` to `level`. Inbound stock updates the moving average cost."""
+    movement.id = uuid4()
+    movement.item_id, movement.store_id = level.key
+    movement.unit_cost = round_unit_price(movement.unit_cost)
+    movement.previous_unit_cost = level.unit_cost
+    if movement.qty_delta > 0:
+        level.unit_cost = compute_average_cost(level.on_hand, level.unit_cost, movement)
+    else:
+        require_available_qty(level, -movement.qty_delta)
+    level.on_hand += movement.qty_delta
+    db_session.add(movement)
+    return movement
+
+
+def restore_average_cost(level: StockLevel, *, original: StockMovement, reversal: StockMovement) -> None:
+    """Remove the inbound `original` from the moving average, after `reversal` removed its quantity."""
+    previous_unit_cost = (
+        level.unit_cost if original.previous_unit_cost is None else original.previous_unit_cost
+    )
+    # While no other cost has entered the average, the stored value is the inverse without rounding error.
+    if (
+        level.on_hand == 0
+        or compute_average_cost(level.on_hand, previous_unit_cost, original) == level.unit_cost
+    ):
+        level.unit_cost = previous_unit_cost
+        return
+    unit_cost = compute_average_cost(level.on_hand + original.qty_delta, level.unit_cost, reversal)
+    # The issues since `original` can have consumed more than the value of the remaining units.
+    level.unit_cost = unit_cost if unit_cost > 0 else previous_unit_cost
+
+
 def record_movement(
     db_session: Session,
     level: StockLevel,
@@ -63,23 +101,13 @@ def record_movement(
     work_order_no: str | None = None,
     order_line_id: UUID | None = None,
 ) -> StockMovement:
-    """Append a movement and apply it to `level`. Inbound stock updates the moving average cost."""
-    if qty_delta > 0:
-        stock_value = level.on_hand * level.unit_cost + qty_delta * unit_cost
-        level.unit_cost = round_unit_price(stock_value / (level.on_hand + qty_delta))
-    else:
-        require_available_qty(level, -qty_delta)
-    level.on_hand += qty_delta
-
+    """Append a movement that occurs now, and apply it to `level`."""
     movement = StockMovement(
-        item_id=level.item_id,
-        store_id=level.store_id,
         kind=kind,
         qty_delta=qty_delta,
-        unit_cost=round_unit_price(unit_cost),
+        unit_cost=unit_cost,
         user_id=user.id,
         work_order_no=work_order_no,
         order_line_id=order_line_id,
     )
-    db_session.add(movement)
-    return movement
+    return append_movement(db_session, level, movement)

@@ -4,13 +4,14 @@ from enum import StrEnum
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index
+from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, exists, text
 from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from partrun.catalog.models import Item
 from partrun.core.models import Base, CreatedAt, PrimaryKey, get_current_time
 from partrun.organization.models import Store, User
+from partrun.work_orders.schemas import WorkOrderStatus
 
 
 class MovementKind(StrEnum):
@@ -39,7 +40,8 @@ class StockLevel(Base):
 
     item_id: Mapped[UUID] = mapped_column(ForeignKey("items.id"), primary_key=True)
     store_id: Mapped[UUID] = mapped_column(ForeignKey("stores.id"), primary_key=True)
-    bin: Mapped[str] = mapped_column(default="")
+    # The collation compares digit sequences as numbers, so that A-2 precedes A-10.
+    bin: Mapped[str] = mapped_column(Text(collation="natural_order"), default="")
     on_hand: Mapped[int] = mapped_column(default=0)
     reserved: Mapped[int] = mapped_column(default=0)
     # Moving average cost, which is the price of an inventory line.
@@ -73,6 +75,13 @@ class StockMovement(Base):
     __table_args__ = (
         Index(None, "store_id", "created_at", "id"),
         Index(None, "item_id", "store_id", "occurred_at"),
+        Index(None, "parent_movement_id", postgresql_where=text("parent_movement_id IS NOT NULL")),
+        Index(
+            None,
+            "reversed_movement_id",
+            unique=True,
+            postgresql_where=text("reversed_movement_id IS NOT NULL"),
+        ),
     )
 
     id: Mapped[PrimaryKey]
@@ -81,12 +90,37 @@ class StockMovement(Base):
     kind: Mapped[MovementKind]
     qty_delta: Mapped[int]
     unit_cost: Mapped[Decimal]
+    # The level's moving average before this movement, from which a reversal restores it exactly.
+    previous_unit_cost: Mapped[Decimal | None]
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     work_order_no: Mapped[str | None] = mapped_column(index=True)
+    work_order_description: Mapped[str | None]
+    # The result of a direct issue's work order check. Any status other than open flags the issue.
+    work_order_status: Mapped[WorkOrderStatus | None]
     order_line_id: Mapped[UUID | None] = mapped_column(ForeignKey("order_lines.id"))
+    # The transfer_out of a transfer_in, or the count that an offset corrects. They are reversed together.
+    parent_movement_id: Mapped[UUID | None] = mapped_column(ForeignKey("stock_movements.id"))
+    # The original of a reversal, whose unit_cost, work_order_no and occurred_at the reversal repeats.
+    reversed_movement_id: Mapped[UUID | None] = mapped_column(ForeignKey("stock_movements.id"))
+    reason: Mapped[str | None]
     occurred_at: Mapped[datetime] = mapped_column(default=get_current_time)
     created_at: Mapped[CreatedAt]
 
     item: Mapped[Item] = relationship(lazy="raise_on_sql")
     store: Mapped[Store] = relationship(lazy="raise_on_sql")
     user: Mapped[User] = relationship(lazy="raise_on_sql")
+
+    @property
+    def key(self) -> StockKey:
+        return StockKey(self.item_id, self.store_id)
+
+    @property
+    def is_count_offset(self) -> bool:
+        return self.kind == MovementKind.COUNT and self.parent_movement_id is not None
+
+
+_reversals = StockMovement.__table__.alias("reversals")
+# Matches a movement that is neither a reversal nor reversed.
+IS_EFFECTIVE_MOVEMENT = (StockMovement.kind != MovementKind.REVERSAL) & ~exists().where(
+    _reversals.c.reversed_movement_id == StockMovement.id
+)
