@@ -1,10 +1,16 @@
 from decimal import Decimal
+from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import CHAR, CheckConstraint, ForeignKey, Index, text
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from partrun.core.models import Base, PrimaryKey
+
+
+class PunchoutProtocol(StrEnum):
+    CXML = "cxml"
+    OCI = "oci"
 
 
 class Supplier(Base):
@@ -15,12 +21,23 @@ class Supplier(Base):
     currency: Mapped[str] = mapped_column(CHAR(3))
     order_email: Mapped[str | None]
     active: Mapped[bool] = mapped_column(default=True)
+    punchout_protocol: Mapped[PunchoutProtocol | None]
+    punchout_url: Mapped[str | None]
+    # Purchase orders go to order_url as cXML when it is set, and otherwise to order_email.
+    order_url: Mapped[str | None]
+    buyer_domain: Mapped[str | None]
+    buyer_identity: Mapped[str | None]
+    supplier_domain: Mapped[str | None]
+    supplier_identity: Mapped[str | None]
+    encrypted_shared_secret: Mapped[str | None]
+    encrypted_oci_login: Mapped[str | None]
 
 
 class Item(Base):
     __tablename__ = "items"
     __table_args__ = (
         Index("uq_items_currency_sku", "currency", text("lower(sku)"), unique=True),
+        Index("ix_items_currency_supplier_part_no", "currency", text("lower(supplier_part_no)")),
         CheckConstraint("unit_price >= 0 AND pack_price >= 0", name="prices_not_negative"),
         CheckConstraint("pack_size >= 1", name="pack_size_positive"),
     )

@@ -18,8 +18,10 @@ from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from partrun.catalog.models import Item, Supplier
-from partrun.core.models import Base, CreatedAt, PrimaryKey
+from partrun.core.models import Base, CreatedAt, PrimaryKey, get_current_time
+from partrun.orders.supplier_models import PurchaseOrder, Shipment
 from partrun.organization.models import BusinessUnit, Store, User
+from partrun.punchout.models import PunchoutLine
 from partrun.stock.models import StockKey, StockMovement
 from partrun.stock.schemas import LineSource
 
@@ -110,6 +112,13 @@ class Order(Base):
         back_populates="order", order_by="OrderLine.ref_line_no", lazy="raise_on_sql"
     )
     events: Mapped[list["OrderEvent"]] = relationship(order_by="OrderEvent.id", lazy="raise_on_sql")
+    purchase_orders: Mapped[list[PurchaseOrder]] = relationship(
+        order_by=PurchaseOrder.po_number, lazy="raise_on_sql"
+    )
+
+    @property
+    def is_late(self) -> bool:
+        return any(line.is_late for line in self.lines)
 
     @property
     def line_count(self) -> int:
@@ -169,12 +178,29 @@ class OrderLine(Base):
     # This line's share of StockLevel.reserved at source_store_id.
     qty_reserved: Mapped[int] = mapped_column(default=0)
     po_unit_price: Mapped[Decimal]
+    # The quote of a punchout line, or the quote that an inventory or catalog line replaced.
+    punchout_line_id: Mapped[UUID | None] = mapped_column(ForeignKey("punchout_lines.id"))
+    quoted_at: Mapped[datetime | None]
+    # The replaced quote's price for pack_size units, comparable with po_unit_price.
+    replaced_unit_price: Mapped[Decimal | None]
+    # The current estimate, from ship notices, else the confirmation, else the lead time.
     expected_date: Mapped[date | None]
+    # The lead time date until the supplier first confirms a date. Later delays do not change it.
+    promised_date: Mapped[date | None]
+    # The values of the supplier's latest confirmation.
+    confirmed_date: Mapped[date | None]
+    qty_backordered: Mapped[int] = mapped_column(default=0, server_default="0")
+    qty_rejected: Mapped[int] = mapped_column(default=0, server_default="0")
+    supplier_note: Mapped[str | None]
 
     order: Mapped[Order] = relationship(back_populates="lines", lazy="raise_on_sql")
     item: Mapped[Item | None] = relationship(lazy="raise_on_sql")
     source_store: Mapped[Store | None] = relationship(lazy="raise_on_sql")
     supplier: Mapped[Supplier | None] = relationship(lazy="raise_on_sql")
+    punchout_line: Mapped[PunchoutLine | None] = relationship(lazy="raise_on_sql")
+    shipments: Mapped[list[Shipment]] = relationship(
+        order_by=Shipment.id, cascade="all, delete-orphan", lazy="raise_on_sql"
+    )
 
     @hybrid_property
     def qty_outstanding(self) -> int:
@@ -194,6 +220,12 @@ class OrderLine(Base):
     @property
     def line_total(self) -> Decimal:
         return self.qty * self.po_unit_price
+
+    @property
+    def is_late(self) -> bool:
+        if not (self.expected_date and self.qty_outstanding and self.order.status in RECEIVABLE_STATUSES):
+            return False
+        return self.expected_date < self.order.business_unit.get_local_date(get_current_time())
 
     @property
     def thumbnail_url(self) -> str | None:

@@ -1,0 +1,1 @@
+"""Shopping at a supplier: connections, the cXML and OCI adapters, returned carts and their replacements."""
