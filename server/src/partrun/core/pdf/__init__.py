@@ -1,0 +1,1 @@
+"""PDF documents: fonts, the table document and the HTTP response."""

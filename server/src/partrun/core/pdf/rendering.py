@@ -1,0 +1,90 @@
+from io import BytesIO
+
+from reportlab.pdfgen.canvas import Canvas
+
+from partrun.core.localization import Localizer, MessageCatalog
+from partrun.core.pdf import layout
+from partrun.core.pdf.document import TableDocument
+from partrun.core.pdf.text import BOLD_FONT, REGULAR_FONT
+
+MESSAGES = MessageCatalog("partrun.core", "pdf")
+PRODUCT_NAME = "Partrun"
+TEXT_LEFT = layout.MARGIN + layout.CELL_PADDING
+TEXT_RIGHT = layout.PAGE_WIDTH - TEXT_LEFT
+HEADER_BASELINE = layout.PAGE_HEIGHT - 48
+FOOTER_BASELINE = 32
+
+# Coordinates are relative to the logo's center.
+LOGO_HEXAGON = [(0, 11), (9.5, 5.5), (9.5, -5.5), (0, -11), (-9.5, -5.5), (-9.5, 5.5)]
+LOGO_CHEVRON_LINES = [(-4, 3.5, -0.5, 0), (-0.5, 0, -4, -3.5), (1, 3.5, 4.5, 0), (4.5, 0, 1, -3.5)]
+ROUND_LINE_CAP = 1
+
+
+def draw_logo(canvas: Canvas, x: float, y: float) -> None:
+    canvas.saveState()
+    canvas.translate(x, y)
+    hexagon = canvas.beginPath()
+    hexagon.moveTo(*LOGO_HEXAGON[-1])
+    for point in LOGO_HEXAGON:
+        hexagon.lineTo(*point)
+    canvas.setFillColor(layout.ACCENT_COLOR)
+    canvas.drawPath(hexagon, stroke=0, fill=1)
+    canvas.setStrokeColor(layout.TEXT_COLOR)
+    canvas.setLineWidth(1.7)
+    canvas.setLineCap(ROUND_LINE_CAP)
+    canvas.lines(LOGO_CHEVRON_LINES)
+    canvas.restoreState()
+
+
+def draw_header_and_footer(canvas: Canvas, *, title: str, date_text: str, page_text: str) -> None:
+    draw_logo(canvas, TEXT_LEFT + 9.5, HEADER_BASELINE + 4)
+    canvas.setFillColor(layout.TEXT_COLOR)
+    canvas.setFont(BOLD_FONT, 12)
+    canvas.drawString(TEXT_LEFT + 25, HEADER_BASELINE, PRODUCT_NAME)
+    canvas.setFillColor(layout.MUTED_COLOR)
+    canvas.setFont(REGULAR_FONT, 8)
+    canvas.drawRightString(TEXT_RIGHT, HEADER_BASELINE, date_text)
+    canvas.drawString(TEXT_LEFT, FOOTER_BASELINE, title)
+    canvas.drawRightString(TEXT_RIGHT, FOOTER_BASELINE, page_text)
+
+
+def draw_row(canvas: Canvas, row: layout.Row, *, top: float) -> None:
+    style = row.style
+    bottom = top - row.height
+    if style.background is not None:
+        canvas.setFillColor(style.background)
+        canvas.rect(layout.MARGIN, bottom, layout.CONTENT_WIDTH, row.height, stroke=0, fill=1)
+    if style.has_border:
+        canvas.line(layout.MARGIN, bottom, layout.MARGIN + layout.CONTENT_WIDTH, bottom)
+
+    canvas.setFillColor(style.color)
+    canvas.setFont(style.font, style.font_size)
+    first_baseline = top - style.vertical_padding - style.font_size
+    for cell in row.cells:
+        draw_text = canvas.drawRightString if cell.align_right else canvas.drawString
+        for line_index, line in enumerate(cell.lines):
+            draw_text(cell.x, first_baseline - line_index * style.line_height, line)
+
+
+def render_table_document(document: TableDocument, localizer: Localizer) -> bytes:
+    """Return `document` as a PDF. `localizer` sets the language of the date and the page numbers."""
+    page_localizer = Localizer(MESSAGES, localizer.language, localizer.region)
+    date_text = page_localizer.format_date(document.created_at)
+    pages = layout.paginate_document(document)
+
+    output = BytesIO()
+    canvas = Canvas(output, pagesize=(layout.PAGE_WIDTH, layout.PAGE_HEIGHT), lang=str(localizer.language))
+    canvas.setTitle(document.title)
+    canvas.setAuthor(PRODUCT_NAME)
+    for page_number, rows in enumerate(pages, start=1):
+        page_text = page_localizer.translate("page_number", page_number=page_number, page_count=len(pages))
+        draw_header_and_footer(canvas, title=document.title, date_text=date_text, page_text=page_text)
+        canvas.setStrokeColor(layout.BORDER_COLOR)
+        canvas.setLineWidth(0.5)
+        top = layout.CONTENT_TOP
+        for row in rows:
+            draw_row(canvas, row, top=top)
+            top -= row.height
+        canvas.showPage()
+    canvas.save()
+    return output.getvalue()
