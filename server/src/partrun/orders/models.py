@@ -69,6 +69,7 @@ class Order(Base):
         Index(None, "business_unit_id", "created_at", "id"),
         Index(None, "business_unit_id", "status", "created_at", "id"),
         Index(None, "work_order_no", "business_unit_id"),
+        Index(None, "delivery_store_id", "approved_at"),
         Index(None, "delivery_store_id", "status", "kind"),
         Index(
             "ix_orders_numbers_trigram",

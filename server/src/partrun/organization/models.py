@@ -36,6 +36,7 @@ class BusinessUnit(Base):
     __table_args__ = (
         CheckConstraint("code ~ '^[A-Z0-9]{2,8}$'", name="code_format"),
         CheckConstraint("auto_approve_limit >= 0", name="auto_approve_limit_not_negative"),
+        CheckConstraint("service_level_percent BETWEEN 50 AND 99", name="service_level_range"),
     )
 
     id: Mapped[PrimaryKey]
@@ -46,6 +47,8 @@ class BusinessUnit(Base):
     currency: Mapped[str] = mapped_column(CHAR(3))
     time_zone: Mapped[str]
     auto_approve_limit: Mapped[Decimal] = mapped_column(Numeric(14, 2), default=Decimal(0))
+    # The target probability that stock lasts until a replenishment arrives.
+    service_level_percent: Mapped[int] = mapped_column(default=95, server_default="95")
     billing_address: Mapped[str] = mapped_column(default="")
     active: Mapped[bool] = mapped_column(default=True)
 

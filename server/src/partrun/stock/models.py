@@ -1,10 +1,23 @@
 from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum
+from math import floor
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import CheckConstraint, ForeignKey, Index, Text, exists, text
+from sqlalchemy import (
+    BigInteger,
+    CheckConstraint,
+    Double,
+    ForeignKey,
+    Index,
+    Text,
+    case,
+    cast,
+    exists,
+    func,
+    text,
+)
 from sqlalchemy.ext.hybrid import hybrid_property
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
@@ -12,6 +25,9 @@ from partrun.catalog.models import Item
 from partrun.core.models import Base, CreatedAt, PrimaryKey, get_current_time
 from partrun.organization.models import Store, User
 from partrun.work_orders.schemas import WorkOrderStatus
+
+DAYS_PER_WEEK = 7
+UNKNOWN_DAYS_LEFT = 2**53
 
 
 class MovementKind(StrEnum):
@@ -51,6 +67,8 @@ class StockLevel(Base):
     max: Mapped[int] = mapped_column(default=0)
     reorder_point: Mapped[int] = mapped_column(default=0)
     lead_time_days: Mapped[int] = mapped_column(default=0)
+    # Units per week, written by the nightly forecast. Null while the usage history is too short.
+    weekly_forecast: Mapped[float | None]
 
     item: Mapped[Item] = relationship(lazy="raise_on_sql")
     store: Mapped[Store] = relationship(lazy="raise_on_sql")
@@ -67,6 +85,26 @@ class StockLevel(Base):
     def is_low(self) -> bool:
         return (self.max > 0) & (self.available_qty <= self.reorder_point)
 
+    @property
+    def days_left(self) -> int | None:
+        """The whole days that available_qty lasts at the forecast rate, or None without a rate."""
+        if self.available_qty == 0:
+            return 0
+        if not self.weekly_forecast:
+            return None
+        return floor(self.available_qty * DAYS_PER_WEEK / self.weekly_forecast)
+
+
+# StockLevel.days_left as a non-null SQL expression, in which None sorts last.
+DAYS_LEFT_SORT_KEY = case(
+    (StockLevel.available_qty == 0, 0),
+    (
+        StockLevel.weekly_forecast > 0,
+        func.floor(cast(StockLevel.available_qty, Double) * DAYS_PER_WEEK / StockLevel.weekly_forecast),
+    ),
+    else_=UNKNOWN_DAYS_LEFT,
+).cast(BigInteger)
+
 
 class StockMovement(Base):
     """An append-only ledger entry. A level's on_hand is the sum of its qty_delta values."""
@@ -75,6 +113,7 @@ class StockMovement(Base):
     __table_args__ = (
         Index(None, "store_id", "created_at", "id"),
         Index(None, "item_id", "store_id", "occurred_at"),
+        Index(None, "store_id", "occurred_at"),
         Index(None, "parent_movement_id", postgresql_where=text("parent_movement_id IS NOT NULL")),
         Index(
             None,

@@ -53,3 +53,5 @@ class StockLevelResponse(ApiModel):
     max: int
     reorder_point: int
     lead_time_days: int
+    weekly_forecast: float | None
+    days_left: int | None
