@@ -1,0 +1,34 @@
+from collections.abc import Callable
+
+from sqlalchemy import select
+
+from dev.seed.catalog import seed_catalogs
+from dev.seed.context import SeedContext
+from dev.seed.images import seed_images
+from dev.seed.orders import seed_orders
+from dev.seed.organization import seed_organization
+from dev.seed.stock import seed_stock
+from dev.seed.users import seed_users
+from partrun.core.runtime import Runtime
+from partrun.organization.models import BusinessUnit
+
+# A step may use the rows of the steps above it.
+SEED_STEPS: list[Callable[[SeedContext], None]] = [
+    seed_organization,
+    seed_users,
+    seed_images,
+    seed_catalogs,
+    seed_stock,
+    seed_orders,
+]
+
+
+def seed_database_if_empty(runtime: Runtime) -> None:
+    """Run all steps in one transaction, so that a failed step leaves the database empty."""
+    with runtime.session_factory.begin() as db_session:
+        if db_session.scalar(select(BusinessUnit.id).limit(1)):
+            return
+        context = SeedContext(db_session, runtime.settings)
+        for run_step in SEED_STEPS:
+            run_step(context)
+            db_session.flush()
