@@ -11,6 +11,7 @@ from partrun.dashboard.router import router as dashboard_router
 from partrun.orders.approval_router import router as approval_router
 from partrun.orders.router import router as orders_router
 from partrun.organization.router import router as organization_router
+from partrun.search.router import router as search_router
 from partrun.stock.router import router as stock_router
 from partrun.work_orders.router import router as work_orders_router
 
@@ -20,6 +21,7 @@ ROUTERS = [
     dashboard_router,
     orders_router,
     organization_router,
+    search_router,
     stock_router,
     work_orders_router,
 ]
