@@ -14,6 +14,8 @@ from dev.databases import create_database_if_missing, drop_database
 from dev.mock_work_orders import create_mock_work_order_app
 from partrun.api import create_api
 from partrun.core.migration import migrate_database
+from partrun.core.runtime import create_runtime
+from partrun.worker import run_worker
 
 cli = typer.Typer(pretty_exceptions_enable=False)
 
@@ -40,6 +42,11 @@ def prepare_database(reset: bool = False) -> None:
 @cli.command("api")
 def serve_api() -> None:
     uvicorn.run(create_dev_app(), host=settings.BIND_HOST, port=settings.API_PORT, log_level="warning")
+
+
+@cli.command("worker")
+def start_worker() -> None:
+    run_worker(create_runtime(settings.create_dev_settings()))
 
 
 @cli.command("work-orders")

@@ -6,9 +6,10 @@ from uuid import uuid4
 
 import psycopg
 from psycopg import sql
+from redis import Redis, RedisError
 from sqlalchemy import make_url
 
-from dev.settings import DATABASE_URL
+from dev.settings import DATABASE_URL, REDIS_URL
 from partrun.core.migration import migrate_database
 
 
@@ -32,6 +33,12 @@ def drop_database(database_url: str) -> None:
     _execute_database_command(sql.SQL("DROP DATABASE IF EXISTS {} WITH (FORCE)"), database_url)
 
 
+def delete_redis_namespace(namespace: str) -> None:
+    with suppress(RedisError), Redis.from_url(REDIS_URL, socket_timeout=5) as redis_client:
+        for key in redis_client.scan_iter(f"{namespace}:*"):
+            redis_client.delete(key)
+
+
 @contextmanager
 def create_temporary_database(name_prefix: str) -> Iterator[str]:
     """Yield the URL of a new, migrated database on the dev PostgreSQL server, and drop it on exit."""
@@ -43,3 +50,4 @@ def create_temporary_database(name_prefix: str) -> Iterator[str]:
         yield database_url
     finally:
         drop_database(database_url)
+        delete_redis_namespace(str(url.database))

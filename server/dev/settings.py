@@ -17,6 +17,8 @@ WORK_ORDER_PORT = API_PORT + 1
 SMTP_PORT = API_PORT + 2
 OIDC_PORT = API_PORT + 4
 SUPPLIER_PORT = API_PORT + 5
+EXPO_PORT = 8081
+APP_PORT = int(os.environ.get("PARTRUN_DEV_APP_PORT", EXPO_PORT))
 
 WORK_ORDER_API_KEY = "dev-work-order-key"
 
@@ -31,6 +33,20 @@ def create_dev_settings(database_url: str = DATABASE_URL, **overrides: object) -
         "secret_key": "dev-secret-key-not-for-production-use",
         "public_url": f"http://{PUBLIC_HOST}:{API_PORT}",
         "data_directory": SERVER_DIRECTORY / ".data" / database_name,
+        "app_url": os.environ.get("PARTRUN_APP_URL", f"http://{PUBLIC_HOST}:{APP_PORT}/"),
+        "smtp_host": "127.0.0.1",
+        "smtp_port": SMTP_PORT,
+        "smtp_security": "none",
+        "email_from": "partrun@example.com",
+        "oidc_issuer": f"http://{PUBLIC_HOST}:{OIDC_PORT}",
+        "oidc_client_id": "partrun",
+        "oidc_client_secret": "dev-oidc-client-secret",
+        "sso_redirect_uris": [
+            "partrun://sso",
+            f"exp://{PUBLIC_HOST}:{EXPO_PORT}/--/sso",
+            f"http://{PUBLIC_HOST}:{APP_PORT}/sso",
+            f"http://localhost:{APP_PORT}/sso",
+        ],
         "work_order_system": "maximo",
         "work_order_url": f"http://127.0.0.1:{WORK_ORDER_PORT}",
         "work_order_api_key": WORK_ORDER_API_KEY,

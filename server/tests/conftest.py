@@ -14,6 +14,7 @@ from partrun.core.runtime import Runtime, create_database_engine
 from partrun.organization.models import Role
 from partrun.organization.sessions import create_session_token
 from tests.factories import create_business_unit, create_site, create_store, create_user
+from tests.smtp_server import find_free_port, run_smtp_server
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
@@ -23,7 +24,10 @@ hypothesis_settings.load_profile("seeded")
 def settings(tmp_path_factory):
     with create_temporary_database("partrun_test") as database_url:
         yield create_dev_settings(
-            database_url, data_directory=tmp_path_factory.mktemp("data"), bcrypt_rounds=4
+            database_url,
+            data_directory=tmp_path_factory.mktemp("data"),
+            bcrypt_rounds=4,
+            smtp_port=find_free_port(),
         )
 
 
@@ -87,6 +91,13 @@ def create_client(lifespan_client, db_session, settings):
         return client
 
     return create_client
+
+
+@pytest.fixture
+def smtp_server(settings):
+    """Listen on the SMTP port, which is closed in tests that do not request this fixture."""
+    with run_smtp_server(settings.smtp_port) as handler:
+        yield handler
 
 
 @pytest.fixture

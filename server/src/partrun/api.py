@@ -8,6 +8,7 @@ from starlette.types import Lifespan
 from partrun.auth.router import router as auth_router
 from partrun.core.error_handlers import create_error_schema, register_error_handlers
 from partrun.dashboard.router import router as dashboard_router
+from partrun.notifications.router import router as notifications_router
 from partrun.orders.approval_router import router as approval_router
 from partrun.orders.router import router as orders_router
 from partrun.organization.router import router as organization_router
@@ -19,6 +20,7 @@ ROUTERS = [
     approval_router,
     auth_router,
     dashboard_router,
+    notifications_router,
     orders_router,
     organization_router,
     search_router,

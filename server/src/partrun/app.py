@@ -7,6 +7,7 @@ from fastapi import FastAPI
 from fastapi.staticfiles import StaticFiles
 
 from partrun.api import create_api
+from partrun.core.background_dispatch import dispatch_committed_messages
 from partrun.core.runtime import Runtime
 from partrun.work_orders.client import WorkOrderClient
 
@@ -19,7 +20,8 @@ def create_app(runtime: Runtime, *, work_order_transport: httpx2.AsyncBaseTransp
     async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
         async with aclosing(WorkOrderClient(settings, work_order_transport)) as work_order_client:
             app.state.work_order_client = work_order_client
-            yield
+            with dispatch_committed_messages(runtime):
+                yield
 
     app = create_api(manage_resources)
     app.state.runtime = runtime

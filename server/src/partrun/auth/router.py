@@ -2,7 +2,8 @@ from http import HTTPStatus
 
 from fastapi import APIRouter
 
-from partrun.auth.schemas import SessionResponse, SignInRequest
+from partrun.auth import password_reset
+from partrun.auth.schemas import ForgotPasswordRequest, ForgotPasswordResponse, SessionResponse, SignInRequest
 from partrun.auth.sign_in import sign_in_with_password
 from partrun.core.database import DatabaseSession
 from partrun.core.rate_limit import ClientAddress
@@ -23,3 +24,16 @@ def create_session(
 @router.post("/auth/logout", status_code=HTTPStatus.NO_CONTENT)
 def delete_session(session_id: CurrentSessionId, db_session: DatabaseSession) -> None:
     revoke_session(db_session, session_id)
+
+
+@router.post("/auth/forgot")
+def request_password_reset(
+    body: ForgotPasswordRequest,
+    db_session: DatabaseSession,
+    runtime: CurrentRuntime,
+    client_address: ClientAddress,
+) -> ForgotPasswordResponse:
+    password_reset.request_password_reset(
+        db_session, runtime.settings, email=body.email, client_address=client_address
+    )
+    return ForgotPasswordResponse()

@@ -14,3 +14,11 @@ class SignInRequest(ApiModel):
 class SessionResponse(ApiModel):
     token: str
     user: ProfileResponse
+
+
+class ForgotPasswordRequest(ApiModel):
+    email: Email
+
+
+class ForgotPasswordResponse(ApiModel):
+    message: str = "If the account exists, an email was sent."

@@ -1,7 +1,7 @@
 from pathlib import Path
 from typing import Literal
 
-from pydantic import Field, HttpUrl, SecretStr, ValidationError
+from pydantic import EmailStr, Field, HttpUrl, SecretStr, ValidationError
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 ENVIRONMENT_PREFIX = "PARTRUN_"
@@ -21,6 +21,23 @@ class Settings(BaseSettings):
     public_url: HttpUrl
     data_directory: Path
     bcrypt_rounds: int = Field(default=12, ge=4, le=16)
+    # The prefix of the links that open the app.
+    app_url: str = "partrun://"
+
+    smtp_host: str
+    smtp_port: int = 587
+    smtp_security: Literal["starttls", "tls", "none"] = "starttls"
+    smtp_username: str | None = None
+    smtp_password: SecretStr | None = None
+    email_from: EmailStr
+
+    # Single sign-on is available when the issuer and the client id are set.
+    oidc_issuer: str | None = Field(default=None, pattern=r"^https?://")
+    oidc_client_id: str | None = None
+    oidc_client_secret: SecretStr | None = None
+    # Accept emails without a verification claim. Safe only with a single-tenant issuer.
+    oidc_trust_emails: bool = False
+    sso_redirect_uris: tuple[str, ...] = ("partrun://sso",)
 
     work_order_system: Literal["maximo"]
     work_order_url: HttpUrl

@@ -1,0 +1,41 @@
+"""The `partrun` command. A subcommand that needs settings loads them itself."""
+
+import typer
+import uvicorn
+
+from partrun.app import create_app
+from partrun.core.migration import migrate_database
+from partrun.core.runtime import create_runtime
+from partrun.core.settings import load_settings
+from partrun.worker import run_worker
+
+# The only WebSocket message that a client sends is its session token.
+MAX_WEBSOCKET_MESSAGE_BYTES = 4096
+
+cli = typer.Typer(help="Partrun server commands.", no_args_is_help=True, pretty_exceptions_enable=False)
+
+
+@cli.command("migrate")
+def run_migrations() -> None:
+    """Create or upgrade the database schema."""
+    migrate_database(load_settings().database_url)
+
+
+@cli.command("serve")
+def serve_api(host: str = "127.0.0.1", port: int = 8000) -> None:
+    """Run one API process."""
+    uvicorn.run(
+        create_app(create_runtime(load_settings())),
+        host=host,
+        port=port,
+        # URLs can contain single-use codes.
+        access_log=False,
+        ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
+        ws_per_message_deflate=False,
+    )
+
+
+@cli.command("worker")
+def start_worker() -> None:
+    """Run background tasks, including the periodic ones."""
+    run_worker(create_runtime(load_settings()))

@@ -1,0 +1,1 @@
+"""The email outbox, the inbox and live events."""

@@ -1,0 +1,38 @@
+"""Publication of live events to the WebSockets of every API process."""
+
+from collections.abc import Iterable
+from uuid import UUID
+
+from pydantic import BaseModel
+from sqlalchemy.orm import Session
+
+from partrun.core.background import publish_message
+from partrun.notifications.schemas import EventType, LiveEvent, LivePush
+from partrun.organization.models import Role
+
+EVENT_CHANNEL = "events"
+
+
+class Audience(BaseModel):
+    """The users in `user_ids`, and the users with one of `roles` who have `business_unit_id` in scope."""
+
+    user_ids: list[UUID] = []
+    business_unit_id: UUID | None = None
+    roles: tuple[Role, ...] = tuple(Role)
+
+
+class EventEnvelope(BaseModel):
+    audience: Audience
+    message_json: str
+
+
+def publish_live_message(db_session: Session, message: LiveEvent | LivePush, audience: Audience) -> None:
+    envelope = EventEnvelope(audience=audience, message_json=message.model_dump_json())
+    publish_message(db_session, EVENT_CHANNEL, envelope.model_dump_json())
+
+
+def publish_event(
+    db_session: Session, event_type: EventType, ids: Iterable[UUID], audience: Audience
+) -> None:
+    """Tell `audience`, after `db_session` commits, that the rows with `ids` changed."""
+    publish_live_message(db_session, LiveEvent(type=event_type, ids=list(ids)), audience)
