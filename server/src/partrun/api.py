@@ -6,7 +6,10 @@ from fastapi import FastAPI
 from starlette.types import Lifespan
 
 from partrun.auth.router import router as auth_router
+from partrun.core.body_limit import BodyLimitMiddleware
 from partrun.core.error_handlers import create_error_schema, register_error_handlers
+from partrun.core.health import router as health_router
+from partrun.core.logs import RequestLogMiddleware
 from partrun.dashboard.router import router as dashboard_router
 from partrun.notifications.router import router as notifications_router
 from partrun.orders.approval_router import router as approval_router
@@ -21,6 +24,7 @@ ROUTERS = [
     auth_router,
     dashboard_router,
     notifications_router,
+    health_router,
     orders_router,
     organization_router,
     search_router,
@@ -39,6 +43,8 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         responses={"4XX": error_response, "5XX": error_response},
         generate_unique_id_function=lambda route: route.name,
     )
+    api.add_middleware(BodyLimitMiddleware)
+    api.add_middleware(RequestLogMiddleware)
     register_error_handlers(api)
     for router in ROUTERS:
         api.include_router(router)

@@ -14,8 +14,21 @@ from pydantic_core import to_jsonable_python
 from sqlalchemy.exc import DataError, OperationalError
 from starlette.exceptions import HTTPException
 
-from partrun.core.errors import ApiError, InvalidRequestError, NotFoundError, ServiceUnavailableError
+from partrun.core.errors import (
+    ApiError,
+    InternalError,
+    InvalidRequestError,
+    NotFoundError,
+    RequestTooLargeError,
+    ServiceUnavailableError,
+)
+from partrun.core.logs import REQUEST_ID_HEADER, get_request_id
 from partrun.core.models import JsonObject
+
+ERROR_CLASS_BY_STATUS: dict[int, type[ApiError]] = {
+    HTTPStatus.NOT_FOUND: NotFoundError,
+    HTTPStatus.REQUEST_ENTITY_TOO_LARGE: RequestTooLargeError,
+}
 
 logger = logging.getLogger(__name__)
 
@@ -45,7 +58,7 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
-        error_class = NotFoundError if error.status_code == HTTPStatus.NOT_FOUND else InvalidRequestError
+        error_class = ERROR_CLASS_BY_STATUS.get(error.status_code, InvalidRequestError)
         response = create_error_response(error_class(error.detail))
         response.status_code = error.status_code
         response.headers.update(error.headers or {})
@@ -60,3 +73,10 @@ def register_error_handlers(app: FastAPI) -> None:
     async def handle_database_outage(_request: Request, error: OperationalError) -> JSONResponse:
         logger.error("Database operation failed: %s", error.orig)
         return create_error_response(ServiceUnavailableError("The database is unavailable"))
+
+    @app.exception_handler(Exception)
+    async def handle_unexpected_error(_request: Request, _error: Exception) -> JSONResponse:
+        # Starlette raises the exception again after this response, and uvicorn logs it.
+        response = create_error_response(InternalError("Unhandled exception", request_id=get_request_id()))
+        response.headers[REQUEST_ID_HEADER] = get_request_id()
+        return response

@@ -43,6 +43,16 @@ class IdempotencyKeyReusedError(ApiError):
     code = "idempotency_key_reused"
 
 
+class RequestTooLargeError(ApiError):
+    code = "request_too_large"
+    status_code = HTTPStatus.REQUEST_ENTITY_TOO_LARGE
+
+
+class InternalError(ApiError):
+    code = "internal_error"
+    status_code = HTTPStatus.INTERNAL_SERVER_ERROR
+
+
 class ServiceUnavailableError(ApiError):
     code = "service_unavailable"
     status_code = HTTPStatus.SERVICE_UNAVAILABLE

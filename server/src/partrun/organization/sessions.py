@@ -7,6 +7,7 @@ import jwt
 from sqlalchemy import delete, select
 from sqlalchemy.orm import Session, joinedload
 
+from partrun.core.audit_actor import build_actor_assignment
 from partrun.core.settings import Settings
 from partrun.organization.errors import BusinessUnitInactiveError, UnauthenticatedError, UserInactiveError
 from partrun.organization.models import Store, User, UserSession
@@ -18,6 +19,8 @@ TOKEN_ALGORITHM = "HS256"
 USER_PROFILE_QUERY = select(User).options(
     joinedload(User.business_unit, innerjoin=True), joinedload(User.home_store).joinedload(Store.site)
 )
+# Authentication also sets the audit actor, which therefore costs no additional round trip.
+SESSION_USER_QUERY = USER_PROFILE_QUERY.join(UserSession).add_columns(build_actor_assignment(User.id))
 
 
 def _load_signing_key(settings: Settings) -> jwt.Key:
@@ -52,7 +55,7 @@ def decode_session_token(settings: Settings, token: str) -> UUID:
 
 
 def get_session_user(db_session: Session, session_id: UUID) -> User:
-    user = db_session.scalar(USER_PROFILE_QUERY.join(UserSession).where(UserSession.id == session_id))
+    user = db_session.scalar(SESSION_USER_QUERY.where(UserSession.id == session_id))
     if user is None:
         raise UnauthenticatedError("The bearer token is revoked")
     require_active_user(user)

@@ -23,7 +23,17 @@ def is_orderable_store(user: User) -> ColumnElement[bool]:
 def list_stores(
     db_session: Session, *, user: User, filters: StoreFilters, page: PageRequest
 ) -> RowPage[Store]:
-    statement = STORE_QUERY.where(IS_ACTIVE_STORE, is_in_scope(Site.business_unit_id, user))
+    return paginate_stores(db_session, IS_ACTIVE_STORE, user=user, filters=filters, page=page)
+
+
+def paginate_stores(
+    db_session: Session,
+    *conditions: ColumnElement[bool],
+    user: User,
+    filters: StoreFilters,
+    page: PageRequest,
+) -> RowPage[Store]:
+    statement = STORE_QUERY.where(*conditions, is_in_scope(Site.business_unit_id, user))
     if filters.business_unit_id:
         statement = statement.where(Site.business_unit_id == filters.business_unit_id)
     if filters.q:

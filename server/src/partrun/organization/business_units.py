@@ -1,0 +1,24 @@
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from partrun.core.errors import NotFoundError
+from partrun.organization.models import BusinessUnit, Site, User
+from partrun.organization.scope import is_in_scope
+
+
+def get_visible_business_unit(db_session: Session, *, business_unit_id: UUID, user: User) -> BusinessUnit:
+    business_unit = db_session.scalar(
+        select(BusinessUnit).where(BusinessUnit.id == business_unit_id, is_in_scope(BusinessUnit.id, user))
+    )
+    if business_unit is None:
+        raise NotFoundError(f"business_unit_id={business_unit_id} not found")
+    return business_unit
+
+
+def get_visible_site(db_session: Session, *, site_id: UUID, user: User) -> Site:
+    site = db_session.scalar(select(Site).where(Site.id == site_id, is_in_scope(Site.business_unit_id, user)))
+    if site is None:
+        raise NotFoundError(f"site_id={site_id} not found")
+    return site
