@@ -4,7 +4,7 @@ import re
 from collections.abc import Iterable
 from functools import lru_cache
 
-from partrun.search.tokenizer import normalize_part_number, split_compounds
+from partrun.search.tokenizer import UNIT_SPELLINGS, normalize_part_number, split_compounds
 
 PART_NUMBER_MARKER = "#"
 NAME_WORD_MARKER = "="
@@ -14,7 +14,7 @@ MANUFACTURER_PREFIX_MARKER = "~"
 WORD_MARKER = ""
 
 MIN_MANUFACTURER_PREFIX_LENGTH = 3
-NUMBER_WITH_UNIT = re.compile(r"((\d[\d./+x]*)[a-z]+?)(?:ac|dc)?")
+NUMBER_WITH_UNIT = re.compile(rf"((\d[\d./+x]*)(?:{'|'.join(UNIT_SPELLINGS)}))(?:ac|dc)?")
 
 
 @lru_cache(maxsize=1024)

@@ -4,10 +4,11 @@ import re
 import unicodedata
 
 MAX_WORD_LENGTH = 40
+MAX_PART_NUMBER_LENGTH = 200
 
 UNIT_SPELLINGS = {
     "": ("in", "inch", "inches", "po", "pouce", "pouces", "pulg", "pulgada", "pulgadas"),
-    "a": ("amp", "amps"),
+    "a": ("a", "amp", "amps"),
     "ft": ("ft", "foot", "feet"),
     "hp": ("hp",),
     "mm": ("mm",),
@@ -28,7 +29,6 @@ UNIT_AFTER_NUMBER = re.compile(rf"(\d)[ -]?({'|'.join(UNITS_BY_SPELLING)})(?![\w
 # Applied in order, after the unit is attached to its number.
 NUMBER_REPLACEMENTS = [
     (re.compile(r"(\d)(?:\"|'')"), r"\1"),  # 20" -> 20
-    (re.compile(r"(\d) a(?=\s*(?:[,;)]|$))"), r"\1a"),  # 20 a -> 20a
     (re.compile(r"(\d),(?=\d\d?(?![\d/]))"), r"\1."),  # 1,5 -> 1.5
     (re.compile(r"(\d)\s*x\s*(?=\d|$)"), r"\1x"),  # 20 x 25 -> 20x25
     (re.compile(r"(?<![\d/.])(\d)[ -](?=\d\d?/(?:2|4|8|16|32)(?!\d))"), r"\1+"),  # 1-1/2 -> 1+1/2
@@ -48,7 +48,7 @@ def fold_text(text: str) -> str:
 
 def normalize_part_number(part_number: str) -> str:
     """Keep only the folded letters and digits: "6203-2RS" becomes "62032rs"."""
-    return NON_ALPHANUMERIC.sub("", fold_text(part_number))
+    return NON_ALPHANUMERIC.sub("", fold_text(part_number))[:MAX_PART_NUMBER_LENGTH]
 
 
 def split_compounds(text: str) -> list[list[str]]:

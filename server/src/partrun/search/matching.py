@@ -1,0 +1,90 @@
+"""Translation of a query's text into one match condition for each ranking tier."""
+
+from collections.abc import Iterable, Sequence
+
+from sqlalchemy import ColumnElement, cast
+from sqlalchemy.dialects.postgresql import TSQUERY
+
+from partrun.search.lexemes import (
+    MANUFACTURER_PREFIX_MARKER,
+    NAME_PREFIX_MARKER,
+    NAME_WORD_MARKER,
+    PART_NUMBER_MARKER,
+    WORD_MARKER,
+)
+from partrun.search.models import SearchDocument
+from partrun.search.tokenizer import normalize_part_number, split_compounds
+
+# The trigram index cannot serve a shorter substring.
+MIN_PARTIAL_PART_NUMBER_LENGTH = 3
+MIN_SINGULAR_LENGTH = 3
+# Pairs of singular and plural endings in English, French and Spanish.
+PLURAL_ENDINGS = [("", "s"), ("", "es"), ("y", "ies"), ("u", "ux"), ("z", "ces"), ("f", "ves"), ("fe", "ves")]
+STOP_WORDS = {"and", "for", "of", "the", "with", "avec", "de", "du", "et", "pour", "del", "para"}
+
+
+def get_singular_forms(word: str) -> set[str]:
+    forms = {
+        word.removesuffix(plural) + singular for singular, plural in PLURAL_ENDINGS if word.endswith(plural)
+    }
+    return {form for form in forms if len(form) >= MIN_SINGULAR_LENGTH}
+
+
+def get_inflections(word: str) -> set[str]:
+    """Return `word` with its possible singular and plural forms."""
+    if not word.isalpha() or len(word) < MIN_SINGULAR_LENGTH:
+        return {word}
+    plural_forms = {
+        word.removesuffix(singular) + plural for singular, plural in PLURAL_ENDINGS if word.endswith(singular)
+    }
+    return {word} | plural_forms | get_singular_forms(word)
+
+
+def _join_operands(operator: str, operands: Iterable[str]) -> str:
+    return f"({operator.join(operands)})"
+
+
+def _match_tsquery(tsquery: str) -> ColumnElement[bool]:
+    return SearchDocument.lexemes.bool_op("@@")(cast(tsquery, TSQUERY))
+
+
+def _match_compounds(
+    compounds: Sequence[Sequence[str]], *, word_marker: str, prefix_markers: Sequence[str] = ()
+) -> ColumnElement[bool]:
+    """Require each compound, as separate words or as one. Words contain no tsquery syntax."""
+
+    def format_word(word: str) -> str:
+        lexemes = [word_marker + inflection for inflection in get_inflections(word)]
+        lexemes += [marker + word for marker in prefix_markers]
+        return _join_operands("|", (f"'{lexeme}'" for lexeme in lexemes))
+
+    def format_compound(words: Sequence[str]) -> str:
+        if len(words) == 1:
+            return format_word(words[0])
+        return _join_operands(
+            "|", [_join_operands("&", map(format_word, words)), format_word("".join(words))]
+        )
+
+    return _match_tsquery(_join_operands("&", map(format_compound, compounds)))
+
+
+def create_tier_conditions(text: str) -> list[ColumnElement[bool]]:
+    """Return the conditions that match `text`, best tier first. Text without a word has none."""
+    compounds = split_compounds(text)
+    if not compounds:
+        return []
+    part_number = normalize_part_number(text)
+    keywords = [compound for compound in compounds if "".join(compound) not in STOP_WORDS] or compounds
+
+    exact_part_number = _match_tsquery(f"'{PART_NUMBER_MARKER}{part_number}'")
+    whole_name_words = _match_compounds(compounds, word_marker=NAME_WORD_MARKER)
+    partial_part_number = SearchDocument.part_numbers.like(f"%{part_number}%")
+    name_prefixes = _match_compounds(
+        compounds, word_marker=NAME_WORD_MARKER, prefix_markers=[NAME_PREFIX_MARKER]
+    )
+    any_field = _match_compounds(
+        keywords, word_marker=WORD_MARKER, prefix_markers=[NAME_PREFIX_MARKER, MANUFACTURER_PREFIX_MARKER]
+    )
+    if len(part_number) < MIN_PARTIAL_PART_NUMBER_LENGTH:
+        return [exact_part_number, whole_name_words, name_prefixes, any_field]
+    return [exact_part_number, whole_name_words, partial_part_number, name_prefixes, any_field]

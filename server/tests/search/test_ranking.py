@@ -1,0 +1,68 @@
+from uuid import uuid4
+
+import pytest
+
+from partrun.core.pagination import encode_cursor
+from partrun.search import ranking
+from tests.order_requests import build_catalog_line, submit_order
+from tests.search.search_requests import search_all_pages, search_names
+
+
+@pytest.fixture
+def ranked_names(create_indexed_item):
+    """Create matches of "6203" in every tier, and return their names in the expected order."""
+    items = [
+        create_indexed_item("Z exact part number", sku="62-03"),
+        create_indexed_item("Y1 name word 6203"),
+        create_indexed_item("Y2 name word 6203"),
+        create_indexed_item("Y3 name word 6203"),
+        create_indexed_item("X partial part number", sku="BRG-6203-2RS"),
+        create_indexed_item("W name prefix 6203zz"),
+        create_indexed_item("V description", description="Replaces 6203"),
+    ]
+    return [item.name for item in items]
+
+
+def test_results_are_ordered_by_tier(technician_client, ranked_names):
+    assert search_names(technician_client, "6203") == ranked_names
+
+
+@pytest.mark.parametrize("limit", [1, 2, 3])
+def test_pages_hold_each_result_once(technician_client, ranked_names, limit):
+    pages = search_all_pages(technician_client, "6203", limit=limit)
+
+    assert [item["name"] for page in pages for item in page["items"]] == ranked_names
+
+
+@pytest.mark.parametrize("scan_row_count", [1, 100])
+def test_common_query_has_the_same_order(technician_client, ranked_names, monkeypatch, scan_row_count):
+    monkeypatch.setattr(ranking, "COMMON_MATCH_COUNT", 2)
+    monkeypatch.setattr(ranking, "RANK_SCAN_ROW_COUNT", scan_row_count)
+
+    pages = search_all_pages(technician_client, "6203", limit=2)
+
+    assert [item["name"] for page in pages for item in page["items"]] == ranked_names
+
+
+def test_empty_query_lists_the_catalog_by_name(technician_client, ranked_names):
+    pages = search_all_pages(technician_client, "", limit=3)
+
+    assert [item["name"] for page in pages for item in page["items"]] == sorted(ranked_names)
+
+
+def test_ordered_item_ranks_first_in_its_tier(technician_client, create_indexed_item, store):
+    create_indexed_item("Filter, bag")
+    pleated_filter = create_indexed_item("Filter, pleated")
+
+    submit_order(technician_client, store, [build_catalog_line(pleated_filter)])
+
+    assert search_names(technician_client, "filter") == ["Filter, pleated", "Filter, bag"]
+
+
+@pytest.mark.parametrize("position", [[-1, 0, "a"], [0, -(10**30), "a"], [0, 0, "\x00"]])
+def test_invalid_cursor_is_refused(technician_client, position):
+    cursor = encode_cursor([{"after": [*position, uuid4()]}])
+
+    response = technician_client.get("/items", params={"q": "filter", "cursor": cursor})
+
+    assert response.json()["code"] == "invalid_request"
