@@ -4,6 +4,7 @@ from contextlib import aclosing, asynccontextmanager
 
 import httpx2
 from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
 from fastapi.staticfiles import StaticFiles
 
 from partrun.api import create_api
@@ -24,6 +25,7 @@ def create_app(runtime: Runtime, *, work_order_transport: httpx2.AsyncBaseTransp
                 yield
 
     app = create_api(manage_resources)
+    app.add_middleware(GZipMiddleware, minimum_size=1000, compresslevel=3)
     app.state.runtime = runtime
     app.state.database_semaphore = asyncio.Semaphore(settings.database_pool_size)
 

@@ -13,6 +13,7 @@ from partrun.orders.schemas import OrderRequest
 from partrun.orders.transitions import transition_order
 from partrun.organization.models import User
 from partrun.organization.stores import get_orderable_stores
+from partrun.search.indexing import increment_order_counts
 from partrun.stock.ledger import lock_stock_levels
 from partrun.stock.models import StockKey
 from partrun.work_orders.schemas import WorkOrderCheck
@@ -40,6 +41,7 @@ def submit_order(
     lines = create_priced_lines(db_session, request.lines, user=user, stores=stores, levels=levels)
     require_unchanged_prices(lines, request.lines)
     reserve_lines(lines, levels)
+    increment_order_counts(db_session, {line.item.id for line in lines if line.item})
 
     submitted_at = get_current_time()
     order = Order(
