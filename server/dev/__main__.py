@@ -12,6 +12,7 @@ from dev import settings
 from dev.app import create_dev_app
 from dev.databases import create_database_if_missing, drop_database
 from dev.mock_work_orders import create_mock_work_order_app
+from dev.seed.steps import seed_database_if_empty
 from partrun.api import create_api
 from partrun.core.migration import migrate_database
 from partrun.core.runtime import create_runtime
@@ -22,7 +23,7 @@ cli = typer.Typer(pretty_exceptions_enable=False)
 
 @cli.command("prepare")
 def prepare_database(reset: bool = False) -> None:
-    """Create and migrate the dev database. With --reset, drop it first."""
+    """Create, migrate and seed the dev database. With --reset, drop it first."""
     try:
         redis.Redis.from_url(settings.REDIS_URL, socket_connect_timeout=5).ping()
     except redis.RedisError:
@@ -37,6 +38,7 @@ def prepare_database(reset: bool = False) -> None:
             f"PARTRUN_DATABASE_URL to a role with CREATEDB ({str(error).splitlines()[0]})."
         ) from None
     migrate_database(settings.DATABASE_URL)
+    seed_database_if_empty(create_runtime(settings.create_dev_settings()))
 
 
 @cli.command("api")
