@@ -12,20 +12,22 @@ from sqlalchemy import make_url
 from dev.settings import DATABASE_URL, REDIS_URL
 from partrun.core.migration import migrate_database
 
+EMPTY_TEMPLATE_NAME = "template0"
 
-def _execute_database_command(command: sql.SQL, database_url: str) -> None:
+
+def _execute_database_command(command: sql.SQL, database_url: str, *identifiers: str) -> None:
     url = make_url(database_url)
     maintenance_url = url.set(drivername="postgresql", database="postgres").render_as_string(
         hide_password=False
     )
     with psycopg.connect(maintenance_url, autocommit=True, connect_timeout=5) as connection:
-        connection.execute(command.format(sql.Identifier(str(url.database))))
+        connection.execute(command.format(*map(sql.Identifier, [str(url.database), *identifiers])))
 
 
-def create_database_if_missing(database_url: str) -> None:
+def create_database_if_missing(database_url: str, *, template_name: str = EMPTY_TEMPLATE_NAME) -> None:
     with suppress(psycopg.errors.DuplicateDatabase):
         _execute_database_command(
-            sql.SQL("CREATE DATABASE {} TEMPLATE template0 ENCODING 'UTF8'"), database_url
+            sql.SQL("CREATE DATABASE {} TEMPLATE {} ENCODING 'UTF8'"), database_url, template_name
         )
 
 
@@ -40,11 +42,11 @@ def delete_redis_namespace(namespace: str) -> None:
 
 
 @contextmanager
-def create_temporary_database(name_prefix: str) -> Iterator[str]:
+def create_temporary_database(name_prefix: str, *, template_name: str = EMPTY_TEMPLATE_NAME) -> Iterator[str]:
     """Yield the URL of a new, migrated database on the dev PostgreSQL server, and drop it on exit."""
     url = make_url(DATABASE_URL).set(database=f"{name_prefix}_{uuid4().hex[:8]}")
     database_url = url.render_as_string(hide_password=False)
-    create_database_if_missing(database_url)
+    create_database_if_missing(database_url, template_name=template_name)
     try:
         migrate_database(database_url)
         yield database_url
