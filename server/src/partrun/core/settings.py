@@ -1,10 +1,18 @@
+from enum import StrEnum
 from pathlib import Path
 from typing import Literal
 
-from pydantic import EmailStr, Field, HttpUrl, SecretStr, ValidationError
+from pydantic import EmailStr, Field, HttpUrl, SecretStr, ValidationError, ValidationInfo, field_validator
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 ENVIRONMENT_PREFIX = "PARTRUN_"
+
+
+class WorkOrderSystem(StrEnum):
+    MAXIMO = "maximo"
+    MAINTAINX = "maintainx"
+    HTTP = "http"
+    NONE = "none"
 
 
 class Settings(BaseSettings):
@@ -39,9 +47,17 @@ class Settings(BaseSettings):
     oidc_trust_emails: bool = False
     sso_redirect_uris: tuple[str, ...] = ("partrun://sso",)
 
-    work_order_system: Literal["maximo"]
-    work_order_url: HttpUrl
-    work_order_api_key: SecretStr
+    work_order_system: WorkOrderSystem
+    work_order_url: HttpUrl | None = None
+    work_order_api_key: SecretStr | None = None
+
+    @field_validator("work_order_url", "work_order_api_key")
+    @classmethod
+    def require_work_order_setting(cls, value: object, info: ValidationInfo) -> object:
+        system = info.data.get("work_order_system")
+        if value is None and system != WorkOrderSystem.NONE:
+            raise ValueError(f"required unless {ENVIRONMENT_PREFIX}WORK_ORDER_SYSTEM=none")
+        return value
 
 
 def load_settings() -> Settings:

@@ -1,8 +1,11 @@
 """Adapter for the IBM Maximo REST API."""
 
+import json
+
 import httpx2
 from pydantic import BaseModel
 
+from partrun.work_orders.adapter import WorkOrderLookup
 from partrun.work_orders.schemas import WorkOrderCheck, WorkOrderStatus
 
 # Keys are Maximo's internal values, to which it resolves a customer's status synonyms.
@@ -26,15 +29,15 @@ class MaximoCollection(BaseModel):
     member: list[MaximoWorkOrder]
 
 
-async def fetch_work_order(
-    http_client: httpx2.AsyncClient, *, api_key: str, work_order_no: str, external_site_id: str | None
-) -> WorkOrderCheck:
+async def fetch_work_order(http_client: httpx2.AsyncClient, lookup: WorkOrderLookup) -> WorkOrderCheck:
+    work_order_no = lookup.work_order_no
     condition = f'wonum="{work_order_no}"'
-    if external_site_id:
-        condition += f' and siteid="{external_site_id}"'
+    if lookup.external_site_id:
+        # An OSLC string escapes quotes and backslashes as JSON does.
+        condition += f" and siteid={json.dumps(lookup.external_site_id, ensure_ascii=False)}"
     response = await http_client.get(
         "/maximo/api/os/mxapiwodetail",
-        headers={"apikey": api_key},
+        headers={"apikey": lookup.api_key},
         params={
             "lean": 1,
             "internalvalues": 1,

@@ -17,6 +17,8 @@ class WorkOrderStatus(StrEnum):
     UNKNOWN = "unknown"
     # The work order system gave no usable response.
     PENDING = "pending"
+    # The organization has no work order system, so only the format was checked.
+    UNCHECKED = "unchecked"
 
 
 class WorkOrderCheckRequest(ApiModel):
@@ -30,3 +32,7 @@ class WorkOrderCheck(ApiModel):
     work_order_no: str
     status: WorkOrderStatus
     description: str | None = None
+
+    @property
+    def is_accepted(self) -> bool:
+        return self.status in (WorkOrderStatus.OPEN, WorkOrderStatus.UNCHECKED)

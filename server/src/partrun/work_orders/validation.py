@@ -45,8 +45,9 @@ CurrentWorkOrderValidator = Annotated[WorkOrderValidator, Depends()]
 
 
 def require_open_work_order(check: WorkOrderCheck) -> None:
-    if error_class := ERROR_BY_STATUS.get(check.status):
-        raise error_class(
+    """Raise unless the work order is open, or there is no system to check it in."""
+    if not check.is_accepted:
+        raise ERROR_BY_STATUS[check.status](
             f"work_order_no={check.work_order_no} has status={check.status}",
             work_order_no=check.work_order_no,
         )
