@@ -101,8 +101,10 @@ def smtp_server(settings):
 
 
 @pytest.fixture
-def work_order_outage(mock_work_order_app, monkeypatch):
-    monkeypatch.setattr(mock_work_order_app.state, "is_available", False)
+def work_order_outage(mock_work_order_app):
+    mock_work_order_app.state.is_available = False
+    yield
+    mock_work_order_app.state.is_available = True
 
 
 @pytest.fixture
