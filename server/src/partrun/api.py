@@ -13,10 +13,13 @@ from partrun.core.logs import RequestLogMiddleware
 from partrun.dashboard.router import router as dashboard_router
 from partrun.notifications.router import router as notifications_router
 from partrun.orders.approval_router import router as approval_router
+from partrun.orders.line_closing_router import router as line_closing_router
 from partrun.orders.router import router as orders_router
 from partrun.organization.router import router as organization_router
+from partrun.replenishment.router import router as replenishment_router
 from partrun.search.router import router as search_router
 from partrun.stock.router import router as stock_router
+from partrun.storeroom.router import router as storeroom_router
 from partrun.work_orders.router import router as work_orders_router
 
 ROUTERS = [
@@ -25,10 +28,13 @@ ROUTERS = [
     dashboard_router,
     notifications_router,
     health_router,
+    line_closing_router,
     orders_router,
     organization_router,
+    replenishment_router,
     search_router,
     stock_router,
+    storeroom_router,
     work_orders_router,
 ]
 

@@ -18,3 +18,7 @@ class SelfApprovalError(ApiError):
 
 class QtyExceedsOutstandingError(ApiError):
     code = "qty_exceeds_outstanding"
+
+
+class NothingToCloseError(ApiError):
+    code = "nothing_to_close"

@@ -1,6 +1,7 @@
 from sqlalchemy.orm import Session
 
 from partrun.orders.models import Order, OrderAction
+from partrun.orders.receipt_history import list_receipts
 from partrun.orders.schemas import OrderDetails, OrderPermissions, OrderResponse
 from partrun.orders.transitions import can_transition
 from partrun.organization.approvers import has_other_approver
@@ -16,6 +17,7 @@ def _get_permissions(db_session: Session, order: Order, user: User) -> OrderPerm
         can_cancel=is_own_order and can_transition(order, OrderAction.CANCEL),
         can_mark_ordered=user.can_approve and can_transition(order, OrderAction.MARK_ORDERED),
         can_receive=can_transition(order, OrderAction.RECEIVE_PART),
+        can_close_remainder=user.can_approve and can_transition(order, OrderAction.CLOSE_REMAINDER),
     )
 
 
@@ -23,4 +25,8 @@ def create_order_response(db_session: Session, order: Order, user: User) -> Orde
     # The flush assigns ids to new events.
     db_session.flush()
     permissions = _get_permissions(db_session, order, user)
-    return OrderResponse(**dict(OrderDetails.model_validate(order)), permissions=permissions)
+    return OrderResponse(
+        **dict(OrderDetails.model_validate(order)),
+        permissions=permissions,
+        receipts=list_receipts(db_session, order, user),
+    )

@@ -9,7 +9,7 @@ from partrun.core.money import Money, Price
 from partrun.core.schemas import ApiModel, Note, Quantity, Reason, SearchText
 from partrun.orders.models import OrderAction, OrderKind, OrderStatus
 from partrun.organization.schemas import StoreSummary, UserSummary
-from partrun.stock.schemas import LineSource
+from partrun.stock.schemas import ItemResponse, LineSource
 from partrun.work_orders.schemas import WorkOrderNo
 
 MAX_LINE_COUNT = 200
@@ -63,6 +63,10 @@ class RejectionRequest(ApiModel):
     reason: Reason
 
 
+class LineClosingRequest(ApiModel):
+    reason: Reason
+
+
 class ReceiptLineRequest(ApiModel):
     order_line_id: UUID
     qty: Quantity
@@ -105,6 +109,7 @@ class OrderLineResponse(ApiModel):
     qty_delivered: int
     qty_closed: int
     qty_outstanding: int
+    qty_short: int
     po_unit_price: Money
     line_total: Money
     expected_date: date | None
@@ -160,10 +165,38 @@ class OrderPermissions(ApiModel):
     can_cancel: bool
     can_mark_ordered: bool
     can_receive: bool
+    can_close_remainder: bool
+
+
+class ReceiptLineResponse(ApiModel):
+    order_line_id: UUID
+    qty: int
+    reversed_at: datetime | None
+
+
+class ReceiptDetails(ApiModel):
+    id: UUID
+    user: UserSummary
+    created_at: datetime
+    lines: list[ReceiptLineResponse]
+
+
+class ReceiptResponse(ReceiptDetails):
+    is_reversed: bool
+    can_reverse: bool
 
 
 class OrderResponse(OrderDetails):
     permissions: OrderPermissions
+    receipts: list[ReceiptResponse]
+
+
+class ClosedShortfall(ApiModel):
+    """The app adds qty of item to the cart, from the first source that covers it."""
+
+    order: OrderResponse
+    item: ItemResponse
+    qty: int
 
 
 class RecentWorkOrder(ApiModel):

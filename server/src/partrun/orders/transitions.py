@@ -5,13 +5,21 @@ from typing import NamedTuple
 
 from partrun.core.models import get_current_time
 from partrun.orders.errors import OrderStatusConflictError
-from partrun.orders.models import RECEIVABLE_STATUSES, Order, OrderAction, OrderEvent, OrderStatus
+from partrun.orders.models import (
+    OPEN_STATUSES,
+    RECEIVABLE_STATUSES,
+    Order,
+    OrderAction,
+    OrderEvent,
+    OrderStatus,
+)
 from partrun.organization.models import User
 
 
 class Transition(NamedTuple):
     from_statuses: Collection[OrderStatus]
-    to_status: OrderStatus
+    # None when the quantities of the lines determine the status.
+    to_status: OrderStatus | None
 
 
 TRANSITIONS = {
@@ -24,6 +32,9 @@ TRANSITIONS = {
     OrderAction.MARK_ORDERED: Transition([OrderStatus.APPROVED], OrderStatus.ORDERED),
     OrderAction.RECEIVE_PART: Transition(RECEIVABLE_STATUSES, OrderStatus.PARTIALLY_DELIVERED),
     OrderAction.RECEIVE_ALL: Transition(RECEIVABLE_STATUSES, OrderStatus.DELIVERED),
+    OrderAction.REVERSE_RECEIPT: Transition([OrderStatus.PARTIALLY_DELIVERED, OrderStatus.DELIVERED], None),
+    OrderAction.CLOSE_REMAINDER: Transition(RECEIVABLE_STATUSES, None),
+    OrderAction.CLOSE_SHORTFALL: Transition(OPEN_STATUSES, None),
 }
 
 
@@ -41,20 +52,29 @@ def require_transition(order: Order, action: OrderAction) -> None:
         )
 
 
+def _derive_status(order: Order) -> OrderStatus:
+    if not any(line.qty_outstanding for line in order.lines):
+        return OrderStatus.DELIVERED if order.qty_delivered else OrderStatus.CANCELLED
+    if order.qty_delivered:
+        return OrderStatus.PARTIALLY_DELIVERED
+    if order.ordered_at:
+        return OrderStatus.ORDERED
+    return OrderStatus.APPROVED if order.approved_at else OrderStatus.PENDING_APPROVAL
+
+
 def transition_order(
     order: Order, action: OrderAction, *, actor: User | None, qty: int | None = None, note: str | None = None
 ) -> None:
     """Apply `action` to a locked order and append its timeline event. `actor=None` is the system."""
     require_transition(order, action)
     now = get_current_time()
-    order.status = TRANSITIONS[action].to_status
+    order.status = TRANSITIONS[action].to_status or _derive_status(order)
     order.events.append(OrderEvent(action=action, actor=actor, qty=qty, note=note, created_at=now))
 
     match order.status:
-        case OrderStatus.APPROVED:
+        case OrderStatus.APPROVED if order.approved_at is None:
             order.approver = actor
             order.approved_at = now
-        case OrderStatus.ORDERED:
+        case OrderStatus.ORDERED if order.ordered_at is None:
             order.ordered_at = now
-        case OrderStatus.DELIVERED:
-            order.delivered_at = now
+    order.delivered_at = now if order.status == OrderStatus.DELIVERED else None

@@ -4,7 +4,7 @@ from collections.abc import Collection
 from decimal import Decimal
 from uuid import UUID, uuid4
 
-from sqlalchemy import select, tuple_
+from sqlalchemy import ARRAY, Uuid, func, literal, select, tuple_
 from sqlalchemy.orm import Session
 
 from partrun.core.money import round_unit_price
@@ -17,9 +17,14 @@ def lock_stock_levels(db_session: Session, keys: Collection[StockKey]) -> dict[S
     """Lock the levels in primary key order to prevent deadlocks. Call it once per transaction."""
     if not keys:
         return {}
+    # Two array parameters, unlike a list of tuples, have no limit on the number of keys.
+    key_rows = select(
+        func.unnest(literal([key.item_id for key in keys], ARRAY(Uuid))),
+        func.unnest(literal([key.store_id for key in keys], ARRAY(Uuid))),
+    )
     statement = (
         select(StockLevel)
-        .where(tuple_(StockLevel.item_id, StockLevel.store_id).in_(keys))
+        .where(tuple_(StockLevel.item_id, StockLevel.store_id).in_(key_rows))
         .order_by(StockLevel.item_id, StockLevel.store_id)
         .with_for_update(key_share=True)
         .execution_options(populate_existing=True)

@@ -114,6 +114,12 @@ class StockMovement(Base):
         Index(None, "store_id", "created_at", "id"),
         Index(None, "item_id", "store_id", "occurred_at"),
         Index(None, "store_id", "occurred_at"),
+        Index(
+            "ix_stock_movements_flagged",
+            "store_id",
+            "created_at",
+            postgresql_where=text("work_order_status IN ('closed', 'pending')"),
+        ),
         Index(None, "parent_movement_id", postgresql_where=text("parent_movement_id IS NOT NULL")),
         Index(
             None,
@@ -134,7 +140,7 @@ class StockMovement(Base):
     user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
     work_order_no: Mapped[str | None] = mapped_column(index=True)
     work_order_description: Mapped[str | None]
-    # The result of a direct issue's work order check. Any status other than open flags the issue.
+    # The result of a direct issue's work order check. The statuses closed and pending flag the issue.
     work_order_status: Mapped[WorkOrderStatus | None]
     order_line_id: Mapped[UUID | None] = mapped_column(ForeignKey("order_lines.id"))
     # The transfer_out of a transfer_in, or the count that an offset corrects. They are reversed together.

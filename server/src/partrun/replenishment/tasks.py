@@ -1,0 +1,64 @@
+"""The daily low-stock entry in approvers' inboxes."""
+
+from datetime import date, timedelta
+from zoneinfo import ZoneInfo
+
+from sqlalchemy import select
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import Session
+
+from partrun.core.background import register_task
+from partrun.core.models import get_current_time
+from partrun.core.runtime import Runtime
+from partrun.notifications.contents import LowStockContent
+from partrun.notifications.inbox import add_inbox_entries
+from partrun.organization.approvers import select_approvers
+from partrun.organization.models import BusinessUnit, Site
+from partrun.replenishment.models import LowStockCheck
+from partrun.replenishment.suggestions import list_due_stores
+
+NOTICE_LOCAL_HOUR = 6
+
+
+def _claim_daily_check(db_session: Session, business_unit: BusinessUnit, local_date: date) -> bool:
+    """Return True for exactly one transaction per business unit and `local_date`."""
+    claimed_date = db_session.scalar(
+        insert(LowStockCheck)
+        .values(business_unit_id=business_unit.id, local_date=local_date)
+        .on_conflict_do_update(
+            index_elements=[LowStockCheck.business_unit_id],
+            set_={"local_date": local_date},
+            where=LowStockCheck.local_date < local_date,
+        )
+        .returning(LowStockCheck.local_date)
+    )
+    return claimed_date is not None
+
+
+def _notify_approvers(db_session: Session, business_unit: BusinessUnit) -> None:
+    due_stores = list_due_stores(db_session, Site.business_unit_id == business_unit.id)
+    if not due_stores:
+        return
+    only_store = due_stores[0].store if len(due_stores) == 1 else None
+    content = LowStockContent(
+        item_count=sum(due_store.item_count for due_store in due_stores),
+        store_id=only_store.id if only_store else None,
+        store_name=only_store.name if only_store else None,
+    )
+    approvers = db_session.scalars(select_approvers(business_unit.id)).all()
+    # Administrators of ancestor units are notified only for a unit with no approver of its own.
+    own_approvers = [approver for approver in approvers if approver.business_unit_id == business_unit.id]
+    add_inbox_entries(db_session, own_approvers or approvers, content)
+
+
+@register_task(interval=timedelta(minutes=15))
+def send_low_stock_notices(runtime: Runtime) -> None:
+    with runtime.session_factory() as db_session:
+        business_units = db_session.scalars(select(BusinessUnit).where(BusinessUnit.active)).all()
+    for business_unit in business_units:
+        local_time = get_current_time().astimezone(ZoneInfo(business_unit.time_zone))
+        if local_time.hour < NOTICE_LOCAL_HOUR:
+            continue
+        with runtime.session_factory.begin() as db_session:
+            if _claim_daily_check(db_session, business_unit, local_time.date()):
+                _notify_approvers(db_session, business_unit)

@@ -1,0 +1,69 @@
+"""Resolution of a scanned or typed code to an item."""
+
+import re
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, func, literal, literal_column, select
+from sqlalchemy.orm import Session
+
+from partrun.catalog.items import ITEM_QUERY, get_visible_item
+from partrun.catalog.models import Item
+from partrun.core.errors import ForbiddenError
+from partrun.organization.models import User
+from partrun.organization.scope import is_in_scope
+from partrun.search.indexing import index_items
+from partrun.storeroom.errors import ItemCodeAmbiguousError, ItemCodeInUseError, ItemCodeUnknownError
+
+LABEL_CODE_PREFIX = "partrun://items/"
+LABEL_CODE_PATTERN = re.compile(
+    re.escape(LABEL_CODE_PREFIX) + r"([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})", re.IGNORECASE
+)
+GTIN_PATTERN = re.compile(r"[0-9]{8}|[0-9]{12,14}")
+# The expression of the index ix_items_currency_barcode. The lengths of a GTIN differ only in leading zeros.
+UNPADDED_BARCODE: ColumnElement[str] = func.ltrim(Item.barcode, literal_column("'0'"))
+
+
+def create_label_code(item_id: UUID) -> str:
+    """Return the content of a label's QR code, which stays valid when the SKU or the bin changes."""
+    return f"{LABEL_CODE_PREFIX}{item_id}"
+
+
+def _list_match_conditions(code: str) -> list[ColumnElement[bool]]:
+    """List the interpretations of `code` in order of precedence."""
+    if label_match := LABEL_CODE_PATTERN.fullmatch(code):
+        return [Item.id == UUID(label_match[1])]
+    matches_barcode = code.lstrip("0") == UNPADDED_BARCODE
+    if not GTIN_PATTERN.fullmatch(code):
+        matches_barcode &= Item.barcode == code
+    return [func.lower(Item.sku) == func.lower(code), matches_barcode]
+
+
+def find_items_by_code(db_session: Session, *, code: str, currency: str) -> list[Item]:
+    """Return at most two matches. An archived item matches only when no other item does."""
+    for condition in _list_match_conditions(code):
+        statement = ITEM_QUERY.where(Item.currency == currency, condition).order_by(Item.archived, Item.sku)
+        if items := db_session.scalars(statement.limit(2)).all():
+            return [item for item in items if item.archived == items[0].archived]
+    return []
+
+
+def look_up_item(db_session: Session, *, code: str, currency: str) -> Item:
+    items = find_items_by_code(db_session, code=code, currency=currency)
+    if not items:
+        raise ItemCodeUnknownError(f"code={code!r} matches no item in the {currency} catalog", item_code=code)
+    if len(items) > 1:
+        skus = ", ".join(item.sku for item in items)
+        raise ItemCodeAmbiguousError(f"code={code!r} is the barcode of several items: {skus}", skus=skus)
+    return items[0]
+
+
+def attach_item_code(db_session: Session, *, item_id: UUID, code: str, admin: User) -> Item:
+    item = get_visible_item(db_session, item_id=item_id, user=admin)
+    if not db_session.scalar(select(is_in_scope(literal(item.owner_business_unit_id), admin))):
+        raise ForbiddenError(f"owner_business_unit_id={item.owner_business_unit_id} is outside the scope")
+    for match in find_items_by_code(db_session, code=code, currency=item.currency):
+        if match.id != item.id and not match.archived:
+            raise ItemCodeInUseError(f"code={code!r} identifies item_id={match.id}", name=match.name)
+    item.barcode = code
+    index_items(db_session, [item.id])
+    return item

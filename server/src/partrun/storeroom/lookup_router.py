@@ -1,0 +1,36 @@
+from typing import Annotated
+from uuid import UUID
+
+from fastapi import APIRouter, Query
+
+from partrun.core.database import DatabaseSession
+from partrun.organization.dependencies import CurrentAdmin, CurrentUser
+from partrun.organization.stores import get_visible_store
+from partrun.stock.schemas import ItemResponse
+from partrun.stock.sourcing import create_item_response
+from partrun.storeroom import lookup
+from partrun.storeroom.access import get_store_currency
+from partrun.storeroom.schemas import ItemCodeRequest, ItemLookupQuery
+
+router = APIRouter()
+
+
+@router.get("/items/lookup")
+def look_up_item(
+    query: Annotated[ItemLookupQuery, Query()], db_session: DatabaseSession, user: CurrentUser
+) -> ItemResponse:
+    currency = user.business_unit.currency
+    if query.store_id:
+        store = get_visible_store(db_session, store_id=query.store_id, user=user)
+        currency = get_store_currency(db_session, store)
+    item = lookup.look_up_item(db_session, code=query.code, currency=currency)
+    return create_item_response(db_session, item, user=user)
+
+
+@router.put("/admin/items/{item_id}/barcode")
+def attach_item_code(
+    item_id: UUID, body: ItemCodeRequest, db_session: DatabaseSession, admin: CurrentAdmin
+) -> ItemResponse:
+    """Replaces the item's barcode."""
+    item = lookup.attach_item_code(db_session, item_id=item_id, code=body.code, admin=admin)
+    return create_item_response(db_session, item, user=admin)

@@ -1,0 +1,102 @@
+"""A work order's parts across orders and stock, within a user's scope."""
+
+from decimal import Decimal
+from uuid import UUID
+
+from sqlalchemy import func, select
+from sqlalchemy.orm import Session
+
+from partrun.catalog.models import Item
+from partrun.core.errors import NotFoundError
+from partrun.core.money import round_total
+from partrun.orders.costs import WorkOrderKey, select_charges
+from partrun.orders.models import Order, OrderStatus
+from partrun.orders.queries import ORDER_DETAILS_QUERY, is_visible_order
+from partrun.organization.models import BusinessUnit, User
+from partrun.organization.scope import is_in_scope
+from partrun.stock.models import IS_EFFECTIVE_MOVEMENT, StockMovement
+from partrun.storeroom.history import IS_FLAGGED_ISSUE
+from partrun.storeroom.returns import is_order_for_work_order, is_work_order_movement, list_returnable_items
+from partrun.storeroom.work_order_schemas import WorkOrderLine, WorkOrderResponse, WorkOrderStockItem
+
+WITHDRAWN_STATUSES = (OrderStatus.REJECTED, OrderStatus.CANCELLED)
+
+
+def get_visible_work_order_key(
+    db_session: Session, *, work_order_no: str, business_unit_id: UUID | None, user: User
+) -> WorkOrderKey:
+    key = WorkOrderKey(business_unit_id or user.business_unit_id, work_order_no)
+    statement = select(BusinessUnit.id).where(
+        BusinessUnit.id == key.business_unit_id, is_in_scope(BusinessUnit.id, user)
+    )
+    if db_session.scalar(statement) is None:
+        raise NotFoundError(f"business_unit_id={business_unit_id} not found")
+    return key
+
+
+def _list_stock_items(db_session: Session, key: WorkOrderKey) -> list[WorkOrderStockItem]:
+    rows = db_session.execute(
+        select(
+            Item,
+            func.sum(func.greatest(-StockMovement.qty_delta, 0)),
+            func.sum(func.greatest(StockMovement.qty_delta, 0)),
+            func.sum(-StockMovement.qty_delta * StockMovement.unit_cost),
+            func.count().filter(IS_FLAGGED_ISSUE) > 0,
+        )
+        .join(StockMovement, StockMovement.item_id == Item.id)
+        .where(is_work_order_movement(key), StockMovement.order_line_id.is_(None), IS_EFFECTIVE_MOVEMENT)
+        .group_by(Item.id)
+        .order_by(Item.name, Item.id)
+    )
+    return [
+        WorkOrderStockItem(
+            item=item, issued_qty=issued_qty, returned_qty=returned_qty, cost=cost, is_flagged=is_flagged
+        )
+        for item, issued_qty, returned_qty, cost, is_flagged in rows
+    ]
+
+
+def _get_visible_cost(db_session: Session, key: WorkOrderKey, visible_order_ids: list[UUID]) -> Decimal:
+    charges = select_charges()
+    cost = db_session.scalar(
+        select(func.sum(charges.c.amount)).where(
+            charges.c.business_unit_id == key.business_unit_id,
+            charges.c.work_order_no == key.work_order_no,
+            charges.c.order_id.is_(None) | charges.c.order_id.in_(visible_order_ids),
+        )
+    )
+    return round_total(cost or Decimal(0))
+
+
+def _get_issue_description(db_session: Session, key: WorkOrderKey) -> str | None:
+    return db_session.scalar(
+        select(StockMovement.work_order_description)
+        .where(is_work_order_movement(key), StockMovement.work_order_description.is_not(None))
+        .order_by(StockMovement.created_at.desc())
+        .limit(1)
+    )
+
+
+def get_work_order(db_session: Session, key: WorkOrderKey, user: User) -> WorkOrderResponse:
+    orders = db_session.scalars(
+        ORDER_DETAILS_QUERY.where(is_order_for_work_order(key), is_visible_order(user)).order_by(
+            Order.created_at.desc()
+        )
+    ).all()
+    lines = [line for order in orders for line in order.lines if line.status not in WITHDRAWN_STATUSES]
+    stock_items = _list_stock_items(db_session, key)
+    outstanding_line_count = sum(line.qty_outstanding > 0 for line in lines)
+    issued_item_count = sum(entry.issued_qty > entry.returned_qty for entry in stock_items)
+    description = next(filter(None, (order.work_order_description for order in orders)), None)
+    return WorkOrderResponse(
+        work_order_no=key.work_order_no,
+        description=description or _get_issue_description(db_session, key),
+        cost=_get_visible_cost(db_session, key, [order.id for order in orders]),
+        currency=db_session.get_one(BusinessUnit, key.business_unit_id).currency,
+        received_part_count=len(lines) - outstanding_line_count + issued_item_count,
+        outstanding_part_count=outstanding_line_count,
+        late_part_count=sum(line.is_late for line in lines),
+        order_lines=[WorkOrderLine.model_validate(line) for line in lines],
+        stock_items=stock_items,
+        returnable_items=list_returnable_items(db_session, key, user),
+    )
