@@ -5,6 +5,7 @@ from importlib.metadata import version
 from fastapi import FastAPI
 from starlette.types import Lifespan
 
+from partrun.administration.router import router as administration_router
 from partrun.auth.router import router as auth_router
 from partrun.core.body_limit import BodyLimitMiddleware
 from partrun.core.error_handlers import create_error_schema, register_error_handlers
@@ -17,15 +18,18 @@ from partrun.orders.line_closing_router import router as line_closing_router
 from partrun.orders.router import router as orders_router
 from partrun.organization.router import router as organization_router
 from partrun.replenishment.router import router as replenishment_router
+from partrun.reports.employee_router import router as employee_report_router
 from partrun.search.router import router as search_router
 from partrun.stock.router import router as stock_router
 from partrun.storeroom.router import router as storeroom_router
 from partrun.work_orders.router import router as work_orders_router
 
 ROUTERS = [
+    administration_router,
     approval_router,
     auth_router,
     dashboard_router,
+    employee_report_router,
     notifications_router,
     health_router,
     line_closing_router,

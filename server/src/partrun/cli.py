@@ -4,6 +4,7 @@ import typer
 import uvicorn
 
 from partrun.app import create_app
+from partrun.core.logs import configure_logging
 from partrun.core.migration import migrate_database
 from partrun.core.runtime import create_runtime
 from partrun.core.settings import load_settings
@@ -24,12 +25,14 @@ def run_migrations() -> None:
 @cli.command("serve")
 def serve_api(host: str = "127.0.0.1", port: int = 8000) -> None:
     """Run one API process."""
+    configure_logging()
     uvicorn.run(
         create_app(create_runtime(load_settings())),
         host=host,
         port=port,
         # URLs can contain single-use codes.
         access_log=False,
+        log_config=None,
         ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
         ws_per_message_deflate=False,
     )
@@ -38,4 +41,5 @@ def serve_api(host: str = "127.0.0.1", port: int = 8000) -> None:
 @cli.command("worker")
 def start_worker() -> None:
     """Run background tasks, including the periodic ones."""
+    configure_logging()
     run_worker(create_runtime(load_settings()))

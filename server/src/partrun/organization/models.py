@@ -4,7 +4,7 @@ from enum import StrEnum
 from uuid import UUID
 from zoneinfo import ZoneInfo
 
-from sqlalchemy import CHAR, CheckConstraint, ForeignKey, Index, Numeric
+from sqlalchemy import CHAR, CheckConstraint, Computed, ForeignKey, Index, Numeric
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from partrun.core.models import Base, CreatedAt, PrimaryKey
@@ -92,6 +92,8 @@ class User(Base):
     __table_args__ = (
         CheckConstraint("email = lower(email)", name="email_lowercase"),
         Index(None, "business_unit_id", "role"),
+        Index(None, "full_name", "id"),
+        Index(None, "search_text", postgresql_using="gin", postgresql_ops={"search_text": "gin_trgm_ops"}),
     )
 
     id: Mapped[PrimaryKey]
@@ -109,6 +111,9 @@ class User(Base):
     notify_push: Mapped[bool] = mapped_column(default=True)
     push_token: Mapped[str | None]
     active: Mapped[bool] = mapped_column(default=True)
+    search_text: Mapped[str] = mapped_column(
+        Computed("fold_text(full_name || ' ' || email || ' ' || employee_id)", persisted=True), deferred=True
+    )
 
     business_unit: Mapped[BusinessUnit] = relationship(lazy="raise_on_sql")
     home_store: Mapped[Store | None] = relationship(lazy="raise_on_sql")
@@ -116,6 +121,10 @@ class User(Base):
     @property
     def can_approve(self) -> bool:
         return self.role in APPROVER_ROLES
+
+    @property
+    def is_invitation_pending(self) -> bool:
+        return self.active and self.password_hash is None and self.auth_uid is None
 
 
 class UserSession(Base):

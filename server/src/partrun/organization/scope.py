@@ -16,7 +16,7 @@ def select_subtree_ids(business_unit_id: UUID) -> Select[UUID]:
     return select(subtree.c.id)
 
 
-def is_in_scope(business_unit_id: SQLColumnExpression[UUID], user: User) -> ColumnElement[bool]:
+def is_in_scope(business_unit_id: SQLColumnExpression[UUID | None], user: User) -> ColumnElement[bool]:
     """Match the user's own business unit and, for an administrator, its descendants."""
     if user.role == Role.ADMIN:
         return business_unit_id.in_(select_subtree_ids(user.business_unit_id))

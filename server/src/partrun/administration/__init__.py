@@ -1,0 +1,1 @@
+"""Management of business units, sites, stores and users, and the audit list."""
