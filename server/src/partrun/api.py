@@ -6,12 +6,17 @@ from fastapi import FastAPI
 from starlette.types import Lifespan
 
 from partrun.administration.router import router as administration_router
+from partrun.auth.access_request_router import router as access_request_router
 from partrun.auth.router import router as auth_router
+from partrun.auth.sso_router import router as sso_router
 from partrun.core.body_limit import BodyLimitMiddleware
 from partrun.core.error_handlers import create_error_schema, register_error_handlers
 from partrun.core.health import router as health_router
 from partrun.core.logs import RequestLogMiddleware
 from partrun.dashboard.router import router as dashboard_router
+from partrun.notifications.links import router as app_link_router
+from partrun.notifications.live_router import router as live_router
+from partrun.notifications.live_router import schema_router as live_schema_router
 from partrun.notifications.router import router as notifications_router
 from partrun.orders.approval_router import router as approval_router
 from partrun.orders.line_closing_router import router as line_closing_router
@@ -25,7 +30,9 @@ from partrun.storeroom.router import router as storeroom_router
 from partrun.work_orders.router import router as work_orders_router
 
 ROUTERS = [
+    access_request_router,
     administration_router,
+    app_link_router,
     approval_router,
     auth_router,
     dashboard_router,
@@ -33,10 +40,12 @@ ROUTERS = [
     notifications_router,
     health_router,
     line_closing_router,
+    live_router,
     orders_router,
     organization_router,
     replenishment_router,
     search_router,
+    sso_router,
     stock_router,
     storeroom_router,
     work_orders_router,
@@ -50,6 +59,7 @@ def create_api(lifespan: Lifespan[FastAPI] | None = None) -> FastAPI:
         version=version("partrun"),
         lifespan=lifespan,
         docs=None,
+        webhooks=live_schema_router,
         responses={"4XX": error_response, "5XX": error_response},
         generate_unique_id_function=lambda route: route.name,
     )

@@ -6,27 +6,50 @@ import httpx2
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 from fastapi.staticfiles import StaticFiles
+from starlette.middleware.sessions import SessionMiddleware
 
 from partrun.api import create_api
+from partrun.auth.openid_client import OpenIdClient
 from partrun.core.background_dispatch import dispatch_committed_messages
 from partrun.core.runtime import Runtime
+from partrun.notifications.broadcaster import run_event_broadcaster
 from partrun.work_orders.client import WorkOrderClient
 
+SSO_COOKIE_MAX_AGE_SECONDS = 30 * 60
 
-def create_app(runtime: Runtime, *, work_order_transport: httpx2.AsyncBaseTransport | None = None) -> FastAPI:
+
+def create_app(
+    runtime: Runtime,
+    *,
+    work_order_transport: httpx2.AsyncBaseTransport | None = None,
+    openid_transport: httpx2.AsyncBaseTransport | None = None,
+) -> FastAPI:
     """Bind the API to its database and external systems."""
     settings = runtime.settings
 
     @asynccontextmanager
     async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
-        async with aclosing(WorkOrderClient(settings, work_order_transport)) as work_order_client:
+        async with (
+            aclosing(WorkOrderClient(settings, work_order_transport)) as work_order_client,
+            run_event_broadcaster(runtime) as event_broadcaster,
+        ):
+            app.state.event_broadcaster = event_broadcaster
             app.state.work_order_client = work_order_client
             with dispatch_committed_messages(runtime):
                 yield
 
     app = create_api(manage_resources)
     app.add_middleware(GZipMiddleware, minimum_size=1000, compresslevel=3)
+    # Only the browser's part of single sign-on uses this cookie.
+    app.add_middleware(
+        SessionMiddleware,
+        secret_key=settings.secret_key.get_secret_value(),
+        session_cookie="partrun_sso",
+        max_age=SSO_COOKIE_MAX_AGE_SECONDS,
+        https_only=settings.public_url.scheme == "https",
+    )
     app.state.runtime = runtime
+    app.state.openid_client = OpenIdClient(settings, openid_transport)
     app.state.database_semaphore = asyncio.Semaphore(settings.database_pool_size)
 
     image_directory = settings.data_directory / "images"

@@ -2,13 +2,20 @@ from http import HTTPStatus
 
 from fastapi import APIRouter
 
-from partrun.auth import password_reset
-from partrun.auth.schemas import ForgotPasswordRequest, ForgotPasswordResponse, SessionResponse, SignInRequest
+from partrun.auth import password_change, password_reset
+from partrun.auth.schemas import (
+    ChangePasswordRequest,
+    ForgotPasswordRequest,
+    ForgotPasswordResponse,
+    SessionResponse,
+    SetPasswordRequest,
+    SignInRequest,
+)
 from partrun.auth.sign_in import sign_in_with_password
 from partrun.core.database import DatabaseSession
 from partrun.core.rate_limit import ClientAddress
 from partrun.core.runtime import CurrentRuntime
-from partrun.organization.dependencies import CurrentSessionId
+from partrun.organization.dependencies import CurrentSessionId, DetachedUser
 from partrun.organization.sessions import revoke_session
 
 router = APIRouter(tags=["auth"])
@@ -37,3 +44,17 @@ def request_password_reset(
         db_session, runtime.settings, email=body.email, client_address=client_address
     )
     return ForgotPasswordResponse()
+
+
+@router.post("/auth/set-password")
+def redeem_password_code(
+    body: SetPasswordRequest, runtime: CurrentRuntime, client_address: ClientAddress
+) -> SessionResponse:
+    return password_change.redeem_password_code(runtime, body, client_address=client_address)
+
+
+@router.post("/me/password", status_code=HTTPStatus.NO_CONTENT)
+def change_password(
+    body: ChangePasswordRequest, runtime: CurrentRuntime, user: DetachedUser, session_id: CurrentSessionId
+) -> None:
+    password_change.change_password(runtime, body, user=user, session_id=session_id)

@@ -73,8 +73,14 @@ def enqueue_task(
     *args: TaskParameters.args,
     **kwargs: TaskParameters.kwargs,
 ) -> None:
-    """Run `function` on a worker after `db_session` commits. Arguments are JSON values or UUIDs."""
-    get_pending_messages(db_session).append(TaskMessage(get_task_name(function), args, kwargs))
+    """Run `function` on a worker after `db_session` commits, once for each distinct argument list.
+
+    Arguments are JSON values or UUIDs.
+    """
+    message = TaskMessage(get_task_name(function), args, kwargs)
+    pending_messages = get_pending_messages(db_session)
+    if message not in pending_messages:
+        pending_messages.append(message)
 
 
 def publish_message(db_session: Session, channel: str, body: str) -> None:

@@ -59,6 +59,9 @@ class Settings(BaseSettings):
             raise ValueError(f"required unless {ENVIRONMENT_PREFIX}WORK_ORDER_SYSTEM=none")
         return value
 
+    def get_public_url(self, path: str) -> str:
+        return str(self.public_url).rstrip("/") + path
+
 
 def load_settings() -> Settings:
     """Read the environment, or exit with one line for each missing or invalid variable."""

@@ -92,16 +92,18 @@ class AccessRejectedContent(ApiModel):
     reason: str
 
 
-class InvitationContent(ApiModel):
-    kind: Literal["invitation"] = "invitation"
+class PasswordCodeContent(ApiModel):
     encrypted_code: str
+
+
+class InvitationContent(PasswordCodeContent):
+    kind: Literal["invitation"] = "invitation"
     lifetime_days: int
     inviter_name: str
 
 
-class PasswordResetContent(ApiModel):
+class PasswordResetContent(PasswordCodeContent):
     kind: Literal["password_reset"] = "password_reset"
-    encrypted_code: str
     lifetime_minutes: int
 
 

@@ -3,10 +3,10 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import ForeignKey, Index, text
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from partrun.core.models import Base, CreatedAt, JsonObject, PrimaryKey
-from partrun.organization.models import Language
+from partrun.organization.models import BusinessUnit, Language
 
 
 class NotificationChannel(StrEnum):
@@ -48,3 +48,5 @@ class Notification(Base):
     # Null once the email is sent.
     last_error: Mapped[str | None]
     created_at: Mapped[CreatedAt]
+
+    business_unit: Mapped[BusinessUnit] = relationship(lazy="raise_on_sql")

@@ -1,11 +1,13 @@
 from dataclasses import dataclass
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from sqlalchemy.orm import Session
 
+from partrun.core.background import enqueue_task
 from partrun.core.models import get_current_time
 from partrun.notifications.contents import EmailContent
 from partrun.notifications.models import Notification, NotificationChannel, NotificationStatus
+from partrun.notifications.tasks import send_due_emails
 from partrun.organization.models import Language, User
 
 
@@ -21,7 +23,6 @@ class EmailRecipient:
 def queue_email(db_session: Session, recipient: User | EmailRecipient, content: EmailContent) -> None:
     """Write the email in the caller's transaction. A worker sends it after the commit."""
     notification = Notification(
-        id=uuid4(),
         user_id=recipient.id if isinstance(recipient, User) else None,
         business_unit_id=recipient.business_unit_id,
         email=recipient.email,
@@ -33,3 +34,4 @@ def queue_email(db_session: Session, recipient: User | EmailRecipient, content: 
         next_attempt_at=get_current_time(),
     )
     db_session.add(notification)
+    enqueue_task(db_session, send_due_emails)

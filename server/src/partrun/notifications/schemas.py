@@ -3,7 +3,7 @@ from enum import StrEnum
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import Field
+from pydantic import Field, RootModel
 
 from partrun.core.pagination import MAX_PAGE_SIZE
 from partrun.core.schemas import ApiModel, constrain_text
@@ -77,3 +77,7 @@ class LiveStatus(ApiModel):
     """After ready and resync the client refetches, because it may have missed events."""
 
     type: Literal["ready", "resync", "heartbeat"]
+
+
+class LiveMessage(RootModel[LiveEvent | LivePush | LiveStatus]):
+    """A message that the server sends on the /live WebSocket."""

@@ -6,6 +6,7 @@ from partrun.core.models import get_current_time
 from partrun.core.money import round_total
 from partrun.orders.approval import apply_approval, is_auto_approvable
 from partrun.orders.models import Order, OrderAction, OrderKind, OrderStatus
+from partrun.orders.notifications import request_approval
 from partrun.orders.numbering import allocate_order_number
 from partrun.orders.pricing import create_priced_lines, require_unchanged_prices
 from partrun.orders.reservations import reserve_lines
@@ -68,4 +69,6 @@ def submit_order(
 
     if is_auto_approvable(order):
         apply_approval(order, OrderAction.AUTO_APPROVE, actor=None)
+    else:
+        request_approval(db_session, order)
     return order

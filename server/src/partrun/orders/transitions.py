@@ -3,6 +3,8 @@
 from collections.abc import Collection
 from typing import NamedTuple
 
+from sqlalchemy.orm import object_session
+
 from partrun.core.models import get_current_time
 from partrun.orders.errors import OrderStatusConflictError
 from partrun.orders.models import (
@@ -13,6 +15,7 @@ from partrun.orders.models import (
     OrderEvent,
     OrderStatus,
 )
+from partrun.orders.notifications import report_transition
 from partrun.organization.models import User
 
 
@@ -68,6 +71,7 @@ def transition_order(
     """Apply `action` to a locked order and append its timeline event. `actor=None` is the system."""
     require_transition(order, action)
     now = get_current_time()
+    previous_status = order.status
     order.status = TRANSITIONS[action].to_status or _derive_status(order)
     order.events.append(OrderEvent(action=action, actor=actor, qty=qty, note=note, created_at=now))
 
@@ -78,3 +82,7 @@ def transition_order(
         case OrderStatus.ORDERED if order.ordered_at is None:
             order.ordered_at = now
     order.delivered_at = now if order.status == OrderStatus.DELIVERED else None
+
+    # An order that is being submitted has no session yet; submit_order reports it after the insert.
+    if db_session := object_session(order):
+        report_transition(db_session, order, previous_status=previous_status)

@@ -119,6 +119,10 @@ class User(Base):
     home_store: Mapped[Store | None] = relationship(lazy="raise_on_sql")
 
     @property
+    def has_password(self) -> bool:
+        return self.password_hash is not None
+
+    @property
     def can_approve(self) -> bool:
         return self.role in APPROVER_ROLES
 

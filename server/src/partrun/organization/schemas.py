@@ -1,10 +1,13 @@
+from typing import Annotated
 from uuid import UUID
 
 from pydantic import ConfigDict
 
 from partrun.core.money import Money
-from partrun.core.schemas import ApiModel, SearchText
+from partrun.core.schemas import ApiModel, SearchText, constrain_text
 from partrun.organization.models import Language, Role, StoreKind
+
+EmployeeId = Annotated[str, constrain_text(min_length=1, max_length=40)]
 
 
 class BusinessUnitSummary(ApiModel):
@@ -49,6 +52,7 @@ class ProfileResponse(UserSummary):
     email: str
     employee_id: str
     role: Role
+    has_password: bool
     language: Language
     notify_partial_email: bool
     notify_push: bool

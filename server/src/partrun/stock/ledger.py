@@ -10,11 +10,15 @@ from sqlalchemy.orm import Session
 from partrun.core.money import round_unit_price
 from partrun.organization.models import User
 from partrun.stock.errors import InsufficientStockError, ItemNotStockedError
+from partrun.stock.events import LEVEL_BUSINESS_UNIT_ID, publish_stock_changes
 from partrun.stock.models import MovementKind, StockKey, StockLevel, StockMovement
 
 
 def lock_stock_levels(db_session: Session, keys: Collection[StockKey]) -> dict[StockKey, StockLevel]:
-    """Lock the levels in primary key order to prevent deadlocks. Call it once per transaction."""
+    """Lock the levels in primary key order to prevent deadlocks. Call it once per transaction.
+
+    Every write takes this lock, so the live stock event is published from here.
+    """
     if not keys:
         return {}
     # Two array parameters, unlike a list of tuples, have no limit on the number of keys.
@@ -23,13 +27,15 @@ def lock_stock_levels(db_session: Session, keys: Collection[StockKey]) -> dict[S
         func.unnest(literal([key.store_id for key in keys], ARRAY(Uuid))),
     )
     statement = (
-        select(StockLevel)
+        select(StockLevel, LEVEL_BUSINESS_UNIT_ID)
         .where(tuple_(StockLevel.item_id, StockLevel.store_id).in_(key_rows))
         .order_by(StockLevel.item_id, StockLevel.store_id)
         .with_for_update(key_share=True)
         .execution_options(populate_existing=True)
     )
-    levels = {level.key: level for level in db_session.scalars(statement)}
+    rows = db_session.execute(statement).all()
+    publish_stock_changes(db_session, rows)
+    levels = {level.key: level for level, _ in rows}
     for key in keys:
         if key not in levels:
             raise ItemNotStockedError(

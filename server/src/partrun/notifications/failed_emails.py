@@ -1,0 +1,60 @@
+"""An administrator's view of the emails whose last attempt failed."""
+
+from uuid import UUID
+
+from sqlalchemy import Select, select
+from sqlalchemy.orm import Session, joinedload
+
+from partrun.core.background import enqueue_task
+from partrun.core.errors import NotFoundError
+from partrun.core.models import get_current_time
+from partrun.core.pagination import Page, PageRequest, paginate_rows
+from partrun.notifications.models import Notification, NotificationStatus
+from partrun.notifications.rendering import translate_email_part
+from partrun.notifications.schemas import FailedEmail
+from partrun.notifications.tasks import send_due_emails
+from partrun.organization.models import User
+from partrun.organization.scope import is_in_scope
+
+
+def select_failed_emails(admin: User) -> Select[Notification]:
+    return select(Notification).where(
+        Notification.last_error.is_not(None), is_in_scope(Notification.business_unit_id, admin)
+    )
+
+
+def list_failed_emails(db_session: Session, *, admin: User, page: PageRequest) -> Page[FailedEmail]:
+    row_page = paginate_rows(
+        db_session,
+        select_failed_emails(admin).options(joinedload(Notification.business_unit)),
+        sort_columns=[Notification.created_at, Notification.id],
+        page=page,
+        descending=True,
+    )
+    failed_emails = [
+        FailedEmail(
+            id=notification.id,
+            email=notification.email,
+            subject=translate_email_part(notification, "subject"),
+            status=notification.status,
+            attempts=notification.attempts,
+            last_error=notification.last_error,
+            next_attempt_at=notification.next_attempt_at,
+            created_at=notification.created_at,
+        )
+        for notification in row_page.items
+    ]
+    return Page(items=failed_emails, next_cursor=row_page.next_cursor)
+
+
+def retry_failed_email(db_session: Session, *, notification_id: UUID, admin: User) -> None:
+    notification = db_session.scalar(
+        select_failed_emails(admin).where(Notification.id == notification_id).with_for_update(of=Notification)
+    )
+    if notification is None:
+        raise NotFoundError(f"notification_id={notification_id} is not a failed email")
+    notification.status = NotificationStatus.QUEUED
+    notification.attempts = 0
+    notification.last_error = None
+    notification.next_attempt_at = get_current_time()
+    enqueue_task(db_session, send_due_emails)

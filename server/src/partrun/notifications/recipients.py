@@ -1,0 +1,33 @@
+"""Who is told about a request. Administrators further up can act on it, but are not notified."""
+
+from uuid import UUID
+
+from sqlalchemy import select
+from sqlalchemy.orm import Session
+
+from partrun.organization.models import APPROVER_ROLES, BusinessUnit, Role, User
+
+ACTIVE_USER_QUERY = select(User).where(User.active)
+
+
+def find_nearest_admins(db_session: Session, business_unit_id: UUID | None) -> list[User]:
+    """Return the administrators of the business unit, or of its closest ancestor that has any."""
+    while business_unit_id:
+        statement = ACTIVE_USER_QUERY.where(
+            User.business_unit_id == business_unit_id, User.role == Role.ADMIN
+        )
+        if admins := list(db_session.scalars(statement)):
+            return admins
+        business_unit_id = db_session.get_one(BusinessUnit, business_unit_id).parent_id
+    return []
+
+
+def find_nearest_approvers(db_session: Session, requester: User) -> list[User]:
+    """Return the others who can approve in the requester's business unit, or else the nearest admins."""
+    statement = ACTIVE_USER_QUERY.where(
+        User.business_unit_id == requester.business_unit_id,
+        User.role.in_(APPROVER_ROLES),
+        User.id != requester.id,
+    )
+    approvers = list(db_session.scalars(statement))
+    return approvers or find_nearest_admins(db_session, requester.business_unit.parent_id)
