@@ -4,6 +4,7 @@ from sqlalchemy import select
 
 from dev.seed.catalog import seed_catalogs
 from dev.seed.context import SeedContext
+from dev.seed.forecasts import seed_forecasts
 from dev.seed.images import seed_images
 from dev.seed.orders import seed_orders
 from dev.seed.organization import seed_organization
@@ -20,6 +21,7 @@ SEED_STEPS: list[Callable[[SeedContext], None]] = [
     seed_catalogs,
     seed_stock,
     seed_orders,
+    seed_forecasts,
 ]
 
 

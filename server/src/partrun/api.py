@@ -14,6 +14,7 @@ from partrun.core.error_handlers import create_error_schema, register_error_hand
 from partrun.core.health import router as health_router
 from partrun.core.logs import RequestLogMiddleware
 from partrun.dashboard.router import router as dashboard_router
+from partrun.demand.router import router as demand_router
 from partrun.notifications.links import router as app_link_router
 from partrun.notifications.live_router import router as live_router
 from partrun.notifications.live_router import schema_router as live_schema_router
@@ -24,6 +25,7 @@ from partrun.orders.router import router as orders_router
 from partrun.organization.router import router as organization_router
 from partrun.replenishment.router import router as replenishment_router
 from partrun.reports.employee_router import router as employee_report_router
+from partrun.reports.overview_router import router as overview_router
 from partrun.search.router import router as search_router
 from partrun.stock.router import router as stock_router
 from partrun.storeroom.router import router as storeroom_router
@@ -36,6 +38,7 @@ ROUTERS = [
     approval_router,
     auth_router,
     dashboard_router,
+    demand_router,
     employee_report_router,
     notifications_router,
     health_router,
@@ -43,6 +46,7 @@ ROUTERS = [
     live_router,
     orders_router,
     organization_router,
+    overview_router,
     replenishment_router,
     search_router,
     sso_router,

@@ -1,0 +1,1 @@
+"""Usage forecasts, and the reorder points and maximums that they suggest."""

@@ -1,0 +1,5 @@
+from partrun.core.errors import ApiError
+
+
+class SuggestionChangedError(ApiError):
+    code = "suggestion_changed"

@@ -1,0 +1,59 @@
+"""The rows behind stock value and idle stock. Labels are FigureRow fields."""
+
+from datetime import timedelta
+
+from sqlalchemy import Subquery, Text, func, select
+
+from partrun.catalog.models import Item
+from partrun.core.models import get_current_time
+from partrun.demand.usage import IS_USAGE_KIND
+from partrun.organization.models import Store
+from partrun.reports.overview_scope import ReportScope
+from partrun.stock.models import IS_EFFECTIVE_MOVEMENT, StockLevel, StockMovement
+
+IDLE_DURATION = timedelta(days=180)
+
+STOCK_ROW_QUERY = (
+    select(
+        func.concat(StockLevel.store_id, ":", StockLevel.item_id, type_=Text).label("id"),
+        Store.name.label("store_name"),
+        StockLevel.item_id,
+        Item.sku,
+        Item.name.label("description"),
+        Item.category,
+        StockLevel.on_hand.label("qty"),
+        (StockLevel.on_hand * StockLevel.unit_cost).label("amount"),
+    )
+    .select_from(StockLevel)
+    .outerjoin(StockLevel.store)
+    .outerjoin(StockLevel.item)
+    .where(StockLevel.on_hand > 0)
+)
+
+
+def select_stock_value_rows(scope: ReportScope) -> Subquery:
+    return STOCK_ROW_QUERY.where(StockLevel.store_id.in_(scope.store_ids)).subquery()
+
+
+def select_idle_stock_rows(scope: ReportScope) -> Subquery:
+    """Select the levels whose last usage, or first movement if never used, is older than IDLE_DURATION."""
+    movement_time = (
+        select(StockMovement.occurred_at)
+        .where(StockMovement.item_id == StockLevel.item_id, StockMovement.store_id == StockLevel.store_id)
+        .correlate(StockLevel, Store)
+        .limit(1)
+    )
+    first_moved_at = movement_time.order_by(StockMovement.occurred_at).scalar_subquery()
+    last_used_at = (
+        movement_time.where(IS_USAGE_KIND, IS_EFFECTIVE_MOVEMENT)
+        .order_by(StockMovement.occurred_at.desc())
+        .scalar_subquery()
+    )
+    return (
+        STOCK_ROW_QUERY.add_columns(last_used_at.label("last_used_at"))
+        .where(
+            StockLevel.store_id.in_(scope.store_ids),
+            func.coalesce(last_used_at, first_moved_at) < get_current_time() - IDLE_DURATION,
+        )
+        .subquery()
+    )
