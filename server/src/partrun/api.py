@@ -9,12 +9,15 @@ from partrun.administration.router import router as administration_router
 from partrun.auth.access_request_router import router as access_request_router
 from partrun.auth.router import router as auth_router
 from partrun.auth.sso_router import router as sso_router
+from partrun.catalog_admin.router import router as catalog_admin_router
 from partrun.core.body_limit import BodyLimitMiddleware
 from partrun.core.error_handlers import create_error_schema, register_error_handlers
 from partrun.core.health import router as health_router
 from partrun.core.logs import RequestLogMiddleware
 from partrun.dashboard.router import router as dashboard_router
 from partrun.demand.router import router as demand_router
+from partrun.imports.export_router import router as export_router
+from partrun.imports.router import router as imports_router
 from partrun.notifications.links import router as app_link_router
 from partrun.notifications.live_router import router as live_router
 from partrun.notifications.live_router import schema_router as live_schema_router
@@ -37,7 +40,10 @@ ROUTERS = [
     app_link_router,
     approval_router,
     auth_router,
+    catalog_admin_router,
     dashboard_router,
+    export_router,
+    imports_router,
     demand_router,
     employee_report_router,
     notifications_router,

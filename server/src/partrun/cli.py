@@ -8,12 +8,15 @@ from partrun.core.logs import configure_logging
 from partrun.core.migration import migrate_database
 from partrun.core.runtime import create_runtime
 from partrun.core.settings import load_settings
+from partrun.imports.commands import import_file, validate_file
 from partrun.worker import run_worker
 
 # The only WebSocket message that a client sends is its session token.
 MAX_WEBSOCKET_MESSAGE_BYTES = 4096
 
 cli = typer.Typer(help="Partrun server commands.", no_args_is_help=True, pretty_exceptions_enable=False)
+cli.command("import")(import_file)
+cli.command("validate-import")(validate_file)
 
 
 @cli.command("migrate")

@@ -37,6 +37,7 @@ class Item(Base):
     __tablename__ = "items"
     __table_args__ = (
         Index("uq_items_currency_sku", "currency", text("lower(sku)"), unique=True),
+        Index("ix_items_archived", "currency", text("lower(sku)"), postgresql_where=text("archived")),
         Index("ix_items_currency_supplier_part_no", "currency", text("lower(supplier_part_no)")),
         Index("ix_items_currency_barcode", "currency", text("ltrim(barcode, '0')")),
         CheckConstraint("unit_price >= 0 AND pack_price >= 0", name="prices_not_negative"),

@@ -1,0 +1,1 @@
+"""Administrators' editing of items, their photos and their stock settings."""

@@ -1,0 +1,1 @@
+"""Spreadsheet import and export of items, stock levels and users."""

@@ -1,0 +1,1 @@
+"""Comparison of parsed rows with the database, and the writes that follow from it."""

@@ -1,0 +1,1 @@
+"""Conversion of a CSV or XLSX file to validated rows. Nothing here uses the database or settings."""
