@@ -18,12 +18,7 @@ from partrun.work_orders.client import WorkOrderClient
 SSO_COOKIE_MAX_AGE_SECONDS = 30 * 60
 
 
-def create_app(
-    runtime: Runtime,
-    *,
-    work_order_transport: httpx2.AsyncBaseTransport | None = None,
-    openid_transport: httpx2.AsyncBaseTransport | None = None,
-) -> FastAPI:
+def create_app(runtime: Runtime, *, work_order_transport: httpx2.AsyncBaseTransport | None = None) -> FastAPI:
     """Bind the API to its database and external systems."""
     settings = runtime.settings
 
@@ -49,7 +44,7 @@ def create_app(
         https_only=settings.public_url.scheme == "https",
     )
     app.state.runtime = runtime
-    app.state.openid_client = OpenIdClient(settings, openid_transport)
+    app.state.openid_client = OpenIdClient(settings)
     app.state.database_semaphore = asyncio.Semaphore(settings.database_pool_size)
 
     image_directory = settings.data_directory / "images"

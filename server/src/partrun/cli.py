@@ -3,6 +3,7 @@
 import typer
 import uvicorn
 
+from partrun.administration.create_admin import create_admin
 from partrun.app import create_app
 from partrun.core.logs import configure_logging
 from partrun.core.migration import migrate_database
@@ -15,6 +16,7 @@ from partrun.worker import run_worker
 MAX_WEBSOCKET_MESSAGE_BYTES = 4096
 
 cli = typer.Typer(help="Partrun server commands.", no_args_is_help=True, pretty_exceptions_enable=False)
+cli.command("create-admin")(create_admin)
 cli.command("import")(import_file)
 cli.command("validate-import")(validate_file)
 

@@ -11,6 +11,7 @@ from partrun.core.schemas import ApiModel, Email, Name, Note, SearchText, constr
 from partrun.organization.models import Language, Role, StoreKind
 from partrun.organization.schemas import (
     BusinessUnitSummary,
+    EmployeeId,
     SiteSummary,
     StoreFilters,
     StoreResponse,
@@ -24,7 +25,6 @@ AutoApproveLimit = Annotated[
     WithJsonSchema({"type": "string", "pattern": r"^[0-9]{1,12}(\.[0-9]{1,2})?$"}),
 ]
 ServiceLevelPercent = Annotated[int, Field(ge=50, le=99)]
-EmployeeId = Annotated[str, constrain_text(min_length=1, max_length=40)]
 ExternalSiteId = Annotated[str, constrain_text(min_length=1, max_length=40)]
 
 
