@@ -4,7 +4,8 @@ from fastapi import APIRouter
 
 from partrun.core.database import DatabaseSession
 from partrun.core.pagination import Page, RequestedPage
-from partrun.orders import approval
+from partrun.orders import approval, bulk_approval
+from partrun.orders.bulk_approval import BulkApprovalRequest, BulkApprovalResponse
 from partrun.orders.responses import create_order_response
 from partrun.orders.schemas import OrderDetails, OrderResponse, RejectionRequest
 from partrun.organization.dependencies import CurrentApprover
@@ -17,6 +18,13 @@ def list_approvals(
     page: RequestedPage, db_session: DatabaseSession, user: CurrentApprover
 ) -> Page[OrderDetails]:
     return Page[OrderDetails].model_validate(approval.list_approvals(db_session, user=user, page=page))
+
+
+@router.post("/approvals/approve")
+def approve_orders(
+    body: BulkApprovalRequest, db_session: DatabaseSession, user: CurrentApprover
+) -> BulkApprovalResponse:
+    return bulk_approval.approve_orders(db_session, order_ids=body.order_ids, user=user)
 
 
 @router.post("/orders/{order_id}/approve")
