@@ -1,5 +1,7 @@
 from uuid import uuid4
 
+import pytest
+
 from tests.order_requests import build_catalog_line, submit_order
 
 
@@ -7,6 +9,7 @@ def approve_orders(client, order_ids):
     return client.post("/approvals/approve", json={"orderIds": order_ids})
 
 
+@pytest.mark.usefixtures("admin")
 def test_refused_order_does_not_block_the_others(technician_client, approver_client, store, item):
     own_order = submit_order(approver_client, store, [build_catalog_line(item)])
     orders = [submit_order(technician_client, store, [build_catalog_line(item)]) for _ in range(2)]
