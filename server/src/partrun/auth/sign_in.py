@@ -41,4 +41,6 @@ def sign_in_with_password(
     with runtime.session_factory.begin() as db_session:
         refund_attempt(db_session, ADDRESS_FAILURE_LIMIT, client_address)
         refund_attempt(db_session, EMAIL_FAILURE_LIMIT, credentials.email)
+    # A separate transaction, so that refusing an inactive user does not roll the refunds back.
+    with runtime.session_factory.begin() as db_session:
         return create_session_response(db_session, runtime.settings, user)

@@ -11,7 +11,8 @@ from fastapi.responses import JSONResponse
 from pydantic import BaseModel, create_model
 from pydantic.alias_generators import to_camel
 from pydantic_core import to_jsonable_python
-from sqlalchemy.exc import DataError, OperationalError
+from sqlalchemy.exc import DataError, OperationalError, SQLAlchemyError
+from sqlalchemy.exc import TimeoutError as PoolTimeoutError
 from starlette.exceptions import HTTPException
 
 from partrun.core.errors import (
@@ -70,8 +71,9 @@ def register_error_handlers(app: FastAPI) -> None:
         return create_error_response(InvalidRequestError(message))
 
     @app.exception_handler(OperationalError)
-    async def handle_database_outage(_request: Request, error: OperationalError) -> JSONResponse:
-        logger.error("Database operation failed: %s", error.orig)
+    @app.exception_handler(PoolTimeoutError)
+    async def handle_database_outage(_request: Request, error: SQLAlchemyError) -> JSONResponse:
+        logger.error("Database operation failed: %s", error.__cause__ or error)
         return create_error_response(ServiceUnavailableError("The database is unavailable"))
 
     @app.exception_handler(Exception)

@@ -16,10 +16,10 @@ def round_unit_price(amount: Decimal) -> Decimal:
 
 
 def serialize_money(amount: Decimal) -> str:
-    """Return `amount` with two decimals, or with up to four when they are significant."""
+    """Return `amount` with two decimals, or with up to four when they are significant. Zero has no sign."""
     rounded_amount = round_unit_price(amount)
     if rounded_amount == round_total(amount):
-        return f"{rounded_amount:.2f}"
+        return f"{rounded_amount:z.2f}"
     return f"{rounded_amount.normalize():f}"
 
 

@@ -20,9 +20,9 @@ class Settings(BaseSettings):
 
     model_config = SettingsConfigDict(env_prefix=ENVIRONMENT_PREFIX, env_ignore_empty=True, frozen=True)
 
-    database_url: str
+    database_url: str = Field(pattern=r"^postgres(ql)?(\+\w+)?://", repr=False)
     database_pool_size: int = Field(default=10, ge=1, le=30)
-    redis_url: str
+    redis_url: str = Field(pattern=r"^rediss?://", repr=False)
     # Prefix of queue and channel names, so that several installations can share one Redis server.
     redis_namespace: str = "partrun"
     secret_key: SecretStr = Field(min_length=32)

@@ -1,15 +1,16 @@
 """Read access to orders within a user's scope."""
 
+from datetime import datetime, time, timedelta, timezone
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, select
+from sqlalchemy import ColumnElement, Date, func, select
 from sqlalchemy.orm import Session, joinedload, selectinload
 
 from partrun.core.errors import NotFoundError
 from partrun.core.pagination import PageRequest, RowPage, paginate_rows
 from partrun.orders.models import Order, OrderEvent, OrderLine
 from partrun.orders.schemas import OrderFilters
-from partrun.organization.models import User
+from partrun.organization.models import BusinessUnit, User
 from partrun.organization.scope import is_in_scope
 
 ORDER_SUMMARY_QUERY = select(Order).options(joinedload(Order.requester), selectinload(Order.lines))
@@ -23,6 +24,16 @@ ORDER_DETAILS_QUERY = select(Order).options(
     ),
     selectinload(Order.events).joinedload(OrderEvent.actor),
 )
+
+# The submission date in the order's own business unit, which is the date in ref_order_no.
+ORDER_LOCAL_DATE = (
+    select(func.timezone(BusinessUnit.time_zone, Order.created_at).cast(Date))
+    .where(BusinessUnit.id == Order.business_unit_id)
+    .scalar_subquery()
+)
+# A local date starts and ends within these offsets, which gives a date filter an index range.
+EARLIEST_TIME_ZONE = timezone(timedelta(hours=14))
+LATEST_TIME_ZONE = timezone(timedelta(hours=-12))
 
 
 def is_visible_order(user: User) -> ColumnElement[bool]:
@@ -62,9 +73,11 @@ def list_orders(
     if filters.status:
         statement = statement.where(Order.status.in_(filters.status))
     if filters.date_from:
-        statement = statement.where(Order.created_at >= user.business_unit.get_day_start(filters.date_from))
+        earliest_start = datetime.combine(filters.date_from, time.min, EARLIEST_TIME_ZONE)
+        statement = statement.where(Order.created_at >= earliest_start, filters.date_from <= ORDER_LOCAL_DATE)
     if filters.date_to:
-        statement = statement.where(Order.created_at <= user.business_unit.get_day_end(filters.date_to))
+        latest_end = datetime.combine(filters.date_to, time.max, LATEST_TIME_ZONE)
+        statement = statement.where(Order.created_at <= latest_end, filters.date_to >= ORDER_LOCAL_DATE)
     return paginate_rows(
         db_session, statement, sort_columns=[Order.created_at, Order.id], page=page, descending=True
     )

@@ -24,5 +24,6 @@ def get_item(item_id: UUID, db_session: DatabaseSession, user: CurrentUser) -> I
 def list_item_stock_levels(
     item_id: UUID, page: RequestedPage, db_session: DatabaseSession, user: CurrentUser
 ) -> Page[StockLevelResponse]:
-    level_page = levels.list_item_stock_levels(db_session, item_id=item_id, user=user, page=page)
+    item = get_visible_item(db_session, item_id=item_id, user=user)
+    level_page = levels.list_item_stock_levels(db_session, item_id=item.id, user=user, page=page)
     return Page[StockLevelResponse].model_validate(level_page)
