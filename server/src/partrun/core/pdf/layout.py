@@ -1,10 +1,12 @@
 """Pagination of a table document in one pass. ReportLab's own Table takes quadratic time to split."""
 
-from collections.abc import Iterator, Sequence
+from collections.abc import Sequence
 from dataclasses import dataclass
+from typing import NamedTuple
 
 from reportlab.lib.colors import Color, HexColor
 from reportlab.lib.pagesizes import LETTER
+from reportlab.pdfbase.pdfmetrics import stringWidth
 
 from partrun.core.pdf.document import Column, Table, TableDocument
 from partrun.core.pdf.text import BOLD_FONT, REGULAR_FONT, wrap_text
@@ -56,42 +58,39 @@ FULL_WIDTH_COLUMNS = [Column("")]
 TOTAL_COLUMNS = [Column("", weight=2), Column("", align_right=True)]
 
 
-@dataclass(frozen=True)
-class Cell:
-    # The x coordinate of the text's left edge, or of its right edge when align_right is true.
+class TextLine(NamedTuple):
+    text: str
     x: float
-    align_right: bool
-    lines: list[str]
+    # The distance from the top of the row to the baseline.
+    baseline_offset: float
 
 
-@dataclass(frozen=True)
+@dataclass
 class Row:
-    cells: list[Cell]
     style: RowStyle
+    lines: list[TextLine]
     height: float
 
 
-def create_rows(columns: Sequence[Column], texts: Sequence[str], style: RowStyle) -> Iterator[Row]:
-    """Wrap `texts` into `columns`. Yield one row per MAX_ROW_LINE_COUNT lines, and none for empty texts."""
+def create_rows(columns: Sequence[Column], texts: Sequence[str], style: RowStyle) -> list[Row]:
+    """Wrap `texts` into `columns`. Return one row per MAX_ROW_LINE_COUNT lines, and none for empty texts."""
     total_weight = sum(column.weight for column in columns)
-    cells = []
-    left: float = MARGIN
+    rows: list[Row] = []
+    left: float = MARGIN + CELL_PADDING
     for column, text in zip(columns, texts, strict=True):
-        width = CONTENT_WIDTH * column.weight / total_weight
-        x = left + width - CELL_PADDING if column.align_right else left + CELL_PADDING
-        text_width = width - 2 * CELL_PADDING
-        lines = wrap_text(text, font=style.font, font_size=style.font_size, max_width=text_width)
-        cells.append(Cell(x, column.align_right, lines))
-        left += width
-
-    line_count = max(len(cell.lines) for cell in cells)
-    for start in range(0, line_count, MAX_ROW_LINE_COUNT):
-        end = min(start + MAX_ROW_LINE_COUNT, line_count)
-        yield Row(
-            cells=[Cell(cell.x, cell.align_right, cell.lines[start:end]) for cell in cells],
-            style=style,
-            height=(end - start) * style.line_height + 2 * style.vertical_padding,
-        )
+        width = CONTENT_WIDTH * column.weight / total_weight - 2 * CELL_PADDING
+        lines = wrap_text(text, font=style.font, font_size=style.font_size, max_width=width)
+        for index, line in enumerate(lines):
+            row_index, line_index = divmod(index, MAX_ROW_LINE_COUNT)
+            if row_index == len(rows):
+                rows.append(Row(style, lines=[], height=0))
+            row = rows[row_index]
+            indent = width - stringWidth(line, style.font, style.font_size) if column.align_right else 0
+            line_top = style.vertical_padding + line_index * style.line_height
+            row.lines.append(TextLine(line, left + indent, line_top + style.font_size))
+            row.height = max(row.height, line_top + style.line_height + style.vertical_padding)
+        left += width + 2 * CELL_PADDING
+    return rows
 
 
 class Paginator:
@@ -113,7 +112,7 @@ class Paginator:
         self.remaining_height -= sum(added_row.height for added_row in rows)
 
     def add_gap(self) -> None:
-        self.add_row(Row(cells=[], style=RowStyle(), height=min(SECTION_GAP, self.remaining_height)))
+        self.add_row(Row(RowStyle(), lines=[], height=min(SECTION_GAP, self.remaining_height)))
 
     def add_texts(self, columns: Sequence[Column], texts: Sequence[str], style: RowStyle) -> None:
         for row in create_rows(columns, texts, style):
@@ -123,10 +122,10 @@ class Paginator:
         self.add_gap()
         if self.remaining_height < MIN_TABLE_HEIGHT:
             self.start_page()
-        self.add_texts(FULL_WIDTH_COLUMNS, [table.heading], HEADING_STYLE)
 
         titles = [column.title for column in table.columns]
-        header_rows = list(create_rows(table.columns, titles, COLUMN_HEADER_STYLE))
+        header_rows = create_rows(FULL_WIDTH_COLUMNS, [table.heading], HEADING_STYLE)
+        header_rows += create_rows(table.columns, titles, COLUMN_HEADER_STYLE)
         for row in header_rows:
             self.add_row(row)
         for texts in table.rows:

@@ -1,5 +1,7 @@
 from io import BytesIO
+from itertools import groupby
 
+from reportlab import rl_config
 from reportlab.pdfgen.canvas import Canvas
 
 from partrun.core.localization import Localizer, MessageCatalog
@@ -18,6 +20,9 @@ FOOTER_BASELINE = 32
 LOGO_HEXAGON = [(0, 11), (9.5, 5.5), (9.5, -5.5), (0, -11), (-9.5, -5.5), (-9.5, 5.5)]
 LOGO_CHEVRON_LINES = [(-4, 3.5, -0.5, 0), (-0.5, 0, -4, -3.5), (1, 3.5, 4.5, 0), (4.5, 0, 1, -3.5)]
 ROUND_LINE_CAP = 1
+
+# ASCII85 encoding of streams adds a quarter to their size, and ReportLab implements it in Python.
+rl_config.useA85 = 0
 
 
 def draw_logo(canvas: Canvas, x: float, y: float) -> None:
@@ -48,22 +53,32 @@ def draw_header_and_footer(canvas: Canvas, *, title: str, date_text: str, page_t
     canvas.drawRightString(TEXT_RIGHT, FOOTER_BASELINE, page_text)
 
 
-def draw_row(canvas: Canvas, row: layout.Row, *, top: float) -> None:
-    style = row.style
-    bottom = top - row.height
-    if style.background is not None:
-        canvas.setFillColor(style.background)
-        canvas.rect(layout.MARGIN, bottom, layout.CONTENT_WIDTH, row.height, stroke=0, fill=1)
-    if style.has_border:
-        canvas.line(layout.MARGIN, bottom, layout.MARGIN + layout.CONTENT_WIDTH, bottom)
+def draw_backgrounds_and_borders(canvas: Canvas, rows: list[layout.Row]) -> None:
+    canvas.setStrokeColor(layout.BORDER_COLOR)
+    canvas.setLineWidth(0.5)
+    bottom = layout.CONTENT_TOP
+    for row in rows:
+        bottom -= row.height
+        if row.style.background is not None:
+            canvas.setFillColor(row.style.background)
+            canvas.rect(layout.MARGIN, bottom, layout.CONTENT_WIDTH, row.height, stroke=0, fill=1)
+        if row.style.has_border:
+            canvas.line(layout.MARGIN, bottom, layout.MARGIN + layout.CONTENT_WIDTH, bottom)
 
-    canvas.setFillColor(style.color)
-    canvas.setFont(style.font, style.font_size)
-    first_baseline = top - style.vertical_padding - style.font_size
-    for cell in row.cells:
-        draw_text = canvas.drawRightString if cell.align_right else canvas.drawString
-        for line_index, line in enumerate(cell.lines):
-            draw_text(cell.x, first_baseline - line_index * style.line_height, line)
+
+def draw_row_texts(canvas: Canvas, rows: list[layout.Row]) -> None:
+    # One text object per page is faster than Canvas.drawString, which creates one per call.
+    text_object = canvas.beginText()
+    top = layout.CONTENT_TOP
+    for style, styled_rows in groupby(rows, key=lambda row: row.style):
+        text_object.setFillColor(style.color)
+        text_object.setFont(style.font, style.font_size)
+        for row in styled_rows:
+            for line in row.lines:
+                text_object.setTextOrigin(line.x, top - line.baseline_offset)
+                text_object.textLine(line.text)
+            top -= row.height
+    canvas.drawText(text_object)
 
 
 def render_table_document(document: TableDocument, localizer: Localizer) -> bytes:
@@ -79,12 +94,8 @@ def render_table_document(document: TableDocument, localizer: Localizer) -> byte
     for page_number, rows in enumerate(pages, start=1):
         page_text = page_localizer.translate("page_number", page_number=page_number, page_count=len(pages))
         draw_header_and_footer(canvas, title=document.title, date_text=date_text, page_text=page_text)
-        canvas.setStrokeColor(layout.BORDER_COLOR)
-        canvas.setLineWidth(0.5)
-        top = layout.CONTENT_TOP
-        for row in rows:
-            draw_row(canvas, row, top=top)
-            top -= row.height
+        draw_backgrounds_and_borders(canvas, rows)
+        draw_row_texts(canvas, rows)
         canvas.showPage()
     canvas.save()
     return output.getvalue()

@@ -18,8 +18,12 @@ registerFont(TTFont(BOLD_FONT, FONT_DIRECTORY / f"{BOLD_FONT}.ttf"))
 
 def wrap_text(text: str, *, font: str, font_size: float, max_width: float) -> list[str]:
     """Normalize `text` to NFC and split it into lines of at most `max_width` points."""
+    text = unicodedata.normalize("NFC", text)
+    if text.isprintable() and 0 < stringWidth(text, font, font_size) <= max_width:
+        return [text]
+
     lines: list[str] = []
-    for line in simpleSplit(unicodedata.normalize("NFC", text), font, font_size, max_width):
+    for line in simpleSplit(text, font, font_size, max_width):
         if stringWidth(line, font, font_size) <= max_width:
             lines.append(line)
         else:
