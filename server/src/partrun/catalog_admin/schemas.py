@@ -1,7 +1,9 @@
+import re
+import unicodedata
 from typing import Annotated, Self
 from uuid import UUID
 
-from pydantic import ConfigDict, Field, StringConstraints, model_validator
+from pydantic import AfterValidator, ConfigDict, Field, StringConstraints, model_validator
 
 from partrun.catalog.schemas import ItemDetails
 from partrun.core.money import Price
@@ -10,11 +12,18 @@ from partrun.organization.schemas import StoreResponse
 from partrun.stock.schemas import StockLevelResponse
 
 MAX_STOCK_QTY = 9_999_999
+IRREGULAR_WHITESPACE_PATTERN = re.compile(r"[^\S ]+")
 
-PartNumber = Annotated[str, constrain_text(min_length=1, max_length=100)]
-ItemText = Annotated[str, constrain_text(min_length=1, max_length=200)]
+
+def normalize_line(text: str) -> str:
+    """Compose accents, and replace line breaks, tabs and no-break spaces with a space."""
+    return IRREGULAR_WHITESPACE_PATTERN.sub(" ", unicodedata.normalize("NFC", text))
+
+
+PartNumber = Annotated[str, constrain_text(min_length=1, max_length=100), AfterValidator(normalize_line)]
+ItemText = Annotated[str, constrain_text(min_length=1, max_length=200), AfterValidator(normalize_line)]
 Description = Annotated[str, constrain_text(max_length=5000)]
-Bin = Annotated[str, constrain_text(max_length=100)]
+Bin = Annotated[str, constrain_text(max_length=100), AfterValidator(normalize_line)]
 CurrencyCode = Annotated[str, StringConstraints(to_upper=True, pattern=r"^[A-Za-z]{3}$")]
 ImageUrl = Annotated[str, StringConstraints(max_length=2000, pattern=r"^https?://[^\s\x00]+$")]
 PackSize = Annotated[int, Field(ge=1, le=100_000)]

@@ -175,15 +175,10 @@ def send_invitations(db_session: Session, settings: Settings, job: ImportJob, *,
     imported_emails = select(ImportRow.key).where(
         ImportRow.import_id == job.id, ImportRow.action != RowAction.REFUSED
     )
-    invitees = db_session.scalars(
-        USER_PROFILE_QUERY.where(
-            User.email.in_(imported_emails),
-            User.active,
-            User.password_hash.is_(None),
-            User.auth_uid.is_(None),
-            is_in_scope(User.business_unit_id, user),
-        )
-    ).all()
+    imported_users = db_session.scalars(
+        USER_PROFILE_QUERY.where(User.email.in_(imported_emails), is_in_scope(User.business_unit_id, user))
+    )
+    invitees = [imported_user for imported_user in imported_users if imported_user.is_invitation_pending]
     for invitee in invitees:
         send_invitation(db_session, settings, user=invitee, inviter=user)
     job.invited_user_count = len(invitees)

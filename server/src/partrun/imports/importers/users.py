@@ -3,6 +3,7 @@ from uuid import UUID, uuid4
 
 from sqlalchemy.orm import Session
 
+from partrun.administration.updates import lock_organization
 from partrun.core.bulk import get_table, insert_records, update_records
 from partrun.core.models import JsonObject
 from partrun.imports.importers.changes import Importer, ImportTarget, RowChange, compare_values, select_values
@@ -58,6 +59,7 @@ class UserImporter(Importer):
         return self._plan_update(user, row.values) if user else self._plan_creation(row.values)
 
     def write_batch(self) -> None:
+        lock_organization(self._db_session, self._admin)
         insert_records(self._db_session, get_table(User), self._new_users)
         update_records(self._db_session, get_table(User), self._user_updates)
 

@@ -1,7 +1,6 @@
 """Conversion of one column's cells to the value type of its field."""
 
 import re
-import unicodedata
 from datetime import date
 from decimal import Decimal
 from functools import cached_property
@@ -70,7 +69,7 @@ class ColumnParser:
         if self._is_part_number and SCIENTIFIC_NOTATION_PATTERN.fullmatch(text):
             raise RowError(RefusalCause.CONVERTED_VALUE, self.field, text)
         if not self._choices:
-            return unicodedata.normalize("NFC", text)
+            return text
         if normalize_term(text) not in self._choices:
             choices = ", ".join(dict.fromkeys(self._choices.values()))
             raise RowError(RefusalCause.INVALID_CHOICE, self.field, text, expected=choices)

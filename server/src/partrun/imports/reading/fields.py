@@ -18,6 +18,7 @@ from partrun.catalog_admin.schemas import (
 from partrun.core.money import Price
 from partrun.core.schemas import Email, Name
 from partrun.organization.models import Language, Role
+from partrun.organization.schemas import EmployeeId
 
 
 class ImportKind(StrEnum):
@@ -111,7 +112,7 @@ USER_FIELD_TYPES: FieldTypes = {
     ImportField.FULL_NAME: Name,
     ImportField.FIRST_NAME: Name,
     ImportField.LAST_NAME: Name,
-    ImportField.EMPLOYEE_ID: Name,
+    ImportField.EMPLOYEE_ID: EmployeeId,
     ImportField.ROLE: Role,
     ImportField.BUSINESS_UNIT: Name,
     ImportField.SITE: Name,
