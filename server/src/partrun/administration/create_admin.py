@@ -1,7 +1,7 @@
 """`partrun create-admin`: the first business unit and administrator of an installation."""
 
 from collections.abc import Callable
-from typing import Annotated, Any
+from typing import Annotated
 
 import typer
 from pydantic import TypeAdapter, ValidationError
@@ -20,7 +20,7 @@ from partrun.organization.models import BusinessUnit, Language, Role, User
 from partrun.organization.schemas import EmployeeId
 
 
-def _create_validator(value_type: Any) -> Callable[[str], str]:
+def _create_validator(value_type: object) -> Callable[[str], str]:
     """Return an option callback that applies the API's rules for `value_type`."""
 
     def validate_value(value: str) -> str:
@@ -32,7 +32,7 @@ def _create_validator(value_type: Any) -> Callable[[str], str]:
     return validate_value
 
 
-def _create_option(prompt: str, value_type: Any) -> object:
+def _create_option(prompt: str, value_type: object) -> object:
     return typer.Option(prompt=prompt, help=prompt, callback=_create_validator(value_type))
 
 

@@ -12,13 +12,13 @@ from partrun.organization.schemas import EmployeeId, ProfileResponse, UserSummar
 MIN_PASSWORD_LENGTH = 8
 MAX_PASSWORD_LENGTH = 128
 
-Password = Annotated[str, Field(min_length=1, max_length=MAX_PASSWORD_LENGTH, repr=False)]
+Password = Annotated[str, Field(min_length=1, max_length=MAX_PASSWORD_LENGTH)]
 NewPassword = Annotated[Password, Field(min_length=MIN_PASSWORD_LENGTH)]
 
 
 class SignInRequest(ApiModel):
     email: Email
-    password: Password
+    password: Password = Field(repr=False)
 
 
 class SessionResponse(ApiModel):
@@ -39,12 +39,12 @@ class SetPasswordRequest(ApiModel):
 
     email: Email
     code: str = Field(min_length=1, max_length=40, repr=False)
-    password: NewPassword
+    password: NewPassword = Field(repr=False)
 
 
 class ChangePasswordRequest(ApiModel):
-    current_password: Password
-    new_password: NewPassword
+    current_password: Password = Field(repr=False)
+    new_password: NewPassword = Field(repr=False)
 
 
 class SignInOptions(ApiModel):
