@@ -9,13 +9,14 @@ import uvicorn
 from sqlalchemy import make_url
 
 from dev import settings
-from dev.app import create_dev_app
+from dev.app import create_dev_app, create_dev_runtime
 from dev.databases import create_database_if_missing, drop_database
+from dev.mock_supplier.app import create_mock_supplier_app
 from dev.mock_work_orders import create_mock_work_order_app
 from dev.seed.steps import seed_database_if_empty
+from dev.seed.suppliers import connect_mock_suppliers
 from partrun.api import create_api
 from partrun.core.migration import migrate_database
-from partrun.core.runtime import create_runtime
 from partrun.worker import run_worker
 
 cli = typer.Typer(pretty_exceptions_enable=False)
@@ -38,7 +39,10 @@ def prepare_database(reset: bool = False) -> None:
             f"PARTRUN_DATABASE_URL to a role with CREATEDB ({str(error).splitlines()[0]})."
         ) from None
     migrate_database(settings.DATABASE_URL)
-    seed_database_if_empty(create_runtime(settings.create_dev_settings()))
+    runtime = create_dev_runtime()
+    seed_database_if_empty(runtime)
+    with runtime.session_factory.begin() as db_session:
+        connect_mock_suppliers(db_session, runtime.settings)
 
 
 @cli.command("api")
@@ -48,12 +52,18 @@ def serve_api() -> None:
 
 @cli.command("worker")
 def start_worker() -> None:
-    run_worker(create_runtime(settings.create_dev_settings()))
+    run_worker(create_dev_runtime())
 
 
 @cli.command("work-orders")
 def serve_mock_work_orders() -> None:
     uvicorn.run(create_mock_work_order_app(), port=settings.WORK_ORDER_PORT, log_level="warning")
+
+
+@cli.command("supplier")
+def serve_mock_supplier() -> None:
+    app = create_mock_supplier_app()
+    uvicorn.run(app, host=settings.BIND_HOST, port=settings.SUPPLIER_PORT, log_level="warning")
 
 
 @cli.command("openapi")

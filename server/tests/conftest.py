@@ -16,6 +16,8 @@ from partrun.organization.sessions import create_session_token
 from tests.factories import create_business_unit, create_site, create_store, create_user
 from tests.smtp_server import find_free_port, run_smtp_server
 
+pytest_plugins = ["tests.supplier_fixtures"]
+
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
 
@@ -39,8 +41,8 @@ def engine(settings):
 
 
 @pytest.fixture(scope="session")
-def shared_runtime(settings, engine):
-    return Runtime(settings=settings, session_factory=sessionmaker(engine, expire_on_commit=False))
+def shared_runtime(settings, engine, outbound_client):
+    return Runtime(settings, sessionmaker(engine, expire_on_commit=False), outbound_client)
 
 
 @pytest.fixture(scope="session")

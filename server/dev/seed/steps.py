@@ -4,11 +4,13 @@ from sqlalchemy import select
 
 from dev.seed.catalog import seed_catalogs
 from dev.seed.context import SeedContext
+from dev.seed.favorites import seed_favorites
 from dev.seed.forecasts import seed_forecasts
 from dev.seed.images import seed_images
 from dev.seed.orders import seed_orders
 from dev.seed.organization import seed_organization
 from dev.seed.stock import seed_stock
+from dev.seed.suppliers import seed_suppliers
 from dev.seed.users import seed_users
 from partrun.core.runtime import Runtime
 from partrun.organization.models import BusinessUnit
@@ -21,6 +23,8 @@ SEED_STEPS: list[Callable[[SeedContext], None]] = [
     seed_catalogs,
     seed_stock,
     seed_orders,
+    seed_suppliers,
+    seed_favorites,
     seed_forecasts,
 ]
 

@@ -16,6 +16,7 @@ from partrun.core.health import router as health_router
 from partrun.core.logs import RequestLogMiddleware
 from partrun.dashboard.router import router as dashboard_router
 from partrun.demand.router import router as demand_router
+from partrun.favorites.router import router as favorites_router
 from partrun.imports.export_router import router as export_router
 from partrun.imports.router import router as imports_router
 from partrun.notifications.links import router as app_link_router
@@ -26,6 +27,9 @@ from partrun.orders.approval_router import router as approval_router
 from partrun.orders.line_closing_router import router as line_closing_router
 from partrun.orders.router import router as orders_router
 from partrun.organization.router import router as organization_router
+from partrun.punchout.router import router as punchout_router
+from partrun.punchout.supplier_router import router as supplier_router
+from partrun.purchasing.router import router as purchasing_router
 from partrun.replenishment.router import router as replenishment_router
 from partrun.reports.employee_router import router as employee_report_router
 from partrun.reports.overview_router import router as overview_router
@@ -42,22 +46,26 @@ ROUTERS = [
     auth_router,
     catalog_admin_router,
     dashboard_router,
-    export_router,
-    imports_router,
     demand_router,
     employee_report_router,
-    notifications_router,
+    export_router,
+    favorites_router,
     health_router,
+    imports_router,
     line_closing_router,
     live_router,
+    notifications_router,
     orders_router,
     organization_router,
     overview_router,
+    punchout_router,
+    purchasing_router,
     replenishment_router,
     search_router,
     sso_router,
     stock_router,
     storeroom_router,
+    supplier_router,
     work_orders_router,
 ]
 

@@ -10,12 +10,14 @@ from partrun.core.migration import migrate_database
 from partrun.core.runtime import create_runtime
 from partrun.core.settings import load_settings
 from partrun.imports.commands import import_file, validate_file
+from partrun.punchout.check_cart import check_cart
 from partrun.worker import run_worker
 
 # The only WebSocket message that a client sends is its session token.
 MAX_WEBSOCKET_MESSAGE_BYTES = 4096
 
 cli = typer.Typer(help="Partrun server commands.", no_args_is_help=True, pretty_exceptions_enable=False)
+cli.command("check-cart")(check_cart)
 cli.command("create-admin")(create_admin)
 cli.command("import")(import_file)
 cli.command("validate-import")(validate_file)

@@ -1,4 +1,4 @@
-from dataclasses import dataclass
+from dataclasses import dataclass, field
 from typing import Annotated
 
 from fastapi import Depends
@@ -6,6 +6,7 @@ from fastapi.requests import HTTPConnection
 from sqlalchemy import Engine, create_engine, make_url
 from sqlalchemy.orm import Session, sessionmaker
 
+from partrun.core.outbound import OutboundClient
 from partrun.core.settings import Settings
 
 # Connections for transactions that open and close within one thread, outside the request semaphore.
@@ -18,6 +19,7 @@ class Runtime:
 
     settings: Settings
     session_factory: sessionmaker[Session]
+    outbound_client: OutboundClient = field(default_factory=OutboundClient)
 
 
 def create_database_engine(database_url: str, *, pool_size: int = 1) -> Engine:

@@ -229,6 +229,19 @@ class OrderLine(Base):
         return self.expected_date < self.order.business_unit.get_local_date(get_current_time())
 
     @property
+    def qty_shipped(self) -> int:
+        return min(self.qty, sum(shipment.qty for shipment in self.shipments))
+
+    @property
+    def qty_unshipped(self) -> int:
+        # An approver closes the quantity that the supplier rejected, so the two overlap.
+        return max(0, self.qty - max(self.qty_closed, self.qty_rejected) - self.qty_shipped)
+
+    @property
+    def qty_on_backorder(self) -> int:
+        return min(self.qty_backordered, self.qty_unshipped, self.qty_outstanding)
+
+    @property
     def thumbnail_url(self) -> str | None:
         return self.item.thumbnail_url if self.item else None
 

@@ -10,19 +10,27 @@ from partrun.core.errors import NotFoundError
 from partrun.core.pagination import PageRequest, RowPage, paginate_rows
 from partrun.orders.models import Order, OrderEvent, OrderLine
 from partrun.orders.schemas import OrderFilters
+from partrun.orders.supplier_models import PurchaseOrder
 from partrun.organization.models import BusinessUnit, User
 from partrun.organization.scope import is_in_scope
 
-ORDER_SUMMARY_QUERY = select(Order).options(joinedload(Order.requester), selectinload(Order.lines))
+ORDER_SUMMARY_QUERY = select(Order).options(
+    joinedload(Order.requester), joinedload(Order.business_unit), selectinload(Order.lines)
+)
 ORDER_DETAILS_QUERY = select(Order).options(
     joinedload(Order.requester),
     joinedload(Order.approver),
     joinedload(Order.business_unit),
     joinedload(Order.delivery_store),
     selectinload(Order.lines).options(
-        joinedload(OrderLine.item), joinedload(OrderLine.source_store), joinedload(OrderLine.supplier)
+        joinedload(OrderLine.item),
+        joinedload(OrderLine.source_store),
+        joinedload(OrderLine.supplier),
+        joinedload(OrderLine.punchout_line),
+        selectinload(OrderLine.shipments),
     ),
     selectinload(Order.events).joinedload(OrderEvent.actor),
+    selectinload(Order.purchase_orders).joinedload(PurchaseOrder.supplier),
 )
 
 # The submission date in the order's own business unit, which is the date in ref_order_no.

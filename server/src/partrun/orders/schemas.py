@@ -8,6 +8,7 @@ from partrun.catalog.schemas import SupplierSummary
 from partrun.core.money import Money, Price
 from partrun.core.schemas import ApiModel, Note, Quantity, Reason, SearchText
 from partrun.orders.models import OrderAction, OrderKind, OrderStatus
+from partrun.orders.supplier_schemas import PurchaseOrderResponse, ShipmentResponse, StockHint
 from partrun.organization.schemas import StoreSummary, UserSummary
 from partrun.stock.schemas import ItemResponse, LineSource
 from partrun.work_orders.schemas import WorkOrderNo
@@ -16,10 +17,15 @@ MAX_LINE_COUNT = 200
 
 
 class OrderLineRequest(ApiModel):
-    """poUnitPrice is the price that the user saw. The order is refused when the current price differs."""
+    """poUnitPrice is the price that the user saw. The order is refused when the current price differs.
+
+    punchoutLineId is the quote of a punchout line, whose itemId is ignored. On an inventory or catalog
+    line, it is the quote that the line replaces.
+    """
 
     source: LineSource
-    item_id: UUID
+    item_id: UUID | None = None
+    punchout_line_id: UUID | None = None
     source_store_id: UUID | None = None
     qty: Quantity
     po_unit_price: Price
@@ -28,6 +34,16 @@ class OrderLineRequest(ApiModel):
     def check_source_store(self) -> Self:
         if (self.source == LineSource.INVENTORY) != (self.source_store_id is not None):
             raise ValueError("sourceStoreId must be set if and only if source=inventory")
+        return self
+
+    @model_validator(mode="after")
+    def check_item_or_quote(self) -> Self:
+        if self.source == LineSource.PUNCHOUT:
+            if self.punchout_line_id is None:
+                raise ValueError("punchoutLineId is required when source=punchout")
+            self.item_id = None
+        elif self.item_id is None:
+            raise ValueError(f"itemId is required when source={self.source}")
         return self
 
 
@@ -98,6 +114,8 @@ class OrderLineResponse(ApiModel):
     status: OrderStatus
     source: LineSource
     item_id: UUID | None
+    punchout_line_id: UUID | None
+    source_store_id: UUID | None
     source_store: StoreSummary | None
     supplier: SupplierSummary | None
     supplier_part_no: str | None
@@ -112,7 +130,16 @@ class OrderLineResponse(ApiModel):
     qty_short: int
     po_unit_price: Money
     line_total: Money
+    quoted_at: datetime | None
+    replaced_unit_price: Money | None
     expected_date: date | None
+    promised_date: date | None
+    is_late: bool
+    qty_shipped: int
+    qty_on_backorder: int
+    qty_rejected: int
+    supplier_note: str | None
+    shipments: list[ShipmentResponse]
 
 
 class OrderEventResponse(ApiModel):
@@ -142,6 +169,7 @@ class OrderSummary(ApiModel):
     qty: int
     qty_delivered: int
     expected_date: date | None
+    is_late: bool
 
 
 class OrderDetails(OrderSummary):
@@ -155,6 +183,11 @@ class OrderDetails(OrderSummary):
     delivered_at: datetime | None
     lines: list[OrderLineResponse]
     events: list[OrderEventResponse]
+    purchase_orders: list[PurchaseOrderResponse]
+
+
+class PendingOrder(OrderDetails):
+    stock_hints: list[StockHint]
 
 
 class OrderPermissions(ApiModel):

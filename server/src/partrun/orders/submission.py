@@ -62,6 +62,7 @@ def submit_order(
         created_at=submitted_at,
         lines=lines,
         events=[],
+        purchase_orders=[],
     )
     transition_order(order, OrderAction.SUBMIT, actor=user)
     db_session.add(order)

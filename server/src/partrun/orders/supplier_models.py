@@ -9,6 +9,7 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from partrun.catalog.models import Supplier
 from partrun.core.models import Base, CreatedAt, PrimaryKey
+from partrun.punchout.models import TransmissionFailure
 
 
 class PurchaseOrderStatus(StrEnum):
@@ -18,14 +19,6 @@ class PurchaseOrderStatus(StrEnum):
     MARKED_ORDERED = "marked_ordered"
     # No quantity was outstanding when the transmission became due.
     CANCELLED = "cancelled"
-
-
-class TransmissionFailure(StrEnum):
-    NO_ADDRESS = "no_address"
-    ADDRESS_NOT_ALLOWED = "address_not_allowed"
-    SECRET_UNREADABLE = "secret_unreadable"
-    UNREACHABLE = "unreachable"
-    REFUSED = "refused"
 
 
 class PurchaseOrder(Base):

@@ -32,7 +32,7 @@ TRANSITIONS = {
     OrderAction.SELF_APPROVE: Transition([OrderStatus.PENDING_APPROVAL], OrderStatus.APPROVED),
     OrderAction.REJECT: Transition([OrderStatus.PENDING_APPROVAL], OrderStatus.REJECTED),
     OrderAction.CANCEL: Transition([OrderStatus.PENDING_APPROVAL], OrderStatus.CANCELLED),
-    OrderAction.MARK_ORDERED: Transition([OrderStatus.APPROVED], OrderStatus.ORDERED),
+    OrderAction.MARK_ORDERED: Transition([OrderStatus.APPROVED, OrderStatus.PARTIALLY_DELIVERED], None),
     OrderAction.RECEIVE_PART: Transition(RECEIVABLE_STATUSES, OrderStatus.PARTIALLY_DELIVERED),
     OrderAction.RECEIVE_ALL: Transition(RECEIVABLE_STATUSES, OrderStatus.DELIVERED),
     OrderAction.REVERSE_RECEIPT: Transition([OrderStatus.PARTIALLY_DELIVERED, OrderStatus.DELIVERED], None),
@@ -42,6 +42,8 @@ TRANSITIONS = {
 
 
 def can_transition(order: Order, action: OrderAction) -> bool:
+    if action == OrderAction.MARK_ORDERED and order.ordered_at:
+        return False
     return order.status in TRANSITIONS[action].from_statuses
 
 
@@ -72,15 +74,14 @@ def transition_order(
     require_transition(order, action)
     now = get_current_time()
     previous_status = order.status
+    if action == OrderAction.MARK_ORDERED:
+        order.ordered_at = now
     order.status = TRANSITIONS[action].to_status or _derive_status(order)
     order.events.append(OrderEvent(action=action, actor=actor, qty=qty, note=note, created_at=now))
 
-    match order.status:
-        case OrderStatus.APPROVED if order.approved_at is None:
-            order.approver = actor
-            order.approved_at = now
-        case OrderStatus.ORDERED if order.ordered_at is None:
-            order.ordered_at = now
+    if order.status == OrderStatus.APPROVED and order.approved_at is None:
+        order.approver = actor
+        order.approved_at = now
     order.delivered_at = now if order.status == OrderStatus.DELIVERED else None
 
     # An order that is being submitted has no session yet; submit_order reports it after the insert.

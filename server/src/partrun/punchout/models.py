@@ -8,7 +8,11 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from partrun.catalog.models import Supplier
 from partrun.core.models import Base, CreatedAt, PrimaryKey, get_current_time
+from partrun.core.money import round_total
+from partrun.core.schemas import MAX_QTY
 from partrun.organization.models import User
+
+MAX_DISPLAY_NAME_LENGTH = 255
 
 
 class PunchoutStatus(StrEnum):
@@ -19,6 +23,22 @@ class PunchoutStatus(StrEnum):
     REFUSED = "refused"
     RETURNED = "returned"
     CLOSED = "closed"
+
+
+class LineProblem(StrEnum):
+    UNIDENTIFIED = "unidentified"
+    ZERO_QTY = "zero_qty"
+    FRACTIONAL_QTY = "fractional_qty"
+    QTY_TOO_LARGE = "qty_too_large"
+
+
+class TransmissionFailure(StrEnum):
+    NO_ADDRESS = "no_address"
+    ADDRESS_NOT_ALLOWED = "address_not_allowed"
+    SECRET_UNREADABLE = "secret_unreadable"
+    SUPPLIER_INACTIVE = "supplier_inactive"
+    UNREACHABLE = "unreachable"
+    REFUSED = "refused"
 
 
 class PunchoutSession(Base):
@@ -51,6 +71,18 @@ class PunchoutSession(Base):
             return PunchoutStatus.EXPIRED
         return self.status
 
+    @property
+    def currency(self) -> str:
+        return self.supplier.currency
+
+    @property
+    def line_count(self) -> int:
+        return len(self.lines)
+
+    @property
+    def supplier_total(self) -> Decimal:
+        return round_total(sum((line.line_total for line in self.lines if not line.problem), Decimal(0)))
+
 
 class PunchoutLine(Base):
     """A supplier's quote for one part. Order lines and favorites refer to it by id."""
@@ -76,3 +108,21 @@ class PunchoutLine(Base):
     lead_time_days: Mapped[int | None]
 
     session: Mapped[PunchoutSession] = relationship(back_populates="lines", lazy="raise_on_sql")
+
+    @property
+    def display_name(self) -> str:
+        return self.name[:MAX_DISPLAY_NAME_LENGTH] or self.supplier_part_no or self.buyer_part_no or ""
+
+    @property
+    def line_total(self) -> Decimal:
+        return self.qty * self.unit_price
+
+    @property
+    def problem(self) -> LineProblem | None:
+        if not self.display_name:
+            return LineProblem.UNIDENTIFIED
+        if self.qty == 0:
+            return LineProblem.ZERO_QTY
+        if self.qty != int(self.qty):
+            return LineProblem.FRACTIONAL_QTY
+        return LineProblem.QTY_TOO_LARGE if self.qty > MAX_QTY else None

@@ -22,7 +22,7 @@ def _is_at_home_site(user: User) -> ColumnElement[bool]:
     return Store.site_id == user.home_store.site_id if user.home_store else false()
 
 
-def _create_inventory_source(level: StockLevel) -> SourceOption:
+def create_inventory_source(level: StockLevel) -> SourceOption:
     return SourceOption(
         source=LineSource.INVENTORY,
         po_unit_price=level.unit_cost,
@@ -39,7 +39,7 @@ def rank_sources(item: Item, levels: Iterable[StockLevel], home_store_id: UUID |
     catalog_source = SourceOption(
         source=LineSource.CATALOG, po_unit_price=item.pack_price, pack_size=item.pack_size, stock=None
     )
-    return [*map(_create_inventory_source, ranked_levels), catalog_source]
+    return [*map(create_inventory_source, ranked_levels), catalog_source]
 
 
 def attach_sources(
@@ -72,5 +72,5 @@ def create_item_response(db_session: Session, item: Item, *, user: User) -> Item
         .limit(MAX_OTHER_SITE_SOURCES)
     )
     sources = rank_sources(item, home_site_levels, user.home_store_id)
-    sources.extend(map(_create_inventory_source, other_site_levels))
+    sources.extend(map(create_inventory_source, other_site_levels))
     return ItemResponse(**dict(ItemDetails.model_validate(item)), sources=sources)

@@ -1,0 +1,1 @@
+"""A supplier with a cXML shop, an OCI shop, and a page that confirms and ships received orders."""

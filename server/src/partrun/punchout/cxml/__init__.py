@@ -1,0 +1,1 @@
+"""The cXML 1.2 adapter."""

@@ -1,0 +1,1 @@
+"""Transmission of purchase orders, and the confirmations and ship notices that suppliers send back."""

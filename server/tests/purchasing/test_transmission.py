@@ -1,0 +1,280 @@
+from datetime import UTC, datetime, timedelta
+from uuid import UUID
+
+import pytest
+import time_machine
+from lxml import etree
+from sqlalchemy import select
+
+from partrun.core.background import get_pending_messages, get_task_name
+from partrun.core.encryption import encrypt_secret
+from partrun.notifications.models import Notification
+from partrun.orders.approval import approve_order
+from partrun.purchasing.addresses import PostalAddress, parse_address
+from partrun.purchasing.tasks import send_purchase_order
+from partrun.purchasing.transmission import claim_purchase_order
+from tests.factories import create_supplier
+from tests.order_requests import build_catalog_line, post_receipt, submit_order
+from tests.pdf_text import extract_text
+from tests.supplier_documents import get_preselected_lines, list_dtd_errors, requires_samples
+
+
+def advance_clock(**duration):
+    return time_machine.travel(datetime.now(UTC) + timedelta(**duration))
+
+
+@pytest.fixture
+def failed_order(create_approved_order, send_due_purchase_orders, reload_order, db_session):
+    order = create_approved_order(create_supplier(db_session, order_email=None))
+    send_due_purchase_orders()
+    return reload_order(order)
+
+
+def test_approval_creates_one_purchase_order_for_each_supplier(
+    create_approved_order, cxml_supplier, oci_supplier
+):
+    order = create_approved_order(cxml_supplier, oci_supplier, cxml_supplier)
+
+    assert [(entry["poNumber"], entry["supplier"]["name"]) for entry in order["purchaseOrders"]] == [
+        (f"{order['refOrderNo']}-1", "Northfield Supply"),
+        (f"{order['refOrderNo']}-2", "Harbor Electric"),
+    ]
+
+
+def test_approval_enqueues_the_transmission(technician_client, db_session, approver, filter_item, store):
+    order = submit_order(technician_client, store, [build_catalog_line(filter_item)])
+
+    approve_order(db_session, order_id=UUID(order["id"]), user=approver)
+    db_session.flush()
+
+    task_names = [getattr(message, "task_name", None) for message in get_pending_messages(db_session)]
+    assert get_task_name(send_purchase_order) in task_names
+
+
+def test_order_is_ordered_when_all_are_sent(
+    create_approved_order, send_due_purchase_orders, reload_order, cxml_supplier, oci_supplier, smtp_server
+):
+    order = create_approved_order(cxml_supplier, oci_supplier)
+
+    send_due_purchase_orders()
+
+    assert reload_order(order)["status"] == "ordered"
+
+
+def test_order_stays_approved_while_one_is_unsent(
+    create_approved_order, send_due_purchase_orders, reload_order, cxml_supplier, db_session
+):
+    order = create_approved_order(cxml_supplier, create_supplier(db_session, order_email=None))
+
+    send_due_purchase_orders()
+
+    assert reload_order(order)["status"] == "approved"
+
+
+def test_line_without_supplier_keeps_order_approved(
+    create_approved_order, send_due_purchase_orders, reload_order, cxml_supplier
+):
+    order = create_approved_order(cxml_supplier, None)
+
+    send_due_purchase_orders()
+
+    assert reload_order(order)["status"] == "approved"
+
+
+def test_sending_after_first_receipt_marks_remaining_lines_ordered(
+    create_approved_order, send_due_purchase_orders, reload_order, technician_client, cxml_supplier
+):
+    order = create_approved_order(cxml_supplier, cxml_supplier)
+    post_receipt(technician_client, order, [10, 0])
+
+    send_due_purchase_orders()
+
+    order = reload_order(order)
+    assert (order["status"], order["lines"][1]["status"]) == ("partially_delivered", "ordered")
+
+
+def test_purchase_order_with_nothing_outstanding_is_not_sent(
+    create_approved_order, send_due_purchase_orders, technician_client, cxml_supplier, supplier_state
+):
+    post_receipt(technician_client, create_approved_order(cxml_supplier), [10])
+
+    send_due_purchase_orders()
+
+    assert supplier_state.received_documents == []
+
+
+def test_outage_is_retried_with_identical_document_until_limit(
+    create_approved_order, send_due_purchase_orders, reload_order, cxml_supplier, supplier_state
+):
+    order = create_approved_order(cxml_supplier)
+    supplier_state.is_available = False
+
+    for sweep_index in range(16):
+        with advance_clock(minutes=61 * sweep_index):
+            send_due_purchase_orders()
+
+    assert supplier_state.received_documents == [supplier_state.received_documents[0]] * 14
+    assert reload_order(order)["purchaseOrders"][0]["status"] == "failed"
+
+
+def test_leased_purchase_order_is_sent_only_after_lease_expires(
+    create_approved_order, send_due_purchase_orders, db_session, settings, cxml_supplier, supplier_state
+):
+    order = create_approved_order(cxml_supplier)
+    claim_purchase_order(db_session, settings, UUID(order["purchaseOrders"][0]["id"]))
+    db_session.commit()
+
+    send_due_purchase_orders()
+    count_during_lease = len(supplier_state.received_documents)
+    with advance_clock(minutes=3):
+        send_due_purchase_orders()
+
+    assert (count_during_lease, len(supplier_state.received_documents)) == (0, 1)
+
+
+def test_duplicate_task_sends_nothing(create_approved_order, runtime, cxml_supplier, supplier_state):
+    purchase_order_id = UUID(create_approved_order(cxml_supplier)["purchaseOrders"][0]["id"])
+
+    send_purchase_order(runtime, purchase_order_id)
+    send_purchase_order(runtime, purchase_order_id)
+
+    assert len(supplier_state.received_documents) == 1
+
+
+def test_status_4xx_is_final(
+    create_approved_order, send_due_purchase_orders, reload_order, settings, cxml_supplier
+):
+    cxml_supplier.encrypted_shared_secret = encrypt_secret(settings, "wrong")
+    order = create_approved_order(cxml_supplier)
+
+    send_due_purchase_orders()
+
+    [entry] = reload_order(order)["purchaseOrders"]
+    assert (entry["status"], entry["failure"], entry["supplierMessage"]) == (
+        "failed",
+        "refused",
+        "401 Unauthorized",
+    )
+
+
+def test_final_failure_notifies_approver(failed_order, db_session, approver):
+    statement = select(Notification.user_id).filter_by(kind="purchase_order_failed", channel="email")
+
+    assert db_session.scalars(statement).all() == [approver.id]
+
+
+def test_approver_retries_without_waiting(
+    create_approved_order,
+    send_due_purchase_orders,
+    reload_order,
+    approver_client,
+    cxml_supplier,
+    supplier_state,
+):
+    order = create_approved_order(cxml_supplier)
+    supplier_state.is_available = False
+    send_due_purchase_orders()
+    supplier_state.is_available = True
+
+    approver_client.post(f"/purchase-orders/{order['purchaseOrders'][0]['id']}/retry")
+    send_due_purchase_orders()
+
+    assert reload_order(order)["status"] == "ordered"
+
+
+def test_sent_purchase_order_cannot_be_retried(
+    create_approved_order, send_due_purchase_orders, approver_client, cxml_supplier
+):
+    order = create_approved_order(cxml_supplier)
+    send_due_purchase_orders()
+
+    response = approver_client.post(f"/purchase-orders/{order['purchaseOrders'][0]['id']}/retry")
+
+    assert response.json()["code"] == "purchase_order_status_conflict"
+
+
+def test_marking_failed_purchase_order_completes_order(approver_client, failed_order):
+    order = approver_client.post(
+        f"/purchase-orders/{failed_order['purchaseOrders'][0]['id']}/mark-ordered"
+    ).json()
+
+    assert (order["status"], order["purchaseOrders"][0]["status"]) == ("ordered", "marked_ordered")
+
+
+def test_marking_order_also_marks_its_failed_purchase_order(approver_client, failed_order):
+    order = approver_client.post(f"/orders/{failed_order['id']}/mark-ordered").json()
+
+    assert order["purchaseOrders"][0]["status"] == "marked_ordered"
+
+
+def test_email_has_pdf_of_only_that_supplier_lines(
+    create_approved_order, send_due_purchase_orders, cxml_supplier, oci_supplier, smtp_server
+):
+    create_approved_order(oci_supplier, cxml_supplier, name="Tape <b>& reel")
+
+    send_due_purchase_orders()
+
+    [attachment] = smtp_server.messages[0].iter_attachments()
+    assert extract_text(attachment.get_content()).count("Tape <b>& reel") == 1
+
+
+def test_message_id_derives_from_purchase_order_id(
+    create_approved_order, send_due_purchase_orders, oci_supplier, smtp_server
+):
+    order = create_approved_order(oci_supplier)
+
+    send_due_purchase_orders()
+
+    assert smtp_server.messages[0]["Message-ID"] == f"<{order['purchaseOrders'][0]['id']}@example.com>"
+
+
+def test_pdf_can_be_downloaded(technician_client, failed_order):
+    [entry] = failed_order["purchaseOrders"]
+
+    assert entry["poNumber"] in extract_text(
+        technician_client.get(f"/purchase-orders/{entry['id']}/pdf").content
+    )
+
+
+@pytest.fixture
+def order_request(
+    check_out_cart,
+    technician_client,
+    approver_client,
+    send_due_purchase_orders,
+    filter_item,
+    store,
+    supplier_state,
+):
+    """The OrderRequest for one punchout line and one catalog line."""
+    lines = [*get_preselected_lines(check_out_cart({"2P350": 1})), build_catalog_line(filter_item)]
+    order = submit_order(technician_client, store, lines, neededBy="2099-01-01")
+    approver_client.post(f"/orders/{order['id']}/approve")
+    send_due_purchase_orders()
+    return supplier_state.received_documents[-1]
+
+
+def test_order_request_returns_auxiliary_id(order_request):
+    assert etree.fromstring(order_request).xpath("//SupplierPartAuxiliaryID/text()") == ["Q-2P350"]
+
+
+@requires_samples
+def test_order_request_is_valid(order_request):
+    assert list_dtd_errors(order_request) == []
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        (
+            "Dock 4\n12 Mill Rd\nPeoria, IL 61602",
+            PostalAddress(["Dock 4", "12 Mill Rd"], "Peoria", "IL", "61602"),
+        ),
+        ("12 Mill Rd, Peoria, IL 61602", PostalAddress(["12 Mill Rd"], "Peoria", "IL", "61602")),
+        ("80, rue Peel\nMontréal QC H3C 2G7", PostalAddress(["80, rue Peel"], "Montréal", "QC", "H3C 2G7")),
+        ("Av. Juárez 5\n64000 Monterrey", PostalAddress(["Av. Juárez 5"], "64000 Monterrey", None, None)),
+        ("", PostalAddress([""], "", None, None)),
+    ],
+)
+def test_address_is_split_into_fields(text, expected):
+    assert parse_address(text) == expected
