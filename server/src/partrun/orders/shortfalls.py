@@ -10,6 +10,7 @@ from partrun.core.models import get_current_time
 from partrun.notifications.contents import ReservationShortfallContent
 from partrun.notifications.inbox import add_inbox_entries
 from partrun.orders.models import OPEN_STATUSES, Order, OrderLine
+from partrun.orders.notifications import publish_order_change
 from partrun.orders.reservations import extend_line_reservation, release_line_reservation
 from partrun.organization.models import Store, User
 from partrun.stock.ledger import append_movement
@@ -40,6 +41,7 @@ def _notify_requester(db_session: Session, line: OrderLine) -> None:
         shortfall_qty=line.qty_short,
     )
     add_inbox_entries(db_session, [line.order.requester], content)
+    publish_order_change(db_session, line.order)
 
 
 def _shrink_reservations(db_session: Session, level: StockLevel, *, max_reserved: int) -> None:
@@ -72,3 +74,4 @@ def restore_reservations(db_session: Session, level: StockLevel) -> None:
     is_short = Order.status.in_(OPEN_STATUSES) & (OrderLine.qty_outstanding > OrderLine.qty_reserved)
     for line in _list_inventory_lines(db_session, level, is_short):
         extend_line_reservation(line, level)
+        publish_order_change(db_session, line.order)

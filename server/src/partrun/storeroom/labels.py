@@ -4,7 +4,8 @@ from collections.abc import Sequence
 from dataclasses import dataclass
 from io import BytesIO
 
-from reportlab.graphics.barcode.qr import QrCode
+import zxingcpp
+from PIL import Image
 from reportlab.lib.pagesizes import A4, LETTER
 from reportlab.lib.units import inch, mm
 from reportlab.pdfbase.pdfmetrics import stringWidth
@@ -20,7 +21,9 @@ from partrun.storeroom.levels import IS_LISTED_LEVEL, STORE_STOCK_QUERY
 from partrun.storeroom.lookup import create_label_code
 from partrun.storeroom.schemas import BinLabelOptions, LabelSheetFormat
 
-MAX_LABEL_COUNT = 300
+MAX_LABEL_COUNT = 1000
+# Keeps the edges sharp in viewers that interpolate images.
+QR_PIXELS_PER_MODULE = 8
 # A label is laid out in these units, which are points on the smallest label, and scaled to the sheet's.
 CONTENT_WIDTH = 189
 CONTENT_HEIGHT = 72
@@ -77,6 +80,13 @@ def list_label_levels(db_session: Session, store: Store, options: BinLabelOption
     return levels
 
 
+def _draw_qr_code(canvas: Canvas, text: str) -> None:
+    """Fill the label's left square with the QR code and its quiet zone."""
+    barcode = zxingcpp.create_barcode(text, zxingcpp.BarcodeFormat.QRCode, ec_level="M")
+    image = Image.fromarray(barcode.to_image(scale=QR_PIXELS_PER_MODULE)).convert("1")
+    canvas.drawInlineImage(image, 0, 0, width=CONTENT_HEIGHT, height=CONTENT_HEIGHT)
+
+
 def _draw_identifier(canvas: Canvas, text: str, *, baseline: float, font: str, max_font_size: float) -> None:
     """Draw a bin or SKU on one line, in a smaller font when needed, because a truncated one misleads."""
     text_width = max(stringWidth(text, font, max_font_size), TEXT_WIDTH)
@@ -100,11 +110,7 @@ def _draw_label(canvas: Canvas, level: StockLevel, layout: SheetLayout, position
     canvas.translate(*layout.get_label_center(position))
     canvas.scale(scale, scale)
     canvas.translate(-CONTENT_WIDTH / 2, -CONTENT_HEIGHT / 2)
-    # The size of the QR code includes its quiet zone.
-    qr_code = QrCode(
-        create_label_code(level.item_id), width=CONTENT_HEIGHT, height=CONTENT_HEIGHT, qrLevel="M"
-    )
-    qr_code.drawOn(canvas, 0, 0)
+    _draw_qr_code(canvas, create_label_code(level.item_id))
     _draw_identifier(canvas, level.bin, baseline=54.5, font=BOLD_FONT, max_font_size=14)
     _draw_name(canvas, level.item.name, baseline=41)
     _draw_identifier(canvas, level.item.sku, baseline=7.5, font=BOLD_FONT, max_font_size=8)
