@@ -2,7 +2,7 @@ import pytest
 from hypothesis import given
 from hypothesis import strategies as st
 
-from partrun.demand.evaluation import compare_policies, forecast_weekly_usage
+from partrun.demand.evaluation import evaluate_policy, forecast_weekly_usage
 from partrun.demand.policy import (
     DAYS_PER_MONTH,
     StockPolicy,
@@ -84,12 +84,26 @@ def test_short_or_sparse_history_has_no_forecast(weekly_usage):
 
 
 def test_more_stock_without_fewer_stockouts_is_not_suggested():
-    evidence = compare_policies(
+    evaluation = evaluate_policy(
         [1, 0, 0] * 20,
         current_policy=StockPolicy(reorder_point=2, max=4),
-        suggested_policy=StockPolicy(reorder_point=5, max=10),
+        service_level_percent=95,
+        forecast_policy=StockPolicy(reorder_point=5, max=10),
         lead_time_days=2,
         pack_size=1,
     )
 
-    assert evidence is None
+    assert evaluation is None
+
+
+def test_policy_is_raised_until_it_adds_no_stockouts():
+    evaluation = evaluate_policy(
+        ([3] + [0] * 99) * 3,
+        current_policy=StockPolicy(reorder_point=6, max=30),
+        service_level_percent=95,
+        forecast_policy=StockPolicy(reorder_point=0, max=1),
+        lead_time_days=2,
+        pack_size=1,
+    )
+
+    assert (evaluation.policy, evaluation.stockout_count) == (StockPolicy(reorder_point=2, max=3), 0)

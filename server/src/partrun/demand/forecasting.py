@@ -14,7 +14,7 @@ from sqlalchemy.orm import Session, joinedload
 from partrun.catalog.models import Item
 from partrun.core.models import get_current_time
 from partrun.core.money import round_total
-from partrun.demand.evaluation import compare_policies, forecast_weekly_usage
+from partrun.demand.evaluation import evaluate_policy, forecast_weekly_usage
 from partrun.demand.lead_times import get_lead_time, measure_lead_times
 from partrun.demand.models import StockSuggestion
 from partrun.demand.policy import Forecast, StockPolicy, suggest_policy
@@ -69,29 +69,30 @@ def _build_suggestion_values(
 ) -> dict[str, object] | None:
     lead_time = get_lead_time(level, batch.measured_lead_times)
     service_level_percent = batch.business_unit.service_level_percent
-    policy = suggest_policy(
+    forecast_policy = suggest_policy(
         forecast,
         lead_time_days=lead_time.days,
         service_level=service_level_percent / 100,
         pack_size=level.item.pack_size,
     )
-    evidence = compare_policies(
+    evaluation = evaluate_policy(
         daily_usage,
         current_policy=StockPolicy(level.reorder_point, level.max),
-        suggested_policy=policy,
+        forecast_policy=forecast_policy,
+        service_level_percent=service_level_percent,
         lead_time_days=lead_time.days,
         pack_size=level.item.pack_size,
     )
-    if evidence is None:
+    if evaluation is None:
         return None
     return {
         **level.key._asdict(),
-        **policy._asdict(),
-        "stockout_count": evidence.stockout_count,
+        **evaluation.policy._asdict(),
+        "stockout_count": evaluation.stockout_count,
         "current_reorder_point": level.reorder_point,
         "current_max": level.max,
-        "current_stockout_count": evidence.current_stockout_count,
-        "stock_value_change": round_total(Decimal(evidence.mean_on_hand_change) * level.unit_cost),
+        "current_stockout_count": evaluation.current_stockout_count,
+        "stock_value_change": round_total(Decimal(evaluation.mean_on_hand_change) * level.unit_cost),
         "history_week_count": len(daily_usage) // DAYS_PER_WEEK,
         "lead_time_days": lead_time.days,
         "lead_time_source": lead_time.source,

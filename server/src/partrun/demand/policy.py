@@ -39,6 +39,9 @@ class StockPolicy(NamedTuple):
     reorder_point: int
     max: int
 
+    def raise_levels(self, qty: int) -> "StockPolicy":
+        return StockPolicy(self.reorder_point + qty, self.max + qty)
+
 
 def _estimate_dispersion(demands: Sequence[int]) -> float:
     demand_period_count = sum(demand > 0 for demand in demands)

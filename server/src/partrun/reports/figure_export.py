@@ -8,7 +8,7 @@ from sqlalchemy import Subquery, func, select
 from sqlalchemy.orm import Session
 
 from partrun.core.localization import Localizer
-from partrun.core.money import serialize_money
+from partrun.core.money import round_total, serialize_money
 from partrun.core.pdf.document import Column, LabeledText, Table, TableDocument
 from partrun.core.spreadsheets import CellValue
 from partrun.reports.figures import FIGURE_DEFINITIONS, select_figure_rows
@@ -27,14 +27,11 @@ PRESENT_STATE_FIGURES = (ReportFigure.LATE_ORDERS, ReportFigure.STOCK_VALUE, Rep
 SPEND_PDF_COLUMNS = ("occurred_at", "work_order_no", "description", "supplier_name", "qty", "amount")
 NUMBER_COLUMNS = ("qty", "amount", "approval_hours", "days_late")
 COLUMN_WEIGHTS = {
-    "description": 2.2,
-    "ref_order_no": 1.6,
-    "supplier_name": 1.5,
-    "store_name": 1.4,
-    "sku": 1.3,
-    "requester_name": 1.3,
-    "qty": 0.6,
-    "days_late": 0.8,
+    "description": 1.8,
+    "ref_order_no": 1.35,
+    "supplier_name": 1.15,
+    "qty": 0.5,
+    "days_late": 0.65,
 }
 
 
@@ -72,7 +69,7 @@ def _format_cell(column_name: str, cell: CellValue, scope: ReportScope, localize
         case date():
             return localizer.format_date(cell)
         case Decimal() if column_name == "amount":
-            return localizer.format_money(cell, scope.currency)
+            return localizer.format_money(round_total(cell), scope.currency)
         case int() | Decimal():
             return localizer.format_number(cell)
         case _:
