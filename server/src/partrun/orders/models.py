@@ -150,6 +150,11 @@ class OrderLine(Base):
     __tablename__ = "order_lines"
     __table_args__ = (
         UniqueConstraint("order_id", "ref_line_no"),
+        Index(
+            "ix_order_lines_replacements",
+            "order_id",
+            postgresql_where=text("replaced_unit_price IS NOT NULL"),
+        ),
         Index(None, "source_store_id", "item_id", postgresql_where=text("qty_reserved > 0")),
         CheckConstraint("qty BETWEEN 1 AND 9999", name="qty_range"),
         CheckConstraint(
