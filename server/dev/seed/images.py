@@ -5,8 +5,8 @@ from resvg_py import svg_to_bytes
 from dev.seed.context import SeedContext
 
 DRAWING_DIRECTORY = Path(__file__).parent / "drawings"
-IMAGE_WIDTH = 576
-THUMBNAIL_WIDTH = 192
+IMAGE_WIDTH = 432
+THUMBNAIL_WIDTH = 168
 
 
 def get_image_url(drawing: str, width: int) -> str:

@@ -15,10 +15,10 @@ from partrun.stock.schemas import LineSource
 
 # Days between past orders, by delivery store.
 ORDER_INTERVAL_DAYS = {
-    "North Plant Crib": 9,
-    "Eastgate Crib": 28,
-    "Magasin de l’usine": 45,
-    "Almacén central": 60,
+    "North Plant Crib": 14,
+    "Eastgate Crib": 45,
+    "Magasin de l’usine": 75,
+    "Almacén central": 90,
 }
 MIN_PAST_ORDER_AGE_DAYS = 10
 
@@ -62,7 +62,7 @@ def _generate_line(context: SeedContext, store: Store, item: Item) -> OrderLineR
 def _generate_past_scenario(context: SeedContext, store: Store, *, age_days: int) -> OrderScenario:
     random = context.random
     business_unit = context.get_business_unit(store)
-    items = random.sample(context.list_items(business_unit.currency), random.randint(2, 5))
+    items = random.sample(context.list_items(business_unit.currency), random.randint(3, 8))
     return OrderScenario(
         requester=random.choice(context.list_technicians(store)),
         request=OrderRequest(

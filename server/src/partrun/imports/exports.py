@@ -13,7 +13,7 @@ from partrun.imports.messages import MESSAGES
 from partrun.imports.reading.fields import IMPORT_FORMATS, ITEM_FIELD_TYPES, ImportField, ImportKind
 from partrun.imports.reading.vocabulary import get_field_label
 from partrun.orders.models import Order, OrderLine
-from partrun.orders.queries import is_visible_order
+from partrun.orders.queries import is_submitted_between, is_visible_order
 from partrun.organization.models import BusinessUnit, Language, Site, Store, User
 from partrun.organization.scope import is_in_scope
 from partrun.organization.stores import IS_ACTIVE_STORE, get_visible_store
@@ -128,12 +128,8 @@ def read_order_line_rows(
         .join(Order.delivery_store)
         .outerjoin(OrderLine.item)
         .outerjoin(OrderLine.supplier)
-        .where(is_visible_order(user))
+        .where(is_visible_order(user), is_submitted_between(date_from, date_to))
         .order_by(Order.created_at, Order.id, OrderLine.ref_line_no)
     )
-    if date_from:
-        statement = statement.where(Order.created_at >= user.business_unit.get_day_start(date_from))
-    if date_to:
-        statement = statement.where(Order.created_at <= user.business_unit.get_day_end(date_to))
     yield [load_messages(MESSAGES, user.language)[key] for key in ORDER_LINE_COLUMNS]
     yield from db_session.execute(statement, execution_options=STREAMING_OPTIONS)

@@ -1,9 +1,9 @@
 """Read access to orders within a user's scope."""
 
-from datetime import datetime, time, timedelta, timezone
+from datetime import date, datetime, time, timedelta, timezone
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Date, func, select
+from sqlalchemy import ColumnElement, Date, func, select, true
 from sqlalchemy.orm import Session, joinedload, selectinload
 
 from partrun.core.errors import NotFoundError
@@ -37,6 +37,7 @@ ORDER_DETAILS_QUERY = select(Order).options(
 ORDER_LOCAL_DATE = (
     select(func.timezone(BusinessUnit.time_zone, Order.created_at).cast(Date))
     .where(BusinessUnit.id == Order.business_unit_id)
+    .correlate(Order)
     .scalar_subquery()
 )
 # A local date starts and ends within these offsets, which gives a date filter an index range.
@@ -48,6 +49,18 @@ def is_visible_order(user: User) -> ColumnElement[bool]:
     if user.can_approve:
         return is_in_scope(Order.business_unit_id, user)
     return Order.user_id == user.id
+
+
+def is_submitted_between(date_from: date | None, date_to: date | None) -> ColumnElement[bool]:
+    """Match ORDER_LOCAL_DATE against inclusive, optional bounds."""
+    condition: ColumnElement[bool] = true()
+    if date_from:
+        earliest_start = datetime.combine(date_from, time.min, EARLIEST_TIME_ZONE)
+        condition &= (earliest_start <= Order.created_at) & (date_from <= ORDER_LOCAL_DATE)
+    if date_to:
+        latest_end = datetime.combine(date_to, time.max, LATEST_TIME_ZONE)
+        condition &= (latest_end >= Order.created_at) & (date_to >= ORDER_LOCAL_DATE)
+    return condition
 
 
 def get_visible_order(db_session: Session, *, order_id: UUID, user: User) -> Order:
@@ -80,12 +93,7 @@ def list_orders(
         )
     if filters.status:
         statement = statement.where(Order.status.in_(filters.status))
-    if filters.date_from:
-        earliest_start = datetime.combine(filters.date_from, time.min, EARLIEST_TIME_ZONE)
-        statement = statement.where(Order.created_at >= earliest_start, filters.date_from <= ORDER_LOCAL_DATE)
-    if filters.date_to:
-        latest_end = datetime.combine(filters.date_to, time.max, LATEST_TIME_ZONE)
-        statement = statement.where(Order.created_at <= latest_end, filters.date_to >= ORDER_LOCAL_DATE)
+    statement = statement.where(is_submitted_between(filters.date_from, filters.date_to))
     return paginate_rows(
         db_session, statement, sort_columns=[Order.created_at, Order.id], page=page, descending=True
     )
