@@ -1,0 +1,120 @@
+from datetime import timedelta
+from uuid import uuid4
+
+import pytest
+
+from partrun.core.models import get_current_time
+from partrun.notifications.contents import LowStockContent
+from partrun.notifications.delivery import MAX_ATTEMPTS
+from partrun.notifications.outbox import queue_email
+from partrun.notifications.smtp import Attachment, OutgoingEmail, send_email
+from partrun.notifications.tasks import prune_old_notifications, send_due_emails
+from partrun.organization.models import Role
+from tests.concurrency import run_concurrently
+from tests.emails import list_emails
+from tests.factories import create_business_unit, create_user
+
+
+@pytest.fixture
+def notification(db_session, technician):
+    queue_email(db_session, technician, LowStockContent(item_count=3))
+    [notification] = list_emails(db_session, "low_stock")
+    db_session.commit()
+    return notification
+
+
+@pytest.fixture
+def failed_notification(notification, runtime, smtp_server):
+    smtp_server.error_reply = "550 No such user"
+    send_due_emails(runtime)
+    smtp_server.error_reply = None
+    return notification
+
+
+def test_email_is_sent_once(notification, runtime, smtp_server, time_machine):
+    send_due_emails(runtime)
+    time_machine.move_to(get_current_time() + timedelta(days=1))
+    send_due_emails(runtime)
+
+    assert [message["Message-ID"] for message in smtp_server.messages] == [f"<{notification.id}@example.com>"]
+
+
+def test_retry_delay_doubles_after_each_temporary_failure(
+    notification, db_session, runtime, smtp_server, time_machine
+):
+    smtp_server.error_reply = "451 Try again later"
+    delays = []
+
+    for _ in range(3):
+        time_machine.move_to(notification.next_attempt_at + timedelta(seconds=1), tick=False)
+        send_due_emails(runtime)
+        db_session.refresh(notification)
+        delays.append((notification.next_attempt_at - get_current_time()).total_seconds())
+
+    assert delays == [5, 10, 20]
+
+
+def test_email_fails_after_last_attempt(notification, db_session, runtime, smtp_server):
+    smtp_server.error_reply = "451 Try again later"
+    notification.attempts = MAX_ATTEMPTS - 1
+    db_session.commit()
+
+    send_due_emails(runtime)
+
+    db_session.refresh(notification)
+    assert (notification.status, notification.next_attempt_at) == ("failed", None)
+
+
+def test_admin_sees_refused_email_with_its_cause(admin_client, technician, failed_notification):
+    [failed_email] = admin_client.get("/admin/failed-emails").json()["items"]
+
+    assert (failed_email["email"], failed_email["status"]) == (technician.email, "failed")
+    assert "No such user" in failed_email["lastError"]
+
+
+def test_retry_sends_failed_email(admin_client, technician, failed_notification, runtime, smtp_server):
+    admin_client.post(f"/admin/failed-emails/{failed_notification.id}/retry")
+    send_due_emails(runtime)
+
+    assert [message["To"] for message in smtp_server.messages] == [technician.email]
+
+
+def test_failed_email_is_outside_scope_of_sibling_admin(create_client, db_session, failed_notification):
+    client = create_client(create_user(db_session, create_business_unit(db_session), role=Role.ADMIN))
+
+    assert client.get("/admin/failed-emails").json()["items"] == []
+    assert client.post(f"/admin/failed-emails/{failed_notification.id}/retry").status_code == 404
+
+
+def test_attachment_arrives_unchanged(settings, smtp_server):
+    attachment = Attachment("PO-1.pdf", "application/pdf", b"%PDF-\x00\xff")
+
+    send_email(
+        settings, OutgoingEmail("orders@example.com", "PO-1", "Attached", uuid4(), attachments=[attachment])
+    )
+
+    [part] = smtp_server.messages[0].iter_attachments()
+    assert (part.get_filename(), part.get_content()) == (attachment.filename, attachment.content)
+
+
+@pytest.mark.parametrize(("age_days", "expected_row_count"), [(179, 1), (181, 0)])
+def test_notifications_are_kept_for_180_days(
+    notification, db_session, runtime, time_machine, age_days, expected_row_count
+):
+    time_machine.move_to(get_current_time() + timedelta(days=age_days))
+
+    prune_old_notifications(runtime)
+
+    assert len(list_emails(db_session, "low_stock")) == expected_row_count
+
+
+@pytest.mark.committed
+def test_concurrent_workers_send_each_email_once(db_session, technician, runtime, smtp_server):
+    for item_count in range(12):
+        queue_email(db_session, technician, LowStockContent(item_count=item_count))
+    db_session.commit()
+
+    run_concurrently([lambda: send_due_emails(runtime)] * 4)
+
+    message_ids = [message["Message-ID"] for message in smtp_server.messages]
+    assert len(message_ids) == len(set(message_ids)) == 12
