@@ -91,7 +91,7 @@ def test_code_of_another_item_cannot_be_attached(admin_client, db_session, busin
 def test_code_cannot_be_attached_to_an_item_owned_outside_the_scope(admin_client, db_session):
     item = create_item(db_session, create_business_unit(db_session))
 
-    assert put_barcode(admin_client, item, "036000291452").status_code == 403
+    assert get_error(put_barcode(admin_client, item, "036000291452")) == (403, "item_not_editable")
 
 
 def test_one_label_serves_ordering_receiving_issuing_and_counting(

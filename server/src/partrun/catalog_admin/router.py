@@ -5,7 +5,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query, UploadFile
 
 from partrun.catalog.items import get_visible_item
-from partrun.catalog_admin import items, photos, queries, stock_settings
+from partrun.catalog_admin import barcodes, items, photos, queries, stock_settings
 from partrun.catalog_admin.schemas import (
     AdminItemFilters,
     AdminItemResponse,
@@ -19,6 +19,9 @@ from partrun.core.pagination import Page, RequestedPage
 from partrun.core.runtime import CurrentRuntime
 from partrun.organization.dependencies import CurrentAdmin
 from partrun.stock.models import StockKey
+from partrun.stock.schemas import ItemResponse
+from partrun.stock.sourcing import create_item_response
+from partrun.storeroom.schemas import ItemCodeRequest
 
 # The extra megabyte leaves room for the multipart envelope.
 MAX_PHOTO_BODY_SIZE = (photos.MAX_PHOTO_MEGABYTES + 1) * 1024 * 1024
@@ -54,6 +57,15 @@ def update_item(
     item_id: UUID, body: ItemUpdateRequest, db_session: DatabaseSession, user: CurrentAdmin
 ) -> AdminItemResponse:
     return AdminItemResponse.model_validate(items.update_item(db_session, body, item_id=item_id, user=user))
+
+
+@router.put("/{item_id}/barcode")
+def attach_item_code(
+    item_id: UUID, body: ItemCodeRequest, db_session: DatabaseSession, user: CurrentAdmin
+) -> ItemResponse:
+    """Replaces the item's barcode, and returns what a lookup of the code now returns."""
+    item = barcodes.attach_item_code(db_session, item_id=item_id, code=body.code, user=user)
+    return create_item_response(db_session, item, user=user)
 
 
 @router.post("/{item_id}/archive")

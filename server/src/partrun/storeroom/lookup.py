@@ -3,16 +3,12 @@
 import re
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, func, literal, literal_column, select
+from sqlalchemy import ColumnElement, func, literal_column
 from sqlalchemy.orm import Session
 
-from partrun.catalog.items import ITEM_QUERY, get_visible_item
+from partrun.catalog.items import ITEM_QUERY
 from partrun.catalog.models import Item
-from partrun.core.errors import ForbiddenError
-from partrun.organization.models import User
-from partrun.organization.scope import is_in_scope
-from partrun.search.indexing import index_items
-from partrun.storeroom.errors import ItemCodeAmbiguousError, ItemCodeInUseError, ItemCodeUnknownError
+from partrun.storeroom.errors import ItemCodeAmbiguousError, ItemCodeUnknownError
 
 LABEL_CODE_PREFIX = "partrun://items/"
 LABEL_CODE_PATTERN = re.compile(
@@ -55,15 +51,3 @@ def look_up_item(db_session: Session, *, code: str, currency: str) -> Item:
         skus = ", ".join(item.sku for item in items)
         raise ItemCodeAmbiguousError(f"code={code!r} is the barcode of several items: {skus}", skus=skus)
     return items[0]
-
-
-def attach_item_code(db_session: Session, *, item_id: UUID, code: str, admin: User) -> Item:
-    item = get_visible_item(db_session, item_id=item_id, user=admin)
-    if not db_session.scalar(select(is_in_scope(literal(item.owner_business_unit_id), admin))):
-        raise ForbiddenError(f"owner_business_unit_id={item.owner_business_unit_id} is outside the scope")
-    for match in find_items_by_code(db_session, code=code, currency=item.currency):
-        if match.id != item.id and not match.archived:
-            raise ItemCodeInUseError(f"code={code!r} identifies item_id={match.id}", name=match.name)
-    item.barcode = code
-    index_items(db_session, [item.id])
-    return item

@@ -1,16 +1,15 @@
 from typing import Annotated
-from uuid import UUID
 
 from fastapi import APIRouter, Query
 
 from partrun.core.database import DatabaseSession
-from partrun.organization.dependencies import CurrentAdmin, CurrentUser
+from partrun.organization.dependencies import CurrentUser
 from partrun.organization.stores import get_visible_store
 from partrun.stock.schemas import ItemResponse
 from partrun.stock.sourcing import create_item_response
 from partrun.storeroom import lookup
 from partrun.storeroom.access import get_store_currency
-from partrun.storeroom.schemas import ItemCodeRequest, ItemLookupQuery
+from partrun.storeroom.schemas import ItemLookupQuery
 
 router = APIRouter()
 
@@ -25,12 +24,3 @@ def look_up_item(
         currency = get_store_currency(db_session, store)
     item = lookup.look_up_item(db_session, code=query.code, currency=currency)
     return create_item_response(db_session, item, user=user)
-
-
-@router.put("/admin/items/{item_id}/barcode")
-def attach_item_code(
-    item_id: UUID, body: ItemCodeRequest, db_session: DatabaseSession, admin: CurrentAdmin
-) -> ItemResponse:
-    """Replaces the item's barcode."""
-    item = lookup.attach_item_code(db_session, item_id=item_id, code=body.code, admin=admin)
-    return create_item_response(db_session, item, user=admin)
