@@ -7,6 +7,7 @@ from dev.seed.context import SeedContext
 from dev.seed.favorites import seed_favorites
 from dev.seed.forecasts import seed_forecasts
 from dev.seed.images import seed_images
+from dev.seed.notifications import mark_old_notifications_read
 from dev.seed.orders import seed_orders
 from dev.seed.organization import seed_organization
 from dev.seed.stock import seed_stock
@@ -26,6 +27,7 @@ SEED_STEPS: list[Callable[[SeedContext], None]] = [
     seed_suppliers,
     seed_favorites,
     seed_forecasts,
+    mark_old_notifications_read,
 ]
 
 

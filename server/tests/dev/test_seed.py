@@ -1,3 +1,4 @@
+from datetime import timedelta
 from decimal import Decimal
 
 import pytest
@@ -14,6 +15,7 @@ from partrun.catalog.models import Item
 from partrun.core.models import get_current_time
 from partrun.core.runtime import create_runtime
 from partrun.dashboard.summary import get_dashboard
+from partrun.notifications.models import Notification
 from partrun.orders.models import Order, OrderEvent, OrderLine, OrderStatus
 from partrun.organization.models import User
 from partrun.organization.sessions import USER_PROFILE_QUERY
@@ -117,3 +119,13 @@ def test_barcodes_have_valid_check_digits(db_session):
         zxingcpp.create_barcode(barcode[:12], zxingcpp.BarcodeFormat.EAN13).text for barcode in barcodes
     ]
     assert barcodes == expected
+
+
+def test_only_notifications_of_last_day_are_queued_or_unread(db_session):
+    oldest_created_at = db_session.scalar(
+        select(func.min(Notification.created_at)).where(
+            Notification.unread | (Notification.status == "queued")
+        )
+    )
+
+    assert get_current_time() - oldest_created_at < timedelta(hours=25)

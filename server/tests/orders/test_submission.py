@@ -120,3 +120,9 @@ def test_inventory_line_requires_source_store(technician_client, store, item):
     response = post_order(technician_client, store, [build_catalog_line(item) | {"source": "inventory"}])
 
     assert get_error(response) == (422, "invalid_request")
+
+
+def test_punchout_line_requires_supplier_quote(technician_client, store, item):
+    response = post_order(technician_client, store, [build_catalog_line(item) | {"source": "punchout"}])
+
+    assert get_error(response) == (422, "invalid_request")
