@@ -2,18 +2,19 @@
 
 from importlib import import_module
 from pathlib import Path
-from threading import Semaphore
+from threading import Semaphore, Thread
 
-from celery import Celery
-from celery.beat import EmbeddedService
+from celery import Celery, beat
 
 from partrun.core.background import TASK_DEFINITIONS, TaskDefinition
 from partrun.core.background_dispatch import create_celery_app, dispatch_committed_messages
 from partrun.core.runtime import Runtime
 
-THREAD_COUNT = 12
+THREAD_COUNT = 14
+# These limits keep threads free when a task is slow or its external system does not respond.
+THREAD_COUNT_PER_TASK = 6
 LONG_RUNNING_THREAD_COUNT = 2
-LONG_RUNNING_DEFERRAL_SECONDS = 5
+DEFERRAL_SECONDS = 2
 
 long_running_semaphore = Semaphore(LONG_RUNNING_THREAD_COUNT)
 
@@ -25,18 +26,19 @@ def import_task_modules() -> None:
         import_module(f"partrun.{module_path.parent.name}.tasks")
 
 
-def _add_task(celery_app: Celery, runtime: Runtime, task_name: str, definition: TaskDefinition) -> None:
+def add_task(celery_app: Celery, runtime: Runtime, task_name: str, definition: TaskDefinition) -> None:
+    """Add the task to `celery_app`. A call beyond the task's thread limit is enqueued again."""
+    semaphore = long_running_semaphore if definition.long_running else Semaphore(THREAD_COUNT_PER_TASK)
+
     @celery_app.task(name=task_name, shared=False)
     def run_task(*args: object, **kwargs: object) -> None:
-        if not definition.long_running:
+        if not semaphore.acquire(blocking=False):
+            celery_app.send_task(task_name, args, kwargs, countdown=DEFERRAL_SECONDS)
+            return
+        try:
             definition.function(runtime, *args, **kwargs)
-        elif long_running_semaphore.acquire(blocking=False):
-            try:
-                definition.function(runtime, *args, **kwargs)
-            finally:
-                long_running_semaphore.release()
-        else:
-            celery_app.send_task(task_name, args, kwargs, countdown=LONG_RUNNING_DEFERRAL_SECONDS)
+        finally:
+            semaphore.release()
 
     if definition.interval:
         seconds = definition.interval.total_seconds()
@@ -55,10 +57,10 @@ def run_worker(runtime: Runtime) -> None:
         worker_hijack_root_logger=False,
     )
     for task_name, definition in TASK_DEFINITIONS.items():
-        _add_task(celery_app, runtime, task_name, definition)
+        add_task(celery_app, runtime, task_name, definition)
     celery_app.set_default()
 
-    EmbeddedService(celery_app, thread=True).start()
+    Thread(target=beat.Service(celery_app).start, daemon=True).start()
     with dispatch_committed_messages(runtime):
         celery_app.worker_main(
             [

@@ -9,7 +9,7 @@ from redis import Redis
 
 from partrun.core.background_dispatch import get_channel_name
 from partrun.notifications import broadcaster
-from partrun.notifications.events import EVENT_CHANNEL, Audience, publish_event
+from partrun.notifications.events import EVENT_CHANNEL, MAX_EVENT_ID_COUNT, Audience, publish_event
 from partrun.notifications.schemas import EventType
 from partrun.notifications.subscribers import MAX_BUFFERED_MESSAGE_COUNT, RESYNC_MESSAGE, Subscriber
 from partrun.organization.models import Role
@@ -51,7 +51,9 @@ def read_messages(socket, db_session, user):
     messages = []
     while (message := socket.receive_json()) != {"type": "import", "ids": [str(sentinel_id)]}:
         assert message["type"] != "heartbeat", "the sentinel event did not arrive"
-        messages.append(message)
+        # A socket that opens while its app is still subscribing to Redis also receives a resync.
+        if message["type"] != "resync":
+            messages.append(message)
     return messages
 
 
@@ -128,6 +130,15 @@ def test_rolled_back_transaction_publishes_nothing(second_api, technician_client
         db_session.rollback()
 
         assert read_messages(socket, db_session, technician) == []
+
+
+def test_event_for_many_rows_omits_ids(second_api, technician_client, db_session, technician):
+    item_ids = [uuid4() for _ in range(MAX_EVENT_ID_COUNT + 1)]
+
+    with open_socket(second_api, technician_client) as socket:
+        publish_event(db_session, EventType.STOCK, item_ids, Audience(user_ids=[technician.id]))
+
+        assert read_messages(socket, db_session, technician) == [{"type": "stock", "ids": []}]
 
 
 def test_socket_closes_on_sign_out(second_api, technician_client):

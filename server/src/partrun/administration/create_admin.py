@@ -6,6 +6,7 @@ from typing import Annotated
 import typer
 from pydantic import TypeAdapter, ValidationError
 from sqlalchemy import select
+from typing_extensions import TypeForm
 
 from partrun.administration.regions import CountryCode, CurrencyCode, TimeZoneName
 from partrun.administration.schemas import BusinessUnitCode
@@ -20,7 +21,7 @@ from partrun.organization.models import BusinessUnit, Language, Role, User
 from partrun.organization.schemas import EmployeeId
 
 
-def _create_validator(value_type: object) -> Callable[[str], str]:
+def _create_validator(value_type: TypeForm[str]) -> Callable[[str], str]:
     """Return an option callback that applies the API's rules for `value_type`."""
 
     def validate_value(value: str) -> str:
@@ -32,7 +33,7 @@ def _create_validator(value_type: object) -> Callable[[str], str]:
     return validate_value
 
 
-def _create_option(prompt: str, value_type: object) -> object:
+def _create_option(prompt: str, value_type: TypeForm[str]) -> object:
     return typer.Option(prompt=prompt, help=prompt, callback=_create_validator(value_type))
 
 

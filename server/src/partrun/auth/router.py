@@ -1,6 +1,9 @@
+import asyncio
+from collections.abc import AsyncIterator
 from http import HTTPStatus
+from time import monotonic
 
-from fastapi import APIRouter
+from fastapi import APIRouter, Depends
 
 from partrun.auth import password_change, password_reset
 from partrun.auth.schemas import (
@@ -18,6 +21,8 @@ from partrun.core.runtime import CurrentRuntime
 from partrun.organization.dependencies import CurrentSessionId, DetachedUser
 from partrun.organization.sessions import revoke_session
 
+MIN_FORGOT_PASSWORD_SECONDS = 0.25
+
 router = APIRouter(tags=["auth"])
 
 
@@ -33,7 +38,14 @@ def delete_session(session_id: CurrentSessionId, db_session: DatabaseSession) ->
     revoke_session(db_session, session_id)
 
 
-@router.post("/auth/forgot")
+async def pad_response_time() -> AsyncIterator[None]:
+    """Delay the response after its commit, so that its duration does not reveal an account."""
+    deadline = monotonic() + MIN_FORGOT_PASSWORD_SECONDS
+    yield
+    await asyncio.sleep(deadline - monotonic())
+
+
+@router.post("/auth/forgot", dependencies=[Depends(pad_response_time, scope="function")])
 def request_password_reset(
     body: ForgotPasswordRequest,
     db_session: DatabaseSession,

@@ -1,9 +1,10 @@
 """Maps an OpenID identity to a user, and hands the session to the app through a single-use code."""
 
 import secrets
+from base64 import urlsafe_b64encode
 from datetime import timedelta
+from hashlib import sha256
 
-from authlib.oauth2.rfc7636 import create_s256_code_challenge
 from sqlalchemy import delete
 from sqlalchemy.orm import Session
 
@@ -67,6 +68,11 @@ def issue_sso_code(runtime: Runtime, claims: IdentityClaims, *, code_challenge: 
     return code
 
 
+def _compute_code_challenge(code_verifier: str) -> str:
+    """Apply the S256 method of RFC 7636."""
+    return urlsafe_b64encode(sha256(code_verifier.encode()).digest()).decode().rstrip("=")
+
+
 def exchange_sso_code(
     db_session: Session, settings: Settings, request: SsoExchangeRequest
 ) -> SessionResponse:
@@ -74,7 +80,7 @@ def exchange_sso_code(
         delete(SsoCode)
         .where(
             SsoCode.code_hash == hash_code(settings, request.code),
-            SsoCode.code_challenge == create_s256_code_challenge(request.code_verifier),
+            SsoCode.code_challenge == _compute_code_challenge(request.code_verifier),
             SsoCode.expires_at > get_current_time(),
         )
         .returning(SsoCode.user_id)

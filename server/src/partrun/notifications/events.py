@@ -1,6 +1,6 @@
 """Publication of live events to the WebSockets of every API process."""
 
-from collections.abc import Iterable
+from collections.abc import Collection
 from uuid import UUID
 
 from pydantic import BaseModel
@@ -11,6 +11,7 @@ from partrun.notifications.schemas import EventType, LiveEvent, LivePush
 from partrun.organization.models import Role
 
 EVENT_CHANNEL = "events"
+MAX_EVENT_ID_COUNT = 200
 
 
 class Audience(BaseModel):
@@ -32,7 +33,8 @@ def publish_live_message(db_session: Session, message: LiveEvent | LivePush, aud
 
 
 def publish_event(
-    db_session: Session, event_type: EventType, ids: Iterable[UUID], audience: Audience
+    db_session: Session, event_type: EventType, ids: Collection[UUID], audience: Audience
 ) -> None:
     """Tell `audience`, after `db_session` commits, that the rows with `ids` changed."""
-    publish_live_message(db_session, LiveEvent(type=event_type, ids=list(ids)), audience)
+    event_ids = list(ids) if len(ids) <= MAX_EVENT_ID_COUNT else []
+    publish_live_message(db_session, LiveEvent(type=event_type, ids=event_ids), audience)

@@ -62,6 +62,8 @@ class LiveAuthentication(ApiModel):
 
 
 class LiveEvent(ApiModel):
+    """Empty ids mean that any row of the type may have changed."""
+
     type: EventType
     ids: list[UUID]
 
