@@ -28,12 +28,8 @@ SESSION_QUERY = select(PunchoutSession).options(
 )
 
 
-def build_public_url(settings: Settings, path: str) -> str:
-    return str(settings.public_url).rstrip("/") + path
-
-
 def build_return_url(settings: Settings, token: str) -> str:
-    return build_public_url(settings, f"/punchout/return/{token}")
+    return settings.get_public_url(f"/punchout/return/{token}")
 
 
 def hash_token(token: str) -> str:
@@ -68,7 +64,7 @@ async def _get_start_url(
         if supplier.punchout_protocol == PunchoutProtocol.OCI:
             # Report an unreadable login here, and not on the launch page inside the web view.
             read_secret(runtime.settings, supplier.encrypted_oci_login)
-            return build_public_url(runtime.settings, f"/punchout/launch/{token}")
+            return runtime.settings.get_public_url(f"/punchout/launch/{token}")
         return_url = build_return_url(runtime.settings, token)
         return await fetch_start_url(
             runtime, supplier, buyer_cookie=session_id.hex, return_url=return_url, user=user

@@ -21,12 +21,11 @@ from partrun.punchout.errors import (
     SupplierNameTakenError,
     SupplierSecretRequiredError,
 )
-from partrun.punchout.sessions import build_public_url
 from partrun.punchout.supplier_schemas import SupplierCreateRequest, SupplierFilters, SupplierUpdateRequest
 
 
 def build_inbound_url(settings: Settings, supplier_id: UUID) -> str:
-    return build_public_url(settings, f"/suppliers/{supplier_id}/cxml")
+    return settings.get_public_url(f"/suppliers/{supplier_id}/cxml")
 
 
 def can_edit_suppliers(user: User) -> bool:
