@@ -6,9 +6,9 @@ from partrun.core.database import DatabaseSession
 from partrun.core.pagination import Page, RequestedPage
 from partrun.orders import approval, bulk_approval
 from partrun.orders.bulk_approval import BulkApprovalRequest, BulkApprovalResponse
+from partrun.orders.pending_orders import create_pending_orders
 from partrun.orders.responses import create_order_response
 from partrun.orders.schemas import OrderResponse, PendingOrder, RejectionRequest
-from partrun.orders.stock_hints import attach_stock_hints
 from partrun.organization.dependencies import CurrentApprover
 
 router = APIRouter(tags=["approvals"])
@@ -19,7 +19,7 @@ def list_approvals(
     page: RequestedPage, db_session: DatabaseSession, user: CurrentApprover
 ) -> Page[PendingOrder]:
     order_page = approval.list_approvals(db_session, user=user, page=page)
-    return Page(items=attach_stock_hints(db_session, order_page.items), next_cursor=order_page.next_cursor)
+    return Page(items=create_pending_orders(db_session, order_page.items), next_cursor=order_page.next_cursor)
 
 
 @router.post("/approvals/approve")

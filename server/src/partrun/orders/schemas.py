@@ -187,7 +187,10 @@ class OrderDetails(OrderSummary):
 
 
 class PendingOrder(OrderDetails):
+    """workOrderSpend is the work order's cost so far, without pending orders. Null for replenishment."""
+
     stock_hints: list[StockHint]
+    work_order_spend: Money | None
 
 
 class OrderPermissions(ApiModel):

@@ -8,7 +8,6 @@ from sqlalchemy.orm import Session
 
 from partrun.core.money import round_total
 from partrun.orders.models import Order, OrderKind, OrderLine
-from partrun.orders.schemas import OrderDetails, PendingOrder
 from partrun.orders.supplier_schemas import StockHint
 from partrun.organization.models import Store
 from partrun.organization.stores import IS_ACTIVE_STORE
@@ -50,8 +49,8 @@ def _find_hints(order: Order, site_levels: Mapping[tuple[UUID, UUID], list[Stock
     return hints
 
 
-def attach_stock_hints(db_session: Session, orders: Sequence[Order]) -> list[PendingOrder]:
-    """Add the hints to `orders` in one query."""
+def get_stock_hints(db_session: Session, orders: Sequence[Order]) -> dict[UUID, list[StockHint]]:
+    """Return the hints by order id, in one query."""
     statement = STOCK_LEVEL_QUERY.where(
         StockLevel.item_id.in_({line.item_id for order in orders for line in _get_purchased_lines(order)}),
         Store.site_id.in_({order.delivery_store.site_id for order in orders}),
@@ -61,7 +60,4 @@ def attach_stock_hints(db_session: Session, orders: Sequence[Order]) -> list[Pen
     site_levels = defaultdict(list)
     for level in db_session.scalars(statement):
         site_levels[level.store.site_id, level.item_id].append(level)
-    return [
-        PendingOrder(**dict(OrderDetails.model_validate(order)), stock_hints=_find_hints(order, site_levels))
-        for order in orders
-    ]
+    return {order.id: _find_hints(order, site_levels) for order in orders}

@@ -1,9 +1,9 @@
 """The rows behind savings, approval time, the on-time rate and late orders. Labels are FigureRow fields."""
 
-from sqlalchemy import Double, Integer, Subquery, Text, case, func, literal, select, true
+from sqlalchemy import Double, Subquery, Text, case, func, literal, select
 
 from partrun.catalog.models import Supplier
-from partrun.orders.models import RECEIVABLE_STATUSES, Order, OrderLine, Receipt, ReceiptLine
+from partrun.orders.models import RECEIVABLE_STATUSES, Order, OrderLine, OrderStatus, Receipt, ReceiptLine
 from partrun.organization.models import Store, User
 from partrun.reports.overview_scope import ReportScope
 from partrun.stock.schemas import LineSource
@@ -57,17 +57,23 @@ def select_approval_time_rows(scope: ReportScope) -> Subquery:
 
 def select_on_time_rows(scope: ReportScope) -> Subquery:
     """Select the supplier lines that are complete or overdue. A line with days_late=0 was on time."""
-    last_receipt = (
-        select(func.max(Receipt.created_at).label("created_at"))
+    last_received_at = (
+        select(func.max(Receipt.created_at))
         .join_from(ReceiptLine, Receipt)
         .where(ReceiptLine.order_line_id == OrderLine.id, ReceiptLine.reversed_at.is_(None))
-        .lateral()
+        .scalar_subquery()
     )
     today = scope.get_today()
     is_complete = OrderLine.qty_outstanding <= 0
     due_date = func.coalesce(OrderLine.promised_date, OrderLine.expected_date)
-    received_date = case((is_complete, scope.convert_to_local_date(last_receipt.c.created_at)))
-    days_late = func.greatest(func.coalesce(received_date, today) - due_date, 0, type_=Integer)
+    received_date = case((is_complete, scope.convert_to_local_date(last_received_at)))
+    # The lines of an order that was delivered in time need no lookup of their receipts.
+    is_order_on_time = (Order.status == OrderStatus.DELIVERED) & (
+        scope.convert_to_local_date(Order.delivered_at) <= due_date
+    )
+    days_late = case(
+        (is_order_on_time, 0), else_=func.greatest(func.coalesce(received_date, today) - due_date, 0)
+    )
     return (
         select(
             *LINE_COLUMNS,
@@ -79,7 +85,6 @@ def select_on_time_rows(scope: ReportScope) -> Subquery:
         )
         .join_from(Order, OrderLine)
         .join(OrderLine.supplier)
-        .join(last_receipt, true())
         .outerjoin(Order.delivery_store)
         .where(
             Order.delivery_store_id.in_(scope.store_ids),
