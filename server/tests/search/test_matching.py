@@ -1,6 +1,9 @@
 import pytest
 from hypothesis import HealthCheck, given, settings, strategies
+from sqlalchemy import or_, select
 
+from partrun.search.matching import create_tier_conditions
+from partrun.search.models import SearchDocument
 from tests.search.search_requests import search_names
 
 storable_text = strategies.text(strategies.characters(codec="utf-8", min_codepoint=1), max_size=100)
@@ -97,3 +100,13 @@ def test_item_is_found_by_its_own_name(technician_client, create_indexed_item, t
     item = create_indexed_item(f"Bearing {text}".strip())
 
     assert item.name in search_names(technician_client, item.name, limit=100)
+
+
+@pytest.mark.parametrize(("query", "expected_names"), [("belts", ["belt"]), ("fil", ["filter"]), ("%", [])])
+def test_tier_conditions_filter_another_statement(db_session, create_indexed_item, query, expected_names):
+    create_indexed_item("Belt")
+    create_indexed_item("Filter")
+
+    statement = select(SearchDocument.sort_name).where(or_(*create_tier_conditions(query)))
+
+    assert db_session.scalars(statement).all() == expected_names

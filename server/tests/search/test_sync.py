@@ -101,6 +101,16 @@ def test_item_limit_keeps_the_home_store_first(replica, create_stocked_item, db_
     assert replica.names == ["Filter"]
 
 
+def test_items_past_the_thumbnail_limit_have_no_thumbnail(replica, create_stocked_item, monkeypatch):
+    monkeypatch.setattr(sync, "MAX_THUMBNAIL_COUNT", 1)
+    create_stocked_item("Belt", id=UUID(int=1), thumbnail_url="/images/belt.webp")
+    create_stocked_item("Filter", id=UUID(int=2), thumbnail_url="/images/filter.webp")
+
+    replica.sync_catalog()
+
+    assert [item.thumbnail_url for item in replica.items] == ["/images/belt.webp", None]
+
+
 def test_unchanged_catalog_sends_no_partition(replica, create_stocked_item):
     create_stocked_item("Filter")
     replica.sync_catalog()

@@ -2,7 +2,7 @@
 
 from collections.abc import Iterable, Sequence
 
-from sqlalchemy import ColumnElement, cast
+from sqlalchemy import ColumnElement, bindparam, cast
 from sqlalchemy.dialects.postgresql import TSQUERY
 
 from partrun.search.lexemes import (
@@ -44,13 +44,9 @@ def _join_operands(operator: str, operands: Iterable[str]) -> str:
     return f"({operator.join(operands)})"
 
 
-def _match_tsquery(tsquery: str) -> ColumnElement[bool]:
-    return SearchDocument.lexemes.bool_op("@@")(cast(tsquery, TSQUERY))
-
-
-def _match_compounds(
+def _format_tsquery(
     compounds: Sequence[Sequence[str]], *, word_marker: str, prefix_markers: Sequence[str] = ()
-) -> ColumnElement[bool]:
+) -> str | None:
     """Require each compound, as separate words or as one. Words contain no tsquery syntax."""
 
     def format_word(word: str) -> str:
@@ -65,26 +61,33 @@ def _match_compounds(
             "|", [_join_operands("&", map(format_word, words)), format_word("".join(words))]
         )
 
-    return _match_tsquery(_join_operands("&", map(format_compound, compounds)))
+    return _join_operands("&", map(format_compound, compounds)) if compounds else None
+
+
+def create_match_parameters(text: str) -> dict[str, str | None]:
+    """Return each tier's tsquery or LIKE pattern for `text`, best tier first. None matches nothing."""
+    compounds = split_compounds(text)
+    keywords = [compound for compound in compounds if "".join(compound) not in STOP_WORDS] or compounds
+    part_number = normalize_part_number(text)
+    has_trigram = len(part_number) >= MIN_PARTIAL_PART_NUMBER_LENGTH
+    return {
+        "exact_part_number": f"'{PART_NUMBER_MARKER}{part_number}'" if part_number else None,
+        "whole_name_words": _format_tsquery(compounds, word_marker=NAME_WORD_MARKER),
+        "partial_part_number": f"%{part_number}%" if has_trigram else None,
+        "name_prefixes": _format_tsquery(
+            compounds, word_marker=NAME_WORD_MARKER, prefix_markers=[NAME_PREFIX_MARKER]
+        ),
+        "any_field": _format_tsquery(
+            keywords, word_marker=WORD_MARKER, prefix_markers=[NAME_PREFIX_MARKER, MANUFACTURER_PREFIX_MARKER]
+        ),
+    }
 
 
 def create_tier_conditions(text: str) -> list[ColumnElement[bool]]:
-    """Return the conditions that match `text`, best tier first. Text without a word has none."""
-    compounds = split_compounds(text)
-    if not compounds:
-        return []
-    part_number = normalize_part_number(text)
-    keywords = [compound for compound in compounds if "".join(compound) not in STOP_WORDS] or compounds
-
-    exact_part_number = _match_tsquery(f"'{PART_NUMBER_MARKER}{part_number}'")
-    whole_name_words = _match_compounds(compounds, word_marker=NAME_WORD_MARKER)
-    partial_part_number = SearchDocument.part_numbers.like(f"%{part_number}%")
-    name_prefixes = _match_compounds(
-        compounds, word_marker=NAME_WORD_MARKER, prefix_markers=[NAME_PREFIX_MARKER]
-    )
-    any_field = _match_compounds(
-        keywords, word_marker=WORD_MARKER, prefix_markers=[NAME_PREFIX_MARKER, MANUFACTURER_PREFIX_MARKER]
-    )
-    if len(part_number) < MIN_PARTIAL_PART_NUMBER_LENGTH:
-        return [exact_part_number, whole_name_words, name_prefixes, any_field]
-    return [exact_part_number, whole_name_words, partial_part_number, name_prefixes, any_field]
+    """Return the conditions that match `text`, best tier first, each with one named parameter."""
+    return [
+        SearchDocument.part_numbers.like(bindparam(name, value))
+        if name == "partial_part_number"
+        else SearchDocument.lexemes.bool_op("@@")(cast(bindparam(name, value), TSQUERY))
+        for name, value in create_match_parameters(text).items()
+    ]

@@ -1,113 +1,112 @@
-"""Retrieval of the best-ranked matches, without counting or sorting all of a common query's matches."""
+"""Statements that return the best-ranked items without counting or sorting all of a common query's matches.
 
-from collections.abc import Sequence
-from dataclasses import dataclass
+Building a statement takes longer than running it, so each is built once and takes named parameters.
+"""
+
+from functools import cache
 from typing import Annotated, NamedTuple
 from uuid import UUID
 
 from pydantic import Field, StringConstraints
-from sqlalchemy import ColumnElement, Connection, Select, and_, func, select, tuple_
+from sqlalchemy import (
+    CTE,
+    ColumnElement,
+    Integer,
+    Select,
+    Subquery,
+    and_,
+    bindparam,
+    func,
+    literal_column,
+    select,
+    tuple_,
+    union_all,
+)
 
+from partrun.catalog.models import Item
+from partrun.search.matching import create_tier_conditions
 from partrun.search.models import SearchDocument
 
-# A tier with fewer matches than this is sorted whole.
-COMMON_MATCH_COUNT = 2000
+# Each execution replaces the parameter values with those of its own text.
+TIER_CONDITIONS = create_tier_conditions("")
+# A tier with no more matches than this is sorted whole.
+COMMON_MATCH_COUNT = 1000
 # The number of best-ranked documents that are tested before a common tier is sorted whole.
 RANK_SCAN_ROW_COUNT = 5000
 
-SORT_COLUMNS = SearchDocument.__table__.c["popularity_rank", "sort_name", "item_id"]
+Conditions = tuple[ColumnElement[bool], ...]
+PositionQuery = Select[int, int, str, UUID]
+RankedItemQuery = Select[Item, int, int, str, UUID]
 
-SortKey = tuple[int, str, UUID]
-SortKeyQuery = Select[int, str, UUID]
 
+class Position(NamedTuple):
+    """A document's sort key. The constraints validate a position that is read from a cursor."""
 
-class Match(NamedTuple):
-    """A document's position in the results. The constraints validate a position read from a cursor."""
-
-    tier: Annotated[int, Field(ge=0, le=100)]
+    tier: Annotated[int, Field(ge=0, lt=len(TIER_CONDITIONS))]
     popularity_rank: Annotated[int, Field(ge=-100, le=0)]
     sort_name: Annotated[str, StringConstraints(pattern=r"^[^\x00]*$")]
     item_id: UUID
 
 
-@dataclass(frozen=True)
-class MatchRequest:
-    currency: str
-    conditions: Sequence[ColumnElement[bool]]
-    after: Match | None
-    limit: int
+START_POSITION = Position(tier=-1, popularity_rank=0, sort_name="", item_id=UUID(int=0))
+SORT_COLUMN_NAMES = Position._fields[1:]
+SORT_COLUMNS = SearchDocument.__table__.c[SORT_COLUMN_NAMES]
+LIMIT = bindparam("limit", type_=Integer)
 
 
-def _select_sort_keys(request: MatchRequest, tier: int) -> SortKeyQuery:
-    statement: SortKeyQuery = select(*SORT_COLUMNS).where(SearchDocument.currency == request.currency)
-    if request.after and request.after.tier == tier:
-        return statement.where(tuple_(*SORT_COLUMNS) > request.after[1:])
-    return statement
+def _select_positions(tier: int) -> PositionQuery:
+    """Select the documents that follow the position given by the parameters named after its fields."""
+    tier_column = literal_column(str(tier), Integer)
+    last_tier = bindparam("tier", type_=Integer)
+    last_sort_key = tuple_(*(bindparam(column.name, type_=column.type) for column in SORT_COLUMNS))
+    return select(tier_column.label("tier"), *SORT_COLUMNS).where(
+        SearchDocument.currency == bindparam("currency"),
+        (tier_column > last_tier) | ((tier_column == last_tier) & (tuple_(*SORT_COLUMNS) > last_sort_key)),
+    )
 
 
-def _sort_matches(
-    connection: Connection, matches: SortKeyQuery, *, limit: int, max_row_count: int | None = None
-) -> tuple[list[SortKey], int]:
-    """Sort up to `max_row_count` of `matches`. Return the first `limit` keys and the number sorted."""
+def _select_first_positions(positions: CTE | Subquery) -> PositionQuery:
+    return select(*positions.c[Position._fields]).order_by(*positions.c[SORT_COLUMN_NAMES]).limit(LIMIT)
+
+
+def _select_tier(tier: int, conditions: Conditions) -> list[PositionQuery]:
+    """Select the tier's first matches in two ways, of which only one returns rows."""
+    # A document belongs to the best tier that it matches.
+    exclusions = [condition.is_not(True) for condition in TIER_CONDITIONS[:tier]]
+    is_match = and_(TIER_CONDITIONS[tier], *exclusions, *conditions)
     # Without MATERIALIZED, the planner may walk the whole rank index in search of a few matches.
-    sort_keys = select(matches.cte().prefix_with("MATERIALIZED")).limit(max_row_count).subquery()
-    rows = connection.execute(
-        select(sort_keys, func.count().over()).order_by(*sort_keys.c).limit(limit)
-    ).all()
-    return [(row.popularity_rank, row.sort_name, row.item_id) for row in rows], rows[0][-1] if rows else 0
+    matches = _select_positions(tier).where(is_match).cte().prefix_with("MATERIALIZED")
+    is_common = select(matches).offset(COMMON_MATCH_COUNT).exists()
 
-
-def _scan_rank_index(
-    connection: Connection, documents: SortKeyQuery, is_match: ColumnElement[bool], *, limit: int
-) -> list[SortKey]:
     best_documents = (
-        documents.add_columns(is_match.label("is_match"))
+        _select_positions(tier)
+        .add_columns(is_match.label("is_match"))
         .order_by(*SORT_COLUMNS)
         .limit(RANK_SCAN_ROW_COUNT)
         .subquery()
     )
-    *sort_columns, is_match_column = best_documents.c
-    rows = connection.execute(
-        select(*sort_columns).where(is_match_column).order_by(*sort_columns).limit(limit)
+    best_matches = _select_first_positions(best_documents).where(is_common, best_documents.c.is_match).cte()
+    is_page_full = select(func.count()).select_from(best_matches).scalar_subquery() == LIMIT
+    return [
+        select(*best_matches.c).where(is_page_full),
+        _select_first_positions(matches).where(~is_page_full),
+    ]
+
+
+def _select_items(positions: Subquery) -> RankedItemQuery:
+    return select(Item, *positions.c).join(positions, positions.c.item_id == Item.id).order_by(*positions.c)
+
+
+@cache
+def create_search_statement(conditions: Conditions) -> RankedItemQuery:
+    """Needs a non-parallel plan, which runs the branches of UNION ALL in order and stops at the limit."""
+    branches = [branch for tier in range(len(TIER_CONDITIONS)) for branch in _select_tier(tier, conditions)]
+    return _select_items(union_all(*branches).limit(LIMIT).subquery())
+
+
+@cache
+def create_list_statement(conditions: Conditions) -> RankedItemQuery:
+    """The statement for an empty query, whose matches form a single tier."""
+    return _select_items(
+        _select_positions(tier=0).where(*conditions).order_by(*SORT_COLUMNS).limit(LIMIT).subquery()
     )
-    return [(row.popularity_rank, row.sort_name, row.item_id) for row in rows]
-
-
-def _find_tier_matches(
-    connection: Connection, documents: SortKeyQuery, is_match: ColumnElement[bool], *, limit: int
-) -> list[SortKey]:
-    matches = documents.where(is_match)
-    sort_keys, row_count = _sort_matches(connection, matches, limit=limit, max_row_count=COMMON_MATCH_COUNT)
-    if row_count < COMMON_MATCH_COUNT:
-        return sort_keys
-
-    sort_keys = _scan_rank_index(connection, documents, is_match, limit=limit)
-    if len(sort_keys) < limit:
-        sort_keys, _ = _sort_matches(connection, matches, limit=limit)
-    return sort_keys
-
-
-def find_matches(
-    connection: Connection, tier_conditions: Sequence[ColumnElement[bool]], request: MatchRequest
-) -> list[Match]:
-    """Query the tiers in order until request.limit is reached. A document belongs to its best tier."""
-    matches: list[Match] = []
-    for tier in range(request.after.tier if request.after else 0, len(tier_conditions)):
-        exclusions = [~condition for condition in tier_conditions[:tier]]
-        sort_keys = _find_tier_matches(
-            connection,
-            _select_sort_keys(request, tier),
-            and_(tier_conditions[tier], *exclusions, *request.conditions),
-            limit=request.limit - len(matches),
-        )
-        matches += [Match(tier, *sort_key) for sort_key in sort_keys]
-        if len(matches) == request.limit:
-            break
-    return matches
-
-
-def list_documents(connection: Connection, request: MatchRequest) -> list[Match]:
-    """Return the matches of an empty query, which form a single tier."""
-    statement = _select_sort_keys(request, tier=0).where(*request.conditions)
-    rows = connection.execute(statement.order_by(*SORT_COLUMNS).limit(request.limit))
-    return [Match(0, *row) for row in rows]

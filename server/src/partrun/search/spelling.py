@@ -4,7 +4,7 @@ import re
 from collections.abc import Mapping
 from string import ascii_lowercase
 
-from sqlalchemy import ARRAY, Text, any_, literal, or_
+from sqlalchemy import any_, func, or_
 from sqlalchemy.orm import Session
 
 from partrun.search.matching import STOP_WORDS, get_inflections, get_singular_forms
@@ -51,7 +51,7 @@ def correct_spelling(db_session: Session, text: str, *, currency: str) -> str | 
     if not words:
         return None
     candidates = [term for word in words for term in _create_candidates(word) | get_inflections(word)]
-    is_candidate = SearchTerm.value == any_(literal(candidates, ARRAY(Text)))
+    is_candidate = SearchTerm.value == any_(func.string_to_array(" ".join(candidates), " "))
     # A range uses the index under every collation, which LIKE does not.
     is_completion = or_(*(SearchTerm.value.between(word, f"{word}zz") for word in words))
     statement = select_term_frequencies(currency, TermKind.WORD).where(is_candidate | is_completion)

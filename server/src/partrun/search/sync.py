@@ -21,6 +21,8 @@ from partrun.search.sync_schemas import CatalogPartition, CatalogSyncResponse, S
 from partrun.stock.models import StockLevel
 
 MAX_SYNCED_ITEM_COUNT = 10_000
+# A thumbnail URL is an item's longest field, and offline it only serves an image that is already cached.
+MAX_THUMBNAIL_COUNT = 1000
 # An item's partition is the last byte of its id.
 PARTITION_COUNT = 256
 DIGEST_LENGTH = 12
@@ -53,19 +55,22 @@ def _select_item_stock(store_ids: Sequence[UUID]) -> Subquery:
 def _select_partitions(store_ids: Sequence[UUID]) -> Subquery:
     """Select the index of each non-empty partition, and its SyncedItem arrays as JSON text."""
     item_stock = _select_item_stock(store_ids)
-    item_values = [
-        cast(column, Text) if isinstance(column.type, Numeric) else column
+    priority = (item_stock.c.first_store_index, Item.id)
+    item_values: dict[str, object] = {
+        column.name: cast(column, Text) if isinstance(column.type, Numeric) else column
         for column in Item.__table__.c[SyncedItem._fields[:-1]]
-    ]
+    }
+    has_thumbnail = func.row_number().over(order_by=priority) <= MAX_THUMBNAIL_COUNT
+    item_values["thumbnail_url"] = case((has_thumbnail, Item.thumbnail_url))
     items = (
         select(
             Item.id,
             func.get_byte(func.uuid_send(Item.id), 15).label("partition_index"),
-            func.json_build_array(*item_values, item_stock.c.stock).label("content"),
+            func.json_build_array(*item_values.values(), item_stock.c.stock).label("content"),
         )
         .join(item_stock, item_stock.c.item_id == Item.id)
         .where(~Item.archived)
-        .order_by(item_stock.c.first_store_index, Item.id)
+        .order_by(*priority)
         .limit(MAX_SYNCED_ITEM_COUNT)
         .subquery()
     )
