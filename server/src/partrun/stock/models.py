@@ -52,6 +52,11 @@ class StockLevel(Base):
     __table_args__ = (
         CheckConstraint("0 <= reserved AND reserved <= on_hand", name="reserved_within_on_hand"),
         Index(None, "store_id", "bin", "item_id"),
+        Index(
+            "ix_stock_levels_low",
+            "store_id",
+            postgresql_where=text("max > 0 AND on_hand - reserved <= reorder_point"),
+        ),
     )
 
     item_id: Mapped[UUID] = mapped_column(ForeignKey("items.id"), primary_key=True)

@@ -8,6 +8,7 @@ import zxingcpp
 from PIL import Image
 from reportlab.lib.pagesizes import A4, LETTER
 from reportlab.lib.units import inch, mm
+from reportlab.lib.utils import ImageReader
 from reportlab.pdfbase.pdfmetrics import stringWidth
 from reportlab.pdfgen.canvas import Canvas
 from sqlalchemy.orm import Session
@@ -83,8 +84,8 @@ def list_label_levels(db_session: Session, store: Store, options: BinLabelOption
 def _draw_qr_code(canvas: Canvas, text: str) -> None:
     """Fill the label's left square with the QR code and its quiet zone."""
     barcode = zxingcpp.create_barcode(text, zxingcpp.BarcodeFormat.QRCode, ec_level="M")
-    image = Image.fromarray(barcode.to_image(scale=QR_PIXELS_PER_MODULE)).convert("1")
-    canvas.drawInlineImage(image, 0, 0, width=CONTENT_HEIGHT, height=CONTENT_HEIGHT)
+    image = Image.fromarray(barcode.to_image(scale=QR_PIXELS_PER_MODULE))
+    canvas.drawImage(ImageReader(image), 0, 0, width=CONTENT_HEIGHT, height=CONTENT_HEIGHT)
 
 
 def _draw_identifier(canvas: Canvas, text: str, *, baseline: float, font: str, max_font_size: float) -> None:

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, false, func, or_, select
+from sqlalchemy import ColumnElement, Select, func, or_, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session, contains_eager
 
@@ -62,11 +62,10 @@ def _attach_on_order_quantities(
 
 def _matches_text(text: str) -> ColumnElement[bool]:
     """Match like the catalog search, and also a bin prefix and the name of an archived, unindexed item."""
-    item_ids = select(SearchDocument.item_id).where(or_(false(), *create_tier_conditions(text)))
-    return (
-        StockLevel.item_id.in_(item_ids)
-        | StockLevel.bin.istartswith(text, autoescape=True)
-        | (Item.archived & Item.name.icontains(text, autoescape=True))
+    return or_(
+        *create_tier_conditions(text),
+        StockLevel.bin.istartswith(text, autoescape=True),
+        Item.archived & Item.name.icontains(text, autoescape=True),
     )
 
 
@@ -75,6 +74,7 @@ def list_store_stock(
 ) -> Page[StoreStockResponse]:
     statement = STORE_STOCK_QUERY.where(StockLevel.store_id == store.id, IS_LISTED_LEVEL)
     if filters.q:
+        statement = statement.outerjoin(SearchDocument, SearchDocument.item_id == StockLevel.item_id)
         statement = statement.where(_matches_text(filters.q))
     is_low_view = filters.view == StoreStockView.LOW
     if is_low_view:

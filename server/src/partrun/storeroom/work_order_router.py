@@ -19,7 +19,7 @@ def get_work_order_parts(
     user: CurrentUser,
 ) -> WorkOrderResponse:
     """A work order with no parts gives empty lists. The work order system is not called."""
-    key = work_order_view.get_visible_work_order_key(
-        db_session, work_order_no=work_order_no, business_unit_id=scope.business_unit_id, user=user
+    business_unit_id = scope.business_unit_id or user.business_unit_id
+    return work_order_view.get_work_order(
+        db_session, work_order_no=work_order_no, business_unit_id=business_unit_id, user=user
     )
-    return work_order_view.get_work_order(db_session, key, user)

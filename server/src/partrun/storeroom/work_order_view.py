@@ -7,31 +7,18 @@ from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
 from partrun.catalog.models import Item
-from partrun.core.errors import NotFoundError
 from partrun.core.money import round_total
 from partrun.orders.costs import WorkOrderKey, select_charges
 from partrun.orders.models import Order, OrderStatus
 from partrun.orders.queries import ORDER_DETAILS_QUERY, is_visible_order
-from partrun.organization.models import BusinessUnit, User
-from partrun.organization.scope import is_in_scope
+from partrun.organization.business_units import get_visible_business_unit
+from partrun.organization.models import User
 from partrun.stock.models import IS_EFFECTIVE_MOVEMENT, StockMovement
 from partrun.storeroom.history import IS_FLAGGED_ISSUE
 from partrun.storeroom.returns import is_order_for_work_order, is_work_order_movement, list_returnable_items
 from partrun.storeroom.work_order_schemas import WorkOrderLine, WorkOrderResponse, WorkOrderStockItem
 
 WITHDRAWN_STATUSES = (OrderStatus.REJECTED, OrderStatus.CANCELLED)
-
-
-def get_visible_work_order_key(
-    db_session: Session, *, work_order_no: str, business_unit_id: UUID | None, user: User
-) -> WorkOrderKey:
-    key = WorkOrderKey(business_unit_id or user.business_unit_id, work_order_no)
-    statement = select(BusinessUnit.id).where(
-        BusinessUnit.id == key.business_unit_id, is_in_scope(BusinessUnit.id, user)
-    )
-    if db_session.scalar(statement) is None:
-        raise NotFoundError(f"business_unit_id={business_unit_id} not found")
-    return key
 
 
 def _list_stock_items(db_session: Session, key: WorkOrderKey) -> list[WorkOrderStockItem]:
@@ -77,7 +64,11 @@ def _get_issue_description(db_session: Session, key: WorkOrderKey) -> str | None
     )
 
 
-def get_work_order(db_session: Session, key: WorkOrderKey, user: User) -> WorkOrderResponse:
+def get_work_order(
+    db_session: Session, *, work_order_no: str, business_unit_id: UUID, user: User
+) -> WorkOrderResponse:
+    business_unit = get_visible_business_unit(db_session, business_unit_id=business_unit_id, user=user)
+    key = WorkOrderKey(business_unit.id, work_order_no)
     orders = db_session.scalars(
         ORDER_DETAILS_QUERY.where(is_order_for_work_order(key), is_visible_order(user)).order_by(
             Order.created_at.desc()
@@ -92,7 +83,7 @@ def get_work_order(db_session: Session, key: WorkOrderKey, user: User) -> WorkOr
         work_order_no=key.work_order_no,
         description=description or _get_issue_description(db_session, key),
         cost=_get_visible_cost(db_session, key, [order.id for order in orders]),
-        currency=db_session.get_one(BusinessUnit, key.business_unit_id).currency,
+        currency=business_unit.currency,
         received_part_count=len(lines) - outstanding_line_count + issued_item_count,
         outstanding_part_count=outstanding_line_count,
         late_part_count=sum(line.is_late for line in lines),
