@@ -15,6 +15,7 @@ from partrun.catalog.models import Item
 from partrun.core.models import get_current_time
 from partrun.core.runtime import create_runtime
 from partrun.dashboard.summary import get_dashboard
+from partrun.demand.models import StockSuggestion
 from partrun.notifications.models import Notification
 from partrun.orders.models import Order, OrderEvent, OrderLine, OrderStatus
 from partrun.organization.models import User
@@ -129,3 +130,10 @@ def test_only_notifications_of_last_day_are_queued_or_unread(db_session):
     )
 
     assert get_current_time() - oldest_created_at < timedelta(hours=25)
+
+
+def test_suggestions_both_prevent_stockouts_and_release_stock(db_session):
+    suggestions = db_session.scalars(select(StockSuggestion)).all()
+
+    assert any(suggestion.stockout_count < suggestion.current_stockout_count for suggestion in suggestions)
+    assert any(suggestion.stock_value_change < 0 for suggestion in suggestions)
