@@ -1,8 +1,10 @@
 """Spend: the work order charges of a period, and their sums by month, category, supplier and work order."""
 
+from datetime import datetime
 from decimal import Decimal
 
 from sqlalchemy import ColumnElement, FromClause, Subquery, Text, func, literal, select, union_all
+from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.orm import Bundle, Session
 
 from partrun.catalog.models import Item, Supplier
@@ -15,6 +17,7 @@ from partrun.reports.overview_schemas import SpendBreakdown, SpendDimension, Spe
 from partrun.reports.overview_scope import ReportScope
 
 TOP_GROUP_COUNT = 5
+MONTH_KEY_FORMAT = "%Y-%m"
 
 
 def select_spend_rows(scope: ReportScope) -> Subquery:
@@ -53,8 +56,16 @@ def get_group_key(column: ColumnElement[object]) -> ColumnElement[str]:
     return func.coalesce(column.cast(Text), "")
 
 
+def _get_month_key(timestamp: ColumnElement[datetime], scope: ReportScope) -> ColumnElement[str]:
+    """Look the month up by its start, which is faster than a time zone conversion for every row."""
+    months = scope.list_months()
+    month_starts = array([scope.business_unit.get_day_start(month) for month in months])
+    month_keys = array([month.strftime(MONTH_KEY_FORMAT) for month in months])
+    return month_keys[func.width_bucket(timestamp, month_starts)]
+
+
 def _select_groups(rows: FromClause, dimension: SpendDimension, scope: ReportScope) -> Subquery:
-    month = func.to_char(scope.convert_to_local_date(rows.c.occurred_at), "YYYY-MM")
+    month = _get_month_key(rows.c.occurred_at, scope)
     key, name = {
         SpendDimension.MONTH: (month, month),
         SpendDimension.CATEGORY: (rows.c.category, rows.c.category),
@@ -113,7 +124,7 @@ def summarize_spend(db_session: Session, scope: ReportScope) -> SpendSummary:
 
     previous_rows = select_spend_rows(scope.get_previous_period())
     previous_total = db_session.scalar(select(func.sum(previous_rows.c.amount)))
-    month_keys = [f"{month:%Y-%m}" for month in scope.list_months()]
+    month_keys = [month.strftime(MONTH_KEY_FORMAT) for month in scope.list_months()]
     return SpendSummary(
         total=round_total(total),
         previous_total=round_total(previous_total or Decimal(0)),
