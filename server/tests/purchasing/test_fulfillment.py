@@ -1,4 +1,5 @@
 from datetime import date, datetime, timedelta
+from functools import partial
 
 import pytest
 from lxml import etree
@@ -117,6 +118,19 @@ def test_reject_covers_whole_order(post_document, get_line_values, order):
     post_document(build_confirmation(order, header_type="reject"))
 
     assert get_line_values(order, "qtyRejected") == [10, 10]
+
+
+@pytest.mark.parametrize(
+    ("build_document", "kind"),
+    [
+        (partial(build_confirmation, header_type="reject"), "supplier_rejected"),
+        (build_ship_notice, "order_shipped"),
+    ],
+)
+def test_requester_is_notified(post_document, technician_client, order, build_document, kind):
+    post_document(build_document(order))
+
+    assert technician_client.get("/inbox").json()["items"][0]["payload"]["kind"] == kind
 
 
 def test_delay_does_not_change_promised_date(post_document, get_line_values, order):

@@ -68,6 +68,11 @@ class PurchaseOrderFailedContent(OrderContent):
     supplier_name: str
 
 
+class SupplierRejectedContent(OrderContent):
+    kind: Literal["supplier_rejected"] = "supplier_rejected"
+    supplier_name: str
+
+
 class LowStockContent(ApiModel):
     """The store is null when the count covers several stores."""
 
@@ -116,6 +121,7 @@ InboxContent = Annotated[
     | OrderDeliveredContent
     | ReservationShortfallContent
     | PurchaseOrderFailedContent
+    | SupplierRejectedContent
     | LowStockContent
     | AccessRequestedContent,
     Field(discriminator="kind"),
@@ -128,6 +134,7 @@ EmailContent = Annotated[
     | OrderPartiallyDeliveredContent
     | ReservationShortfallContent
     | PurchaseOrderFailedContent
+    | SupplierRejectedContent
     | LowStockContent
     | AccessRequestedContent
     | AccessRejectedContent

@@ -24,8 +24,12 @@ from partrun.work_orders.validation import require_open_work_order
 def _get_required_stock_keys(request: OrderRequest) -> set[StockKey]:
     """Return the levels that the order replenishes or reserves, each of which must exist."""
     if request.kind == OrderKind.REPLENISHMENT:
-        return {StockKey(line.item_id, request.delivery_store_id) for line in request.lines}
-    return {StockKey(line.item_id, line.source_store_id) for line in request.lines if line.source_store_id}
+        return {StockKey(line.item_id, request.delivery_store_id) for line in request.lines if line.item_id}
+    return {
+        StockKey(line.item_id, line.source_store_id)
+        for line in request.lines
+        if line.item_id and line.source_store_id
+    }
 
 
 def submit_order(

@@ -4,8 +4,6 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from partrun.catalog.models import Supplier
-from partrun.notifications.contents import OrderShippedContent
-from partrun.notifications.inbox import add_inbox_entries
 from partrun.orders.models import OrderLine
 from partrun.orders.supplier_models import PurchaseOrder, PurchaseOrderStatus, Shipment
 from partrun.purchasing.fulfillment import (
@@ -14,6 +12,7 @@ from partrun.purchasing.fulfillment import (
     update_expected_date,
 )
 from partrun.purchasing.fulfillment_documents import ShipNotice, ShipNoticePortion
+from partrun.purchasing.notifications import report_shipment
 from partrun.purchasing.supplier_order import SupplierOrder, lock_supplier_order
 from partrun.purchasing.transmission import complete_supplier_order
 
@@ -62,18 +61,6 @@ def _replace_shipments(
         update_expected_date(line)
 
 
-def _notify_requester(db_session: Session, supplier_order: SupplierOrder, notice: ShipNotice) -> None:
-    order = supplier_order.order
-    content = OrderShippedContent(
-        order_id=order.id,
-        ref_order_no=order.ref_order_no,
-        supplier_name=supplier_order.purchase_order.supplier.name,
-        carrier=notice.carrier,
-        tracking_no=notice.tracking_number,
-    )
-    add_inbox_entries(db_session, [order.requester], content)
-
-
 def apply_ship_notice(db_session: Session, supplier: Supplier, notice: ShipNotice) -> None:
     """Add a shipment, replace it (operation=update) or withdraw it (operation=delete)."""
     portions_by_id: dict[UUID, list[ShipNoticePortion]] = {}
@@ -94,4 +81,4 @@ def apply_ship_notice(db_session: Session, supplier: Supplier, notice: ShipNotic
         _replace_shipments(supplier_order, notice, portions_by_id[purchase_order_id])
         complete_supplier_order(db_session, supplier_order, PurchaseOrderStatus.SENT)
         if notice.operation == "new":
-            _notify_requester(db_session, supplier_order, notice)
+            report_shipment(db_session, supplier_order, notice)

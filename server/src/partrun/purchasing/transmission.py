@@ -10,18 +10,16 @@ from partrun.core.models import get_current_time
 from partrun.core.runtime import Runtime
 from partrun.core.settings import Settings
 from partrun.notifications.contents import PurchaseOrderFailedContent
-from partrun.notifications.inbox import add_inbox_entries
-from partrun.notifications.outbox import queue_email
 from partrun.notifications.smtp import EmailDeliveryError, send_email
 from partrun.orders.notifications import publish_order_change
 from partrun.orders.purchase_orders import finish_purchase_order, mark_ordered_if_all_sent
 from partrun.orders.supplier_models import PurchaseOrderStatus
-from partrun.organization.approvers import select_approvers
 from partrun.organization.models import User
 from partrun.punchout.client import TransmissionError, send_cxml_request
 from partrun.punchout.cxml.writing import format_payload_id
 from partrun.punchout.models import TransmissionFailure
 from partrun.punchout.suppliers import build_inbound_url
+from partrun.purchasing.notifications import report_problem
 from partrun.purchasing.order_email import build_order_email
 from partrun.purchasing.order_request import build_order_request
 from partrun.purchasing.supplier_order import SupplierOrder, lock_supplier_order
@@ -96,19 +94,6 @@ def complete_supplier_order(
     publish_order_change(db_session, supplier_order.order)
 
 
-def notify_approvers_of_failure(db_session: Session, supplier_order: SupplierOrder) -> None:
-    order = supplier_order.order
-    content = PurchaseOrderFailedContent(
-        order_id=order.id,
-        ref_order_no=order.ref_order_no,
-        supplier_name=supplier_order.purchase_order.supplier.name,
-    )
-    approvers = db_session.scalars(select_approvers(order.business_unit_id)).all()
-    add_inbox_entries(db_session, approvers, content)
-    for approver in approvers:
-        queue_email(db_session, approver, content)
-
-
 def record_failure(db_session: Session, supplier_order: SupplierOrder, error: TransmissionError) -> None:
     purchase_order = supplier_order.purchase_order
     if purchase_order.status != PurchaseOrderStatus.QUEUED:
@@ -120,5 +105,5 @@ def record_failure(db_session: Session, supplier_order: SupplierOrder, error: Tr
     else:
         purchase_order.status = PurchaseOrderStatus.FAILED
         purchase_order.next_attempt_at = None
-        notify_approvers_of_failure(db_session, supplier_order)
+        report_problem(db_session, supplier_order, PurchaseOrderFailedContent)
     publish_order_change(db_session, supplier_order.order)
