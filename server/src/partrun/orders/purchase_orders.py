@@ -50,6 +50,18 @@ def mark_ordered_if_all_sent(order: Order, *, actor: User | None) -> None:
         transition_order(order, OrderAction.MARK_ORDERED, actor=actor)
 
 
+def requeue_cancelled_purchase_orders(order: Order) -> None:
+    """Queue the purchase orders that were never sent, and whose lines a reversal has reopened."""
+    supplier_ids = {line.supplier_id for line in _get_supplier_lines(order)}
+    for purchase_order in order.purchase_orders:
+        if (
+            purchase_order.status == PurchaseOrderStatus.CANCELLED
+            and purchase_order.supplier_id in supplier_ids
+        ):
+            purchase_order.status = PurchaseOrderStatus.QUEUED
+            purchase_order.next_attempt_at = get_current_time()
+
+
 def finish_purchase_order(purchase_order: PurchaseOrder, status: PurchaseOrderStatus) -> None:
     """Set a final status, after which no attempt is made."""
     purchase_order.status = status

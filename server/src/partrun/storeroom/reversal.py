@@ -11,6 +11,7 @@ from partrun.core.errors import NotFoundError
 from partrun.core.models import get_current_time
 from partrun.orders.costs import WorkOrderKey
 from partrun.orders.models import Order, OrderAction, Receipt, ReceiptLine
+from partrun.orders.purchase_orders import requeue_cancelled_purchase_orders
 from partrun.orders.queries import lock_visible_order
 from partrun.orders.reservations import extend_line_reservation, lock_line_levels
 from partrun.orders.shortfalls import restore_reservations
@@ -131,6 +132,7 @@ def reverse_receipt(
             extend_line_reservation(line, levels[line.source_stock_key])
     reversed_qty = sum(unreversed_lines[line.id].qty for line in lines)
     transition_order(order, OrderAction.REVERSE_RECEIPT, actor=user, qty=reversed_qty, note=reason)
+    requeue_cancelled_purchase_orders(order)
     return order
 
 
