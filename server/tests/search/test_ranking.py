@@ -1,9 +1,11 @@
 from uuid import uuid4
 
 import pytest
+from sqlalchemy import update
 
 from partrun.core.pagination import encode_cursor
 from partrun.search import ranking
+from partrun.search.models import SearchDocument
 from tests.order_requests import build_catalog_line, submit_order
 from tests.search.search_requests import search_all_pages, search_names
 
@@ -63,6 +65,18 @@ def test_ordered_item_ranks_first_in_its_tier(technician_client, create_indexed_
     submit_order(technician_client, store, [build_catalog_line(pleated_filter)])
 
     assert search_names(technician_client, "filter") == ["Filter, pleated", "Filter, bag"]
+
+
+def test_pages_continue_past_the_popular_items(technician_client, create_indexed_item, db_session):
+    order_counts = {"Filter D": 90, "Filter C": 30, "Filter B": 10, "Filter A": 0}
+    for name, order_count in order_counts.items():
+        item = create_indexed_item(name)
+        db_session.execute(update(SearchDocument).filter_by(item_id=item.id).values(order_count=order_count))
+    db_session.commit()
+
+    pages = search_all_pages(technician_client, "filter", limit=1)
+
+    assert [page["items"][0]["name"] for page in pages] == list(order_counts)
 
 
 @pytest.mark.parametrize("position", [[-1, 0, "a"], [0, -(10**30), "a"], [0, 0, "\x00"]])

@@ -1,6 +1,7 @@
 """Translation of a query's text into one match condition for each ranking tier."""
 
 from collections.abc import Iterable, Sequence
+from enum import IntEnum
 
 from sqlalchemy import ColumnElement, bindparam, cast
 from sqlalchemy.dialects.postgresql import TSQUERY
@@ -21,6 +22,14 @@ MIN_SINGULAR_LENGTH = 3
 # Pairs of singular and plural endings in English, French and Spanish.
 PLURAL_ENDINGS = [("", "s"), ("", "es"), ("y", "ies"), ("u", "ux"), ("z", "ces"), ("f", "ves"), ("fe", "ves")]
 STOP_WORDS = {"and", "for", "of", "the", "with", "avec", "de", "du", "et", "pour", "del", "para"}
+
+
+class Tier(IntEnum):
+    EXACT_PART_NUMBER = 0
+    WHOLE_NAME_WORDS = 1
+    PARTIAL_PART_NUMBER = 2
+    NAME_PREFIXES = 3
+    ANY_FIELD = 4
 
 
 def get_singular_forms(word: str) -> set[str]:
@@ -71,13 +80,13 @@ def create_match_parameters(text: str) -> dict[str, str | None]:
     part_number = normalize_part_number(text)
     has_trigram = len(part_number) >= MIN_PARTIAL_PART_NUMBER_LENGTH
     return {
-        "exact_part_number": f"'{PART_NUMBER_MARKER}{part_number}'" if part_number else None,
-        "whole_name_words": _format_tsquery(compounds, word_marker=NAME_WORD_MARKER),
-        "partial_part_number": f"%{part_number}%" if has_trigram else None,
-        "name_prefixes": _format_tsquery(
+        Tier.EXACT_PART_NUMBER.name: f"'{PART_NUMBER_MARKER}{part_number}'" if part_number else None,
+        Tier.WHOLE_NAME_WORDS.name: _format_tsquery(compounds, word_marker=NAME_WORD_MARKER),
+        Tier.PARTIAL_PART_NUMBER.name: f"%{part_number}%" if has_trigram else None,
+        Tier.NAME_PREFIXES.name: _format_tsquery(
             compounds, word_marker=NAME_WORD_MARKER, prefix_markers=[NAME_PREFIX_MARKER]
         ),
-        "any_field": _format_tsquery(
+        Tier.ANY_FIELD.name: _format_tsquery(
             keywords, word_marker=WORD_MARKER, prefix_markers=[NAME_PREFIX_MARKER, MANUFACTURER_PREFIX_MARKER]
         ),
     }
@@ -87,7 +96,7 @@ def create_tier_conditions(text: str) -> list[ColumnElement[bool]]:
     """Return the conditions that match `text`, best tier first, each with one named parameter."""
     return [
         SearchDocument.part_numbers.like(bindparam(name, value))
-        if name == "partial_part_number"
+        if name == Tier.PARTIAL_PART_NUMBER.name
         else SearchDocument.lexemes.bool_op("@@")(cast(bindparam(name, value), TSQUERY))
         for name, value in create_match_parameters(text).items()
     ]

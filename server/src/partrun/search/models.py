@@ -1,7 +1,7 @@
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import CHAR, BigInteger, Computed, ForeignKey, Identity, Index, Text
+from sqlalchemy import CHAR, BigInteger, Computed, ForeignKey, Identity, Index, Text, text
 from sqlalchemy.dialects.postgresql import TSVECTOR
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -9,6 +9,8 @@ from partrun.core.models import Base
 
 # Every search reads a GIN index's whole pending list, so the list is limited to 512 kB.
 GIN_STORAGE_PARAMETERS = {"gin_pending_list_limit": 512}
+# Documents with five or more orders. They sort before all others.
+IS_POPULAR = text("popularity_rank <= -6")
 
 
 class SearchDocument(Base):
@@ -31,6 +33,13 @@ class SearchDocument(Base):
             "category",
             "item_type",
             postgresql_using="gin",
+            postgresql_with=GIN_STORAGE_PARAMETERS,
+        ),
+        Index(
+            "ix_search_documents_popular_lexemes",
+            "lexemes",
+            postgresql_using="gin",
+            postgresql_where=IS_POPULAR,
             postgresql_with=GIN_STORAGE_PARAMETERS,
         ),
         Index(

@@ -11,6 +11,7 @@ from pydantic import Field, StringConstraints
 from sqlalchemy import (
     CTE,
     ColumnElement,
+    ColumnExpressionArgument,
     Integer,
     Select,
     Subquery,
@@ -24,13 +25,13 @@ from sqlalchemy import (
 )
 
 from partrun.catalog.models import Item
-from partrun.search.matching import create_tier_conditions
-from partrun.search.models import SearchDocument
+from partrun.search.matching import Tier, create_tier_conditions
+from partrun.search.models import IS_POPULAR, SearchDocument
 
 # Each execution replaces the parameter values with those of its own text.
 TIER_CONDITIONS = create_tier_conditions("")
 # A tier with no more matches than this is sorted whole.
-COMMON_MATCH_COUNT = 1000
+COMMON_MATCH_COUNT = 2000
 # The number of best-ranked documents that are tested before a common tier is sorted whole.
 RANK_SCAN_ROW_COUNT = 5000
 
@@ -42,7 +43,7 @@ RankedItemQuery = Select[Item, int, int, str, UUID]
 class Position(NamedTuple):
     """A document's sort key. The constraints validate a position that is read from a cursor."""
 
-    tier: Annotated[int, Field(ge=0, lt=len(TIER_CONDITIONS))]
+    tier: Annotated[int, Field(ge=0, lt=len(Tier))]
     popularity_rank: Annotated[int, Field(ge=-100, le=0)]
     sort_name: Annotated[str, StringConstraints(pattern=r"^[^\x00]*$")]
     item_id: UUID
@@ -69,15 +70,12 @@ def _select_first_positions(positions: CTE | Subquery) -> PositionQuery:
     return select(*positions.c[Position._fields]).order_by(*positions.c[SORT_COLUMN_NAMES]).limit(LIMIT)
 
 
-def _select_tier(tier: int, conditions: Conditions) -> list[PositionQuery]:
-    """Select the tier's first matches in two ways, of which only one returns rows."""
-    # A document belongs to the best tier that it matches.
-    exclusions = [condition.is_not(True) for condition in TIER_CONDITIONS[:tier]]
-    is_match = and_(TIER_CONDITIONS[tier], *exclusions, *conditions)
+def _materialize_matches(tier: int, *conditions: ColumnExpressionArgument[bool]) -> CTE:
     # Without MATERIALIZED, the planner may walk the whole rank index in search of a few matches.
-    matches = _select_positions(tier).where(is_match).cte().prefix_with("MATERIALIZED")
-    is_common = select(matches).offset(COMMON_MATCH_COUNT).exists()
+    return _select_positions(tier).where(*conditions).cte().prefix_with("MATERIALIZED")
 
+
+def _scan_rank_index(tier: int, is_match: ColumnElement[bool]) -> PositionQuery:
     best_documents = (
         _select_positions(tier)
         .add_columns(is_match.label("is_match"))
@@ -85,12 +83,33 @@ def _select_tier(tier: int, conditions: Conditions) -> list[PositionQuery]:
         .limit(RANK_SCAN_ROW_COUNT)
         .subquery()
     )
-    best_matches = _select_first_positions(best_documents).where(is_common, best_documents.c.is_match).cte()
-    is_page_full = select(func.count()).select_from(best_matches).scalar_subquery() == LIMIT
-    return [
-        select(*best_matches.c).where(is_page_full),
-        _select_first_positions(matches).where(~is_page_full),
-    ]
+    return _select_first_positions(best_documents).where(best_documents.c.is_match)
+
+
+def _select_with_fallback(fast_path: PositionQuery, fallback: PositionQuery) -> PositionQuery:
+    """Select `fast_path` if it reaches the limit. Only otherwise does PostgreSQL run `fallback`."""
+    rows = fast_path.cte()
+    is_page_full = select(func.count()).select_from(rows).scalar_subquery() == LIMIT
+    return select(*union_all(select(rows).where(is_page_full), fallback.where(~is_page_full)).subquery().c)
+
+
+def _select_tier(tier: int, conditions: Conditions) -> PositionQuery:
+    """Select the tier's first matches. A fast path reads a prefix of the sort order, so it is exact."""
+    # A document belongs to the best tier that it matches.
+    exclusions = [condition.is_not(True) for condition in TIER_CONDITIONS[:tier]]
+    is_match = and_(TIER_CONDITIONS[tier], *exclusions, *conditions)
+    matches = _materialize_matches(tier, is_match)
+    positions = _select_first_positions(matches)
+    if tier == Tier.EXACT_PART_NUMBER:
+        return positions
+
+    is_common = select(matches.c.tier).offset(COMMON_MATCH_COUNT).exists()
+    positions = _select_with_fallback(_scan_rank_index(tier, is_match).where(is_common), positions)
+    if tier == Tier.PARTIAL_PART_NUMBER:
+        return positions
+
+    popular_matches = _materialize_matches(tier, is_match, IS_POPULAR)
+    return _select_with_fallback(_select_first_positions(popular_matches), positions)
 
 
 def _select_items(positions: Subquery) -> RankedItemQuery:
@@ -100,7 +119,7 @@ def _select_items(positions: Subquery) -> RankedItemQuery:
 @cache
 def create_search_statement(conditions: Conditions) -> RankedItemQuery:
     """Needs a non-parallel plan, which runs the branches of UNION ALL in order and stops at the limit."""
-    branches = [branch for tier in range(len(TIER_CONDITIONS)) for branch in _select_tier(tier, conditions)]
+    branches = [_select_tier(tier, conditions) for tier in Tier]
     return _select_items(union_all(*branches).limit(LIMIT).subquery())
 
 
