@@ -51,6 +51,7 @@ class FakeNetwork:
         "https://[::1]/",
         "https://10.0.0.5/",
         "https:///path",
+        "https://supplier.example:99999/",
     ],
 )
 def test_policy_refuses_url_that_is_not_public_https(url):

@@ -7,6 +7,7 @@ from lxml import html
 
 from partrun.core.encryption import encrypt_secret
 from partrun.organization.models import Language
+from tests.concurrency import run_concurrently
 from tests.factories import create_supplier
 from tests.supplier_documents import build_cart_xml, build_item_xml, submit_page_form
 
@@ -103,6 +104,13 @@ def test_replayed_token_leaves_first_cart_unchanged(technician_client, post_cart
 
     assert (response.status_code, get_signal(response)["errorCode"]) == (409, "punchout_token_used")
     assert technician_client.get(punchout_path).json()["supplierTotal"] == "14.25"
+
+
+@pytest.mark.committed
+def test_concurrent_returns_accept_one_cart(post_cart):
+    responses = run_concurrently([lambda: post_cart(VALID_CART)] * 3)
+
+    assert sorted(response.status_code for response in responses) == [200, 409, 409]
 
 
 def test_expired_token_is_refused(technician_client, post_cart, punchout_path):

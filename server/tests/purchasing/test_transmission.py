@@ -13,9 +13,11 @@ from partrun.orders.approval import approve_order
 from partrun.purchasing.addresses import PostalAddress, parse_address
 from partrun.purchasing.tasks import send_purchase_order
 from partrun.purchasing.transmission import claim_purchase_order
+from tests.concurrency import run_concurrently
 from tests.factories import create_supplier
 from tests.order_requests import build_catalog_line, post_receipt, submit_order
 from tests.pdf_text import extract_text
+from tests.storeroom.stock_requests import post_receipt_reversal
 from tests.supplier_documents import get_preselected_lines, list_dtd_errors, requires_samples
 
 
@@ -101,6 +103,27 @@ def test_purchase_order_with_nothing_outstanding_is_not_sent(
     send_due_purchase_orders()
 
     assert supplier_state.received_documents == []
+
+
+def test_reversed_receipt_queues_unsent_purchase_order_again(
+    create_approved_order, send_due_purchase_orders, technician_client, cxml_supplier, supplier_state
+):
+    order = post_receipt(technician_client, create_approved_order(cxml_supplier), [10]).json()
+    send_due_purchase_orders()
+
+    post_receipt_reversal(technician_client, order)
+    send_due_purchase_orders()
+
+    assert len(supplier_state.received_documents) == 1
+
+
+@pytest.mark.committed
+def test_concurrent_tasks_send_one_document(create_approved_order, runtime, cxml_supplier, supplier_state):
+    purchase_order_id = UUID(create_approved_order(cxml_supplier)["purchaseOrders"][0]["id"])
+
+    run_concurrently([lambda: send_purchase_order(runtime, purchase_order_id)] * 4)
+
+    assert len(supplier_state.received_documents) == 1
 
 
 def test_outage_is_retried_with_identical_document_until_limit(

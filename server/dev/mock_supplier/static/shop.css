@@ -118,3 +118,11 @@ footer {
   background: white;
   box-shadow: 0 -2px 12px #16202c1f;
 }
+@media (max-width: 370px) {
+  .product img {
+    grid-row: auto;
+  }
+  .purchase {
+    grid-column: span 2;
+  }
+}

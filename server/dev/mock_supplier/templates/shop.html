@@ -1,6 +1,6 @@
 {% extends "layout.html" %}
 {% block header %}
-<input id="search" type="search" placeholder="Search by name or part number" aria-label="Search products" />
+<input id="search" type="search" placeholder="Name or part number" aria-label="Search products" />
 {% endblock %}
 {% block content %}
 <form method="post">

@@ -12,6 +12,7 @@ import httpx2
 
 CONNECT_TIMEOUT_SECONDS = 3
 MAX_RESPONSE_BYTES = 2 * 1024 * 1024
+PORT_RANGE = range(1, 65536)
 GLOBAL_UNICAST_NETWORK = ip_network("2000::/3")
 
 get_ssl_context = cache(httpx2.create_ssl_context)
@@ -55,14 +56,17 @@ class AddressPolicy:
         """Apply the rules that need no DNS lookup."""
         try:
             url = httpx2.URL(raw_url)
+            host = url.host
         except (httpx2.InvalidURL, ValueError):
             raise AddressNotAllowedError("The URL is malformed") from None
+        if url.port is not None and url.port not in PORT_RANGE:
+            raise AddressNotAllowedError(f"port={url.port} is out of range")
         if self.is_trusted(url):
             return url
-        if url.scheme != "https" or not url.host or url.userinfo:
+        if url.scheme != "https" or not host or url.userinfo:
             raise AddressNotAllowedError("The URL must have scheme=https, a host and no userinfo")
-        if _is_private_host(url.host):
-            raise AddressNotAllowedError(f"host={url.host} is not public")
+        if _is_private_host(host):
+            raise AddressNotAllowedError(f"host={host} is not public")
         return url
 
 

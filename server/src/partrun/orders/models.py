@@ -234,6 +234,11 @@ class OrderLine(Base):
         return self.expected_date < self.order.business_unit.get_local_date(get_current_time())
 
     @property
+    def quote(self) -> PunchoutLine | None:
+        """The quote that this line buys, as opposed to one that it replaced."""
+        return self.punchout_line if self.source == LineSource.PUNCHOUT else None
+
+    @property
     def qty_shipped(self) -> int:
         return min(self.qty, sum(shipment.qty for shipment in self.shipments))
 

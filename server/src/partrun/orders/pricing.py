@@ -50,7 +50,7 @@ def _price_from_quote(line: OrderLine, quote: PunchoutLine, matched_items: Seque
     line.quoted_at = quote.session.returned_at
 
 
-def _record_replaced_quote(line: OrderLine, quote: PunchoutLine, matched_items: Sequence[Item]) -> None:
+def record_replaced_quote(line: OrderLine, quote: PunchoutLine, matched_items: Sequence[Item]) -> None:
     """Record the quote's price for the line's unit. A quote for another item is no saving, so is omitted."""
     if line.item and line.item in matched_items:
         line.punchout_line = quote
@@ -95,7 +95,7 @@ def create_priced_lines(
             if request.source == LineSource.PUNCHOUT:
                 _price_from_quote(line, quotes[quote_id], matches[quote_id])
             else:
-                _record_replaced_quote(line, quotes[quote_id], matches[quote_id])
+                record_replaced_quote(line, quotes[quote_id], matches[quote_id])
         lines.append(line)
     return lines
 

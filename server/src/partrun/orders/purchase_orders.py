@@ -15,7 +15,7 @@ def _get_supplier_lines(order: Order) -> list[OrderLine]:
 
 
 def _get_lead_time_days(line: OrderLine) -> int | None:
-    quote = line.punchout_line if line.source == LineSource.PUNCHOUT else None
+    quote = line.quote
     if quote and quote.lead_time_days is not None:
         return quote.lead_time_days
     return line.item.lead_time_days if line.item else None

@@ -9,7 +9,10 @@ from partrun.core.schemas import ApiModel, Email, Name, SearchText
 from partrun.punchout.models import TransmissionFailure
 
 ConnectionText = Annotated[
-    str, StringConstraints(strip_whitespace=True, min_length=1, max_length=1000, pattern=r"^[^\x00-\x1f]*$")
+    str,
+    StringConstraints(
+        strip_whitespace=True, min_length=1, max_length=1000, pattern=r"^[^\x00-\x1f\uFFFE\uFFFF]*$"
+    ),
 ]
 CurrencyCode = Annotated[str, StringConstraints(pattern=r"^[A-Z]{3}$")]
 

@@ -1,8 +1,8 @@
 """Supplier administration."""
 
-from urllib.parse import urlsplit
 from uuid import UUID
 
+import httpx2
 from sqlalchemy import func, select
 from sqlalchemy.orm import Session
 
@@ -78,8 +78,8 @@ def _require_unique_name(db_session: Session, supplier: Supplier, name: str) -> 
         raise SupplierNameTakenError(f"name={name!r} exists for currency={supplier.currency}", name=name)
 
 
-def _get_hosts(connection: Supplier | SupplierUpdateRequest) -> set[str | None]:
-    return {urlsplit(url).hostname for url in (connection.punchout_url, connection.order_url) if url}
+def _get_hosts(connection: Supplier | SupplierUpdateRequest) -> set[str]:
+    return {httpx2.URL(url).host for url in (connection.punchout_url, connection.order_url) if url}
 
 
 def _update_secrets(runtime: Runtime, supplier: Supplier, request: SupplierUpdateRequest) -> None:

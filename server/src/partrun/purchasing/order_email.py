@@ -28,15 +28,22 @@ def _build_header_blocks(supplier_order: SupplierOrder, localizer: Localizer) ->
     return [LabeledText(localizer.translate(key), text) for key, text in texts.items() if text]
 
 
+def _format_unit(line: OrderLine, localizer: Localizer) -> str:
+    if line.quote:
+        return line.quote.unit_of_measure
+    if line.pack_size > 1:
+        return localizer.translate("pack", size=line.pack_size, unit=line.unit_of_measure)
+    return line.unit_of_measure
+
+
 def _build_row(line: OrderLine, currency: str, localizer: Localizer) -> list[str]:
-    unit = line.unit_of_measure
     qty = get_ordered_qty(line)
     return [
         str(line.ref_line_no),
         get_part_no(line),
         line.description,
         localizer.format_number(qty),
-        localizer.translate("pack", size=line.pack_size, unit=unit) if line.pack_size > 1 else unit,
+        _format_unit(line, localizer),
         localizer.format_money(line.po_unit_price, currency),
         localizer.format_money(qty * line.po_unit_price, currency),
     ]

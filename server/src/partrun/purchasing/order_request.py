@@ -9,7 +9,6 @@ from partrun.punchout.cxml.setup import build_contact
 from partrun.punchout.cxml.writing import build_money, build_text, format_timestamp
 from partrun.purchasing.addresses import parse_address
 from partrun.purchasing.supplier_order import SupplierOrder, get_ordered_qty, get_part_no
-from partrun.stock.schemas import LineSource
 
 # UN/CEFACT Recommendation 20 codes. Any other unit of measure is sent as the catalog spells it.
 PACK_UNIT_CODE = "PK"
@@ -48,7 +47,7 @@ def _build_address(order: Order, *, name: str, text: str, recipients: list[str])
 
 
 def _build_item(order: Order, line: OrderLine) -> Element:
-    quote = line.punchout_line if line.source == LineSource.PUNCHOUT else None
+    quote = line.quote
     item_id = E.ItemID(build_text("SupplierPartID", get_part_no(line)))
     if quote and quote.auxiliary_id:
         item_id.append(build_text("SupplierPartAuxiliaryID", quote.auxiliary_id))
