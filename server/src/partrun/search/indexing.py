@@ -10,6 +10,7 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from partrun.catalog.models import Item
+from partrun.core.bulk import create_record_set, get_table
 from partrun.search.lexemes import create_lexemes
 from partrun.search.models import SearchDocument, TermKind
 from partrun.search.terms import TermKey, add_term_frequencies
@@ -99,14 +100,16 @@ def _index_batch(db_session: Session, item_ids: Sequence[UUID]) -> Counter[TermK
     if archived_ids:
         connection.execute(delete(SearchDocument).where(_is_any_of(SearchDocument.item_id, archived_ids)))
     if new_documents:
-        upsert = insert(SearchDocument)
+        # Writing in name order puts the matches of a query on fewer pages.
+        sorted_documents = sorted(new_documents, key=lambda document: document.sort_name)
+        records = [document._asdict() for document in sorted_documents]
+        record_set = create_record_set(get_table(SearchDocument), records, DocumentValues._fields)
+        upsert = insert(SearchDocument).from_select(DocumentValues._fields, select(record_set))
         upsert = upsert.on_conflict_do_update(
             index_elements=[SearchDocument.item_id],
             set_={name: upsert.excluded[name] for name in DocumentValues._fields if name != "item_id"},
         )
-        # Writing in name order puts the matches of a query on fewer pages.
-        sorted_documents = sorted(new_documents, key=lambda document: document.sort_name)
-        connection.execute(upsert, [document._asdict() for document in sorted_documents])
+        connection.execute(upsert)
 
     term_deltas = Counter(_iterate_terms(new_documents))
     term_deltas.subtract(_iterate_terms(stale_documents))

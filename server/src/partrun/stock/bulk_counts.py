@@ -12,7 +12,9 @@ from sqlalchemy.schema import CreateTable, DropTable
 
 from partrun.core.bulk import get_table, insert_records
 from partrun.core.models import JsonObject
-from partrun.organization.models import User
+from partrun.notifications.events import Audience, publish_event
+from partrun.notifications.schemas import EventType
+from partrun.organization.models import Site, Store, User
 from partrun.stock.errors import InsufficientStockError
 from partrun.stock.models import MovementKind, StockLevel, StockMovement
 
@@ -70,6 +72,13 @@ def _insert_count_movements(db_session: Session, user: User) -> None:
     db_session.execute(insert(StockMovement).from_select(movements.selected_columns.keys(), movements))
 
 
+def _publish_changes(db_session: Session) -> None:
+    """Publish one event per business unit. Its ids are empty, because there can be too many to send."""
+    statement = select(Site.business_unit_id).join(Store).where(Store.id.in_(select(CHANGES.c.store_id)))
+    for business_unit_id in db_session.scalars(statement.distinct()):
+        publish_event(db_session, EventType.STOCK, [], Audience(business_unit_id=business_unit_id))
+
+
 def apply_level_changes(db_session: Session, *, user: User) -> None:
     """Apply the staged changes. Each difference in on_hand is recorded as a count movement."""
     # Autovacuum collects no statistics for a temporary table.
@@ -81,4 +90,5 @@ def apply_level_changes(db_session: Session, *, user: User) -> None:
     db_session.execute(update(LEVELS).where(IS_SAME_LEVEL).values(new_values))
     new_levels = select(CHANGES).where(~exists().where(IS_SAME_LEVEL))
     db_session.execute(insert(LEVELS).from_select(CHANGES.c.keys(), new_levels))
+    _publish_changes(db_session)
     db_session.execute(DropTable(CHANGES))
