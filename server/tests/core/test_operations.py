@@ -1,5 +1,7 @@
 import json
 import logging
+import subprocess
+import sys
 
 import pytest
 from fastapi import Request
@@ -13,6 +15,18 @@ from partrun.core.logs import create_json_formatter
 from partrun.core.runtime import create_runtime
 
 SECRET = "s3cret"
+# Runs in a subprocess, because configure_logging replaces pytest's log handlers.
+FAILING_TASK_SCRIPT = f"""
+from celery import Celery
+from partrun.core.logs import configure_logging
+
+@Celery(broker="memory://").task
+def parse_number(text):
+    return int(text)
+
+configure_logging()
+parse_number.apply(["{SECRET}"])
+"""
 
 
 @pytest.fixture(scope="module")
@@ -105,3 +119,10 @@ def test_exception_log_omits_the_exception_message(json_log):
     logging.getLogger("partrun").error("Task failed", exc_info=ValueError(SECRET))
 
     assert json.loads(json_log.text)["exception"] == "builtins.ValueError"
+
+
+def test_task_failure_is_logged_without_its_arguments():
+    log = subprocess.run([sys.executable, "-c", FAILING_TASK_SCRIPT], capture_output=True, text=True).stderr
+
+    assert json.loads(log)["exception"].endswith("builtins.ValueError")
+    assert SECRET not in log

@@ -65,6 +65,7 @@ class AuditEntry(Base):
         Index(None, "created_at", "id"),
         Index(None, "category", "created_at", "id"),
         Index(None, "business_unit_id", "created_at", "id"),
+        Index(None, "entity_name", postgresql_using="gin", postgresql_ops={"entity_name": "gin_trgm_ops"}),
     )
 
     id: Mapped[int] = mapped_column(BigInteger, Identity(), primary_key=True)

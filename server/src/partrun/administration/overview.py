@@ -5,7 +5,7 @@ from partrun.administration.business_unit_queries import HAS_STOCK
 from partrun.administration.schemas import AdminOverview, SetupChecklist
 from partrun.auth.models import AccessRequest, AccessRequestStatus
 from partrun.catalog.models import Item, Supplier
-from partrun.notifications.models import Notification
+from partrun.notifications.failed_emails import select_failed_emails
 from partrun.organization.models import BusinessUnit, Site, Store, User
 from partrun.organization.scope import is_in_scope
 
@@ -15,9 +15,7 @@ def get_admin_overview(db_session: Session, admin: User) -> AdminOverview:
         AccessRequest.status == AccessRequestStatus.PENDING,
         is_in_scope(AccessRequest.business_unit_id, admin),
     )
-    failed_email_count = select(func.count()).where(
-        Notification.last_error.is_not(None), is_in_scope(Notification.business_unit_id, admin)
-    )
+    failed_email_count = select(func.count()).select_from(select_failed_emails(admin).subquery())
     return AdminOverview(
         pending_access_request_count=db_session.scalars(pending_access_request_count).one(),
         failed_email_count=db_session.scalars(failed_email_count).one(),

@@ -8,6 +8,7 @@ from time import perf_counter
 from uuid import uuid4
 
 import structlog
+from celery.signals import task_failure
 from starlette.datastructures import MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 from structlog.typing import ExcInfo
@@ -39,6 +40,10 @@ def create_json_formatter() -> logging.Formatter:
     )
 
 
+def log_task_failure(*, task_id: str, exception: BaseException, **_arguments: object) -> None:
+    logger.error("task_id=%s failed", task_id, exc_info=exception)
+
+
 def configure_logging() -> None:
     logging.config.dictConfig(
         {
@@ -48,9 +53,14 @@ def configure_logging() -> None:
             "handlers": {"stderr": {"class": "logging.StreamHandler", "formatter": "json"}},
             # At INFO, uvicorn and the HTTP client log complete URLs, which can contain tokens.
             "root": {"level": "WARNING", "handlers": ["stderr"]},
-            "loggers": {"partrun": {"level": "INFO"}},
+            "loggers": {
+                "partrun": {"level": "INFO"},
+                # Celery's failure record quotes the exception message, so log_task_failure replaces it.
+                "celery.app.trace": {"level": "CRITICAL"},
+            },
         }
     )
+    task_failure.connect(log_task_failure)
 
 
 class RequestLogMiddleware:
