@@ -2,7 +2,7 @@
 
 from datetime import datetime
 from decimal import Decimal
-from typing import Any
+from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, SQLColumnExpression, case, exists, func, select
 from sqlalchemy.orm import Session, aliased
@@ -54,11 +54,11 @@ def _build_line_difference(count: StockCount) -> ColumnElement[int]:
     return func.coalesce(case((IS_COUNTED, difference)), 0)
 
 
-def _select_lines(count: StockCount) -> Select[Any]:
+def _select_lines(count: StockCount) -> Select[UUID]:
     """Select the item ids of the levels in the count's range, and of those counted outside it."""
     return (
         select(StockLevel.item_id)
-        .join(StockLevel.item)
+        .select_from(StockLevel)
         .outerjoin(
             StockCountEntry,
             (StockCountEntry.stock_count_id == count.id) & (StockCountEntry.item_id == StockLevel.item_id),
@@ -88,6 +88,7 @@ def list_count_lines(
 
     rows = db_session.execute(
         _select_lines(count)
+        .join(StockLevel.item)
         .with_only_columns(StockLevel, Item, StockCountEntry, difference, UNIT_COST)
         .where(StockLevel.item_id.in_(id_page.items))
         .order_by(StockLevel.bin, StockLevel.item_id)

@@ -3,7 +3,7 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, func, or_, select
+from sqlalchemy import ColumnElement, Select, false, func, or_, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session, contains_eager
 
@@ -24,8 +24,11 @@ from partrun.storeroom.access import get_store_currency
 from partrun.storeroom.schemas import StoreStockFilters, StoreStockResponse, StoreStockView
 
 STORE_STOCK_QUERY = STOCK_LEVEL_QUERY.join(StockLevel.item).options(contains_eager(StockLevel.item))
-# An archived item stays listed until its remaining stock is gone. The query must join Item.
-IS_LISTED_LEVEL = ~Item.archived | (StockLevel.on_hand > 0)
+_is_archived = (
+    select(Item.archived).where(Item.id == StockLevel.item_id).correlate(StockLevel).scalar_subquery()
+)
+# An archived item stays listed until its remaining stock is gone.
+IS_LISTED_LEVEL = (StockLevel.on_hand > 0) | ~_is_archived
 
 
 def select_on_order_quantities() -> Select[UUID | None, UUID, int]:
@@ -60,13 +63,14 @@ def _attach_on_order_quantities(
     return [create_stock_response(level, quantities.get(level.item_id, 0)) for level in levels]
 
 
-def _matches_text(text: str) -> ColumnElement[bool]:
-    """Match like the catalog search, and also a bin prefix and the name of an archived, unindexed item."""
-    return or_(
-        *create_tier_conditions(text),
-        StockLevel.bin.istartswith(text, autoescape=True),
-        Item.archived & Item.name.icontains(text, autoescape=True),
+def _matches_text(store: Store, text: str) -> ColumnElement[bool]:
+    """Match an item as the catalog search does, or a bin by prefix. A union lets each use its index."""
+    item_ids = select(StockLevel.item_id).where(StockLevel.store_id == store.id).correlate(None)
+    catalog_matches = item_ids.join(SearchDocument, SearchDocument.item_id == StockLevel.item_id).where(
+        or_(false(), *create_tier_conditions(text))
     )
+    bin_matches = item_ids.where(StockLevel.bin.istartswith(text, autoescape=True))
+    return StockLevel.item_id.in_(catalog_matches.union(bin_matches))
 
 
 def list_store_stock(
@@ -74,8 +78,7 @@ def list_store_stock(
 ) -> Page[StoreStockResponse]:
     statement = STORE_STOCK_QUERY.where(StockLevel.store_id == store.id, IS_LISTED_LEVEL)
     if filters.q:
-        statement = statement.outerjoin(SearchDocument, SearchDocument.item_id == StockLevel.item_id)
-        statement = statement.where(_matches_text(filters.q))
+        statement = statement.where(_matches_text(store, filters.q))
     is_low_view = filters.view == StoreStockView.LOW
     if is_low_view:
         statement = statement.where(StockLevel.is_low, ~Item.archived)

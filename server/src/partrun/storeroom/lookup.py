@@ -15,8 +15,6 @@ LABEL_CODE_PATTERN = re.compile(
     re.escape(LABEL_CODE_PREFIX) + r"([0-9a-f]{8}(?:-[0-9a-f]{4}){3}-[0-9a-f]{12})", re.IGNORECASE
 )
 GTIN_PATTERN = re.compile(r"[0-9]{8}|[0-9]{12,14}")
-# The expression of the index ix_items_currency_barcode. The lengths of a GTIN differ only in leading zeros.
-UNPADDED_BARCODE: ColumnElement[str] = func.ltrim(Item.barcode, literal_column("'0'"))
 
 
 def create_label_code(item_id: UUID) -> str:
@@ -28,7 +26,8 @@ def _list_match_conditions(code: str) -> list[ColumnElement[bool]]:
     """List the interpretations of `code` in order of precedence."""
     if label_match := LABEL_CODE_PATTERN.fullmatch(code):
         return [Item.id == UUID(label_match[1])]
-    matches_barcode = code.lstrip("0") == UNPADDED_BARCODE
+    # The lengths of a GTIN differ only in leading zeros. This is the expression of ix_items_currency_barcode.
+    matches_barcode = func.ltrim(Item.barcode, literal_column("'0'")) == code.lstrip("0")
     if not GTIN_PATTERN.fullmatch(code):
         matches_barcode &= Item.barcode == code
     return [func.lower(Item.sku) == func.lower(code), matches_barcode]
