@@ -1,13 +1,14 @@
-from datetime import date, datetime
+from datetime import datetime
 from decimal import Decimal
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import ForeignKey, ForeignKeyConstraint, Numeric
+from sqlalchemy import ForeignKeyConstraint, Numeric
 from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from partrun.catalog.models import Item
 from partrun.core.models import Base
+from partrun.organization.daily_runs import DailyRun
 from partrun.stock.models import StockLevel
 
 
@@ -57,12 +58,7 @@ class StockSuggestion(Base):
         return self.level.weekly_forecast
 
 
-class ForecastRun(Base):
+class ForecastRun(DailyRun):
     """The latest local date on which the nightly forecast completed for a business unit."""
 
     __tablename__ = "forecast_runs"
-
-    business_unit_id: Mapped[UUID] = mapped_column(
-        ForeignKey("business_units.id", ondelete="CASCADE"), primary_key=True
-    )
-    local_date: Mapped[date]

@@ -16,7 +16,9 @@ class DailyRun(Base):
 
     __abstract__ = True
 
-    business_unit_id: Mapped[UUID] = mapped_column(ForeignKey("business_units.id"), primary_key=True)
+    business_unit_id: Mapped[UUID] = mapped_column(
+        ForeignKey("business_units.id", ondelete="CASCADE"), primary_key=True
+    )
     local_date: Mapped[date]
 
 
@@ -27,7 +29,9 @@ def claim_daily_run(db_session: Session, model: type[DailyRun], business_unit: B
         insert(model)
         .values(business_unit_id=business_unit.id, local_date=today)
         .on_conflict_do_update(
-            index_elements=[model.business_unit_id], set_={"local_date": today}, where=model.local_date < today
+            index_elements=[model.business_unit_id],
+            set_={"local_date": today},
+            where=model.local_date < today,
         )
         .returning(model.local_date)
     )

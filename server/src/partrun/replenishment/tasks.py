@@ -1,10 +1,9 @@
 """The daily low-stock entry in approvers' inboxes."""
 
-from datetime import date, timedelta
+from datetime import timedelta
 from zoneinfo import ZoneInfo
 
 from sqlalchemy import select
-from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from partrun.core.background import register_task
@@ -14,26 +13,12 @@ from partrun.notifications.contents import LowStockContent
 from partrun.notifications.inbox import add_inbox_entries
 from partrun.notifications.recipients import find_nearest_admins
 from partrun.organization.approvers import select_approvers
+from partrun.organization.daily_runs import claim_daily_run
 from partrun.organization.models import BusinessUnit, Site, User
 from partrun.replenishment.models import LowStockCheck
 from partrun.replenishment.suggestions import list_due_stores
 
 NOTICE_LOCAL_HOUR = 6
-
-
-def _claim_daily_check(db_session: Session, business_unit: BusinessUnit, local_date: date) -> bool:
-    """Return True for exactly one transaction per business unit and `local_date`."""
-    claimed_date = db_session.scalar(
-        insert(LowStockCheck)
-        .values(business_unit_id=business_unit.id, local_date=local_date)
-        .on_conflict_do_update(
-            index_elements=[LowStockCheck.business_unit_id],
-            set_={"local_date": local_date},
-            where=LowStockCheck.local_date < local_date,
-        )
-        .returning(LowStockCheck.local_date)
-    )
-    return claimed_date is not None
 
 
 def _notify_approvers(db_session: Session, business_unit: BusinessUnit) -> None:
@@ -63,5 +48,5 @@ def send_low_stock_notices(runtime: Runtime) -> None:
         if local_time.hour < NOTICE_LOCAL_HOUR:
             continue
         with runtime.session_factory.begin() as db_session:
-            if _claim_daily_check(db_session, business_unit, local_time.date()):
+            if claim_daily_run(db_session, LowStockCheck, business_unit):
                 _notify_approvers(db_session, business_unit)

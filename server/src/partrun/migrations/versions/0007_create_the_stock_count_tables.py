@@ -34,7 +34,12 @@ def upgrade() -> None:
     )
     op.create_table(
         "low_stock_checks",
-        sa.Column("business_unit_id", sa.Uuid(), sa.ForeignKey("business_units.id"), primary_key=True),
+        sa.Column(
+            "business_unit_id",
+            sa.Uuid(),
+            sa.ForeignKey("business_units.id", ondelete="CASCADE"),
+            primary_key=True,
+        ),
         sa.Column("local_date", sa.Date(), nullable=False),
     )
     op.create_index("ix_items_currency_barcode", "items", ["currency", sa.text("ltrim(barcode, '0')")])
