@@ -52,6 +52,12 @@ def test_existing_user_is_updated_by_email(import_client, db_session, technician
     assert technician.role == "approver"
 
 
+def test_last_name_alone_does_not_replace_the_full_name(import_client, technician):
+    job = import_client.preview_file(f"Email,First name,Last name\n{technician.email},,Ruiz\n", "users")
+
+    assert import_client.list_causes(job) == [(2, "missing_value")]
+
+
 def test_import_sends_no_email(import_client, db_session):
     import_client.import_file(USERS_CSV, "users")
 

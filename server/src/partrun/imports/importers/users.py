@@ -68,8 +68,10 @@ class UserImporter(Importer):
 
     def _resolve_values(self, row_values: JsonObject, business_unit: BusinessUnit) -> JsonObject:
         values = select_values(row_values, PLAIN_VALUE_NAMES)
-        if "full_name" in row_values or "last_name" in row_values:
-            values["full_name"] = _join_name(row_values)
+        if full_name := _join_name(row_values):
+            if "full_name" not in row_values:
+                require_values(row_values, [[ImportField.FIRST_NAME], [ImportField.LAST_NAME]])
+            values["full_name"] = full_name
         if "business_unit" in row_values:
             business_unit = self._directory.resolve_business_unit(row_values["business_unit"])
         if "home_store" in row_values:
