@@ -4,6 +4,7 @@ from sqlalchemy.orm import Session, joinedload
 from partrun.administration.models import AuditEntry
 from partrun.administration.schemas import AuditFilters
 from partrun.core.pagination import PageRequest, RowPage, paginate_rows
+from partrun.core.planner import force_custom_plans
 from partrun.organization.models import BusinessUnit, User
 from partrun.organization.scope import is_in_scope
 
@@ -22,6 +23,7 @@ def list_audit_entries(
 ) -> RowPage[AuditEntry]:
     conditions = [is_visible_entry(admin)]
     if filters.q:
+        force_custom_plans(db_session)
         conditions.append(AuditEntry.entity_name.icontains(filters.q, autoescape=True))
     if filters.category:
         conditions.append(AuditEntry.category == filters.category)

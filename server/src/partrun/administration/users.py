@@ -10,6 +10,7 @@ from partrun.administration.updates import apply_changes, lock_organization
 from partrun.auth import invitations
 from partrun.core.errors import NotFoundError
 from partrun.core.pagination import PageRequest, RowPage, paginate_rows
+from partrun.core.planner import force_custom_plans
 from partrun.core.settings import Settings
 from partrun.organization.models import Role, User, UserSession
 from partrun.organization.scope import is_in_scope
@@ -21,9 +22,10 @@ from partrun.organization.user_search import match_user_search
 def list_users(
     db_session: Session, *, admin: User, filters: AdminUserFilters, page: PageRequest
 ) -> RowPage[User]:
-    statement = USER_PROFILE_QUERY.where(
-        is_in_scope(User.business_unit_id, admin), match_user_search(filters.q)
-    )
+    statement = USER_PROFILE_QUERY.where(is_in_scope(User.business_unit_id, admin))
+    if filters.q:
+        force_custom_plans(db_session)
+        statement = statement.where(match_user_search(filters.q))
     if filters.business_unit_id:
         statement = statement.where(User.business_unit_id == filters.business_unit_id)
     if filters.role:
