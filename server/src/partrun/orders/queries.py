@@ -17,18 +17,19 @@ from partrun.organization.scope import is_in_scope
 ORDER_SUMMARY_QUERY = select(Order).options(
     joinedload(Order.requester), joinedload(Order.business_unit), selectinload(Order.lines)
 )
+LINE_DETAILS_OPTIONS = (
+    joinedload(OrderLine.item),
+    joinedload(OrderLine.source_store),
+    joinedload(OrderLine.supplier),
+    joinedload(OrderLine.punchout_line),
+    selectinload(OrderLine.shipments),
+)
 ORDER_DETAILS_QUERY = select(Order).options(
     joinedload(Order.requester),
     joinedload(Order.approver),
     joinedload(Order.business_unit),
     joinedload(Order.delivery_store),
-    selectinload(Order.lines).options(
-        joinedload(OrderLine.item),
-        joinedload(OrderLine.source_store),
-        joinedload(OrderLine.supplier),
-        joinedload(OrderLine.punchout_line),
-        selectinload(OrderLine.shipments),
-    ),
+    selectinload(Order.lines).options(*LINE_DETAILS_OPTIONS),
     selectinload(Order.events).joinedload(OrderEvent.actor),
     selectinload(Order.purchase_orders).joinedload(PurchaseOrder.supplier),
 )

@@ -64,7 +64,7 @@ def _attach_on_order_quantities(
 
 
 def _matches_text(store: Store, text: str) -> ColumnElement[bool]:
-    """Match an item as the catalog search does, or a bin by prefix. A union lets each use its index."""
+    """Match an item as the catalog search does, or a bin by prefix. The store's size bounds the cost."""
     item_ids = select(StockLevel.item_id).where(StockLevel.store_id == store.id).correlate(None)
     catalog_matches = item_ids.join(SearchDocument, SearchDocument.item_id == StockLevel.item_id).where(
         or_(false(), *create_tier_conditions(text))

@@ -4,13 +4,13 @@ from decimal import Decimal
 from uuid import UUID
 
 from sqlalchemy import func, select
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Session, contains_eager
 
 from partrun.catalog.models import Item
 from partrun.core.money import round_total
 from partrun.orders.costs import WorkOrderKey, select_charges
-from partrun.orders.models import Order, OrderStatus
-from partrun.orders.queries import ORDER_DETAILS_QUERY, is_visible_order
+from partrun.orders.models import Order, OrderLine, OrderStatus
+from partrun.orders.queries import LINE_DETAILS_OPTIONS, is_visible_order
 from partrun.organization.business_units import get_visible_business_unit
 from partrun.organization.models import User
 from partrun.stock.models import IS_EFFECTIVE_MOVEMENT, StockMovement
@@ -20,6 +20,17 @@ from partrun.storeroom.work_order_schemas import WorkOrderLine, WorkOrderRespons
 
 CHARGES = select_charges()
 WITHDRAWN_STATUSES = (OrderStatus.REJECTED, OrderStatus.CANCELLED)
+
+
+def _list_order_lines(db_session: Session, key: WorkOrderKey, user: User) -> list[OrderLine]:
+    lines = db_session.scalars(
+        select(OrderLine)
+        .join(OrderLine.order)
+        .where(is_order_for_work_order(key), is_visible_order(user))
+        .order_by(Order.created_at.desc(), Order.id, OrderLine.ref_line_no)
+        .options(contains_eager(OrderLine.order), *LINE_DETAILS_OPTIONS)
+    )
+    return [line for line in lines if line.status not in WITHDRAWN_STATUSES]
 
 
 def _list_stock_items(db_session: Session, key: WorkOrderKey) -> list[WorkOrderStockItem]:
@@ -44,7 +55,7 @@ def _list_stock_items(db_session: Session, key: WorkOrderKey) -> list[WorkOrderS
     ]
 
 
-def _get_visible_cost(db_session: Session, key: WorkOrderKey, visible_order_ids: list[UUID]) -> Decimal:
+def _get_visible_cost(db_session: Session, key: WorkOrderKey, visible_order_ids: set[UUID]) -> Decimal:
     cost = db_session.scalar(
         select(func.sum(CHARGES.c.amount)).where(
             CHARGES.c.business_unit_id == key.business_unit_id,
@@ -69,20 +80,15 @@ def get_work_order(
 ) -> WorkOrderResponse:
     business_unit = get_visible_business_unit(db_session, business_unit_id=business_unit_id, user=user)
     key = WorkOrderKey(business_unit.id, work_order_no)
-    orders = db_session.scalars(
-        ORDER_DETAILS_QUERY.where(is_order_for_work_order(key), is_visible_order(user)).order_by(
-            Order.created_at.desc()
-        )
-    ).all()
-    lines = [line for order in orders for line in order.lines if line.status not in WITHDRAWN_STATUSES]
+    lines = _list_order_lines(db_session, key, user)
     stock_items = _list_stock_items(db_session, key)
     outstanding_line_count = sum(line.qty_outstanding > 0 for line in lines)
     issued_item_count = sum(entry.issued_qty > entry.returned_qty for entry in stock_items)
-    description = next(filter(None, (order.work_order_description for order in orders)), None)
+    description = next(filter(None, (line.order.work_order_description for line in lines)), None)
     return WorkOrderResponse(
         work_order_no=key.work_order_no,
         description=description or _get_issue_description(db_session, key),
-        cost=_get_visible_cost(db_session, key, [order.id for order in orders]),
+        cost=_get_visible_cost(db_session, key, {line.order_id for line in lines}),
         currency=business_unit.currency,
         received_part_count=len(lines) - outstanding_line_count + issued_item_count,
         outstanding_part_count=outstanding_line_count,
