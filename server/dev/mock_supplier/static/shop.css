@@ -9,7 +9,9 @@ body {
   --gutter: max(16px, calc(50vw - 288px));
   background: #eef1f5;
   color: #16202c;
-  font: 16px/1.35 system-ui, sans-serif;
+  font:
+    16px/1.35 system-ui,
+    sans-serif;
 }
 header {
   padding: 18px var(--gutter) 16px;

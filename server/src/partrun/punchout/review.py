@@ -1,6 +1,6 @@
 """The review of a returned cart, in a number of queries that is independent of its line count."""
 
-from collections import Counter
+from collections import Counter, defaultdict
 from decimal import Decimal
 from uuid import UUID
 
@@ -13,16 +13,17 @@ from partrun.punchout.matching import find_matching_items
 from partrun.punchout.models import PunchoutSession
 from partrun.punchout.replacements import build_review_options
 from partrun.punchout.schemas import PunchoutLineDetails, PunchoutReview, PunchoutSummary, ReviewLine
-from partrun.stock.models import StockKey
 from partrun.stock.schemas import SourcedItem
 from partrun.stock.sourcing import attach_sources
 
 
-def _deduct_allocations(item: SourcedItem, allocations: Counter[StockKey]) -> SourcedItem:
+def _deduct_allocations(item: SourcedItem, qty_by_store_id: Counter[UUID]) -> SourcedItem:
+    if not qty_by_store_id:
+        return item
     remaining_item = item.model_copy(deep=True)
     for source in remaining_item.sources:
         if source.stock:
-            source.stock.available_qty -= allocations[StockKey(item.id, source.stock.store.id)]
+            source.stock.available_qty -= qty_by_store_id[source.stock.store.id]
     return remaining_item
 
 
@@ -34,15 +35,15 @@ def _create_review_lines(db_session: Session, session: PunchoutSession, user: Us
     sourced_items = {item.id: item for item in attach_sources(db_session, matched_items, user=user)}
 
     # Stock that one line preselects is unavailable to a later line of the same item.
-    allocations: Counter[StockKey] = Counter()
+    allocations: defaultdict[UUID, Counter[UUID]] = defaultdict(Counter)
     review_lines = []
     for quote in session.lines:
         items = [sourced_items[item.id] for item in matches[quote.id]]
-        remaining_items = [_deduct_allocations(item, allocations) for item in items]
+        remaining_items = [_deduct_allocations(item, allocations[item.id]) for item in items]
         options = build_review_options(quote, remaining_items, user.home_store_id)
         for line in options[0].lines if options else []:
             if line.item_id and line.source_store_id:
-                allocations[StockKey(line.item_id, line.source_store_id)] += line.qty
+                allocations[line.item_id][line.source_store_id] += line.qty
         details = PunchoutLineDetails.model_validate(quote)
         review_lines.append(ReviewLine(**dict(details), matched_items=items, options=options))
     return review_lines
