@@ -52,7 +52,6 @@ def run_worker(runtime: Runtime) -> None:
     celery_app.conf.update(
         broker_connection_max_retries=None,
         broker_connection_retry_on_startup=True,
-        beat_scheduler="celery.beat:Scheduler",
         worker_enable_remote_control=False,
         worker_hijack_root_logger=False,
     )
@@ -60,7 +59,8 @@ def run_worker(runtime: Runtime) -> None:
         add_task(celery_app, runtime, task_name, definition)
     celery_app.set_default()
 
-    Thread(target=beat.Service(celery_app).start, daemon=True).start()
+    # beat.Scheduler keeps its state in memory. The default one writes files to the working directory.
+    Thread(target=beat.Service(celery_app, scheduler_cls=beat.Scheduler).start, daemon=True).start()
     with dispatch_committed_messages(runtime):
         celery_app.worker_main(
             [

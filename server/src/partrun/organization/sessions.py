@@ -55,7 +55,7 @@ def decode_session_token(settings: Settings, token: str) -> UUID:
 
 
 def get_session_user(db_session: Session, session_id: UUID) -> User:
-    user = db_session.scalar(SESSION_USER_QUERY.where(UserSession.id == session_id))
+    user: User | None = db_session.scalar(SESSION_USER_QUERY.where(UserSession.id == session_id))
     if user is None:
         raise UnauthenticatedError("The bearer token is revoked")
     require_active_user(user)
