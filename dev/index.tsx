@@ -1,0 +1,19 @@
+import '@/global.css';
+
+import { AppRoot } from '@/app-root';
+import { deviceServices } from '@/services/device-services';
+import { registerRootComponent } from 'expo';
+import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+
+import { PORT_OFFSETS } from './ports';
+import { browserServices } from './services/browser-services';
+
+const isBrowser = Platform.OS === 'web';
+const services = isBrowser ? { ...deviceServices, ...browserServices } : deviceServices;
+
+// The API runs on the machine that serves this bundle.
+const bundlerUrl = new URL(isBrowser ? window.location.origin : `http://${Constants.expoConfig?.hostUri}`);
+const apiUrl = `http://${bundlerUrl.hostname}:${Number(bundlerUrl.port) - PORT_OFFSETS.app}`;
+
+registerRootComponent(() => <AppRoot apiUrl={apiUrl} services={services} />);

@@ -1,0 +1,100 @@
+import path from 'node:path';
+
+import AxeBuilder from '@axe-core/playwright';
+import { type APIRequestContext, expect, type Page, test } from '@playwright/test';
+import { createInstance, type TFunction } from 'i18next';
+
+import { OUTPUT_DIRECTORY } from './contact-sheets';
+import { resources } from '../../src/locales';
+import { createApiClient, createSession } from '../support/accounts';
+import { API_URL } from '../support/addresses';
+
+const SETTLE_DELAY_MS = 700;
+const ACCESSIBILITY_RULES = [
+  'aria-command-name',
+  'aria-input-field-name',
+  'aria-toggle-field-name',
+  'button-name',
+  'color-contrast',
+  'label',
+];
+
+type DataState = 'loading' | 'empty' | 'error' | 'offline';
+type Variant = 'light' | 'dark' | 'french' | DataState;
+
+interface Scene {
+  name: string;
+  /** The full name of an account in dev/accounts.json. Omit it for a signed-out screen. */
+  account?: string;
+  path: string | ((api: APIRequestContext) => Promise<string>);
+  /** Steps that lead from `path` to the view. They locate controls with `t`, to work in French too. */
+  prepare?: (page: Page, t: TFunction) => Promise<unknown>;
+  /** Captured in addition to light, dark and French at 320 wide. Only `offline` runs `prepare`. */
+  states?: DataState[];
+}
+
+async function storeSession(page: Page, account: string, language: string) {
+  const { token, user } = await createSession(account);
+  const profile = { ...user, language };
+  await page.route(`${API_URL}/me`, (route) => route.fulfill({ json: profile }));
+  await page.addInitScript(
+    ([storedToken, storedSession]) => {
+      localStorage.setItem('partrun.token', storedToken);
+      localStorage.setItem('partrun:session', storedSession);
+    },
+    [token, JSON.stringify({ state: { user: profile }, version: 1 })],
+  );
+}
+
+async function interceptRequests(page: Page, state: 'loading' | 'empty' | 'error') {
+  await page.route(`${API_URL}/**`, async (route) => {
+    if (state === 'loading') return;
+    if (state === 'error') return route.abort();
+    const response = await route.fetch();
+    const body = response.headers()['content-type'] === 'application/json' ? await response.json() : {};
+    return route.fulfill(body?.items ? { json: { ...body, items: [], nextCursor: null } } : { response });
+  });
+}
+
+async function captureScene(page: Page, area: string, scene: Scene, variant: Variant) {
+  const language = variant === 'french' ? 'fr-CA' : 'en';
+  const t = await createInstance().init({ resources, lng: language, interpolation: { escapeValue: false } });
+  const isIntercepted = variant === 'loading' || variant === 'empty' || variant === 'error';
+  const pageErrors: Error[] = [];
+  page.on('pageerror', (error) => pageErrors.push(error));
+
+  if (scene.account) await storeSession(page, scene.account, language);
+  if (isIntercepted) await interceptRequests(page, variant);
+  await page.goto(
+    typeof scene.path === 'string' ? scene.path : await scene.path(await createApiClient(scene.account!)),
+  );
+  await page.getByRole('heading').first().waitFor();
+  if (!isIntercepted) await scene.prepare?.(page, t);
+  if (variant !== 'loading')
+    await expect(page.getByRole('progressbar', { name: t('common.loading') })).toHaveCount(0);
+  if (variant === 'offline') await page.context().setOffline(true);
+  await page.waitForTimeout(SETTLE_DELAY_MS);
+  await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, area, `${scene.name}.${variant}.png`) });
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
+
+  expect(pageErrors).toEqual([]);
+  if (variant === 'light' || variant === 'dark') {
+    const { violations } = await new AxeBuilder({ page }).withRules(ACCESSIBILITY_RULES).analyze();
+    expect(
+      violations.flatMap(({ nodes }) => nodes.map((node) => `${node.failureSummary} ${node.html}`)),
+    ).toEqual([]);
+  }
+}
+
+/** Declares one test per scene and variant, titled `<area> <scene> <variant>`, which also scans accessibility. */
+export function defineScenes(area: string, scenes: Scene[]) {
+  for (const scene of scenes) {
+    for (const variant of ['light', 'dark', 'french', ...(scene.states ?? [])] as const) {
+      test.describe(() => {
+        if (variant === 'dark') test.use({ colorScheme: 'dark' });
+        if (variant === 'french') test.use({ locale: 'fr-CA', viewport: { width: 320, height: 700 } });
+        test(`${area} ${scene.name} ${variant}`, ({ page }) => captureScene(page, area, scene, variant));
+      });
+    }
+  }
+}

@@ -1,0 +1,56 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { readBody } from './client';
+import {
+  getItem,
+  getItemFacets,
+  type ItemFacetsResponse,
+  type ItemResponse,
+  type ItemSearchPage,
+  listItemStockLevels,
+  listRecentItems,
+  searchItems,
+  type SearchItemsData,
+  type SourcedItem,
+  type StockLevelResponse,
+} from './generated';
+import { type PagedQuery, usePagedQuery } from './paged-query';
+
+export function useItemSearchQuery(
+  filters: SearchItemsData['query'],
+): PagedQuery<SourcedItem, ItemSearchPage> {
+  return usePagedQuery({
+    queryKey: ['items', 'search', filters],
+    fetchPage: (cursor, signal) => searchItems({ query: { ...filters, cursor }, signal }),
+  });
+}
+
+export function useItemFacetsQuery(): UseQueryResult<ItemFacetsResponse> {
+  return useQuery({
+    queryKey: ['items', 'facets'],
+    queryFn: ({ signal }) => readBody(getItemFacets({ signal })),
+  });
+}
+
+export function useRecentItemsQuery(): UseQueryResult<SourcedItem[]> {
+  return useQuery({
+    queryKey: ['items', 'recent'],
+    queryFn: ({ signal }) => readBody(listRecentItems({ signal })),
+    select: (page) => page.items,
+  });
+}
+
+export function useItemQuery(itemId: string): UseQueryResult<ItemResponse> {
+  return useQuery({
+    queryKey: ['items', 'detail', itemId],
+    queryFn: ({ signal }) => readBody(getItem({ path: { item_id: itemId }, signal })),
+  });
+}
+
+export function useItemStockLevelsQuery(itemId: string): PagedQuery<StockLevelResponse> {
+  return usePagedQuery({
+    queryKey: ['items', 'stock-levels', itemId],
+    fetchPage: (cursor, signal) =>
+      listItemStockLevels({ path: { item_id: itemId }, query: { cursor }, signal }),
+  });
+}

@@ -1,0 +1,90 @@
+import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import { createOrderRequest, type Draft } from '@/lib/drafts';
+import { clearCart, useCartStore } from '@/stores/cart-store';
+import { flushStore } from '@/stores/per-user-stores';
+
+import { readBody } from './client';
+import {
+  cancelOrder,
+  getOrder,
+  listOrders,
+  type ListOrdersData,
+  type OrderResponse,
+  type OrderSummary,
+  type ReceiptRequest,
+  receiveOrder,
+  submitOrder,
+} from './generated';
+import { sendIdempotentRequest } from './idempotency';
+import { type PagedQuery, usePagedQuery } from './paged-query';
+import { invalidateResources, queryClient } from './query-client';
+
+export type OrderMutation<Variables = void> = UseMutationResult<OrderResponse, Error, Variables>;
+
+function getOrderQueryKey(orderId: string): string[] {
+  return ['orders', 'detail', orderId];
+}
+
+/** Refreshes everything that a change to an order can affect. */
+export function invalidateOrderQueries(): void {
+  invalidateResources('orders', 'approvals', 'dashboard', 'items', 'stock');
+}
+
+export function useOrdersQuery(filters: ListOrdersData['query']): PagedQuery<OrderSummary> {
+  return usePagedQuery({
+    queryKey: ['orders', 'list', filters],
+    fetchPage: (cursor, signal) => listOrders({ query: { ...filters, cursor }, signal }),
+  });
+}
+
+export function useOrderQuery(orderId: string): UseQueryResult<OrderResponse> {
+  return useQuery({
+    queryKey: getOrderQueryKey(orderId),
+    queryFn: ({ signal }) => readBody(getOrder({ path: { order_id: orderId }, signal })),
+  });
+}
+
+/** A mutation that returns the changed order. A refusal also refreshes, since another user may have acted. */
+export function useOrderMutation<Variables = void>(
+  mutationFn: (variables: Variables) => Promise<OrderResponse>,
+): OrderMutation<Variables> {
+  return useMutation({
+    mutationFn,
+    onSuccess: (order) => queryClient.setQueryData(getOrderQueryKey(order.id), order),
+    onSettled: invalidateOrderQueries,
+  });
+}
+
+export function submitDraft(draft: Draft, deliveryStoreId: string): Promise<OrderResponse> {
+  return readBody(
+    submitOrder({
+      body: createOrderRequest(draft, deliveryStoreId),
+      headers: { 'Idempotency-Key': draft.id },
+    }),
+  );
+}
+
+export function useSubmitCartMutation(): OrderMutation<{ deliveryStoreId: string }> {
+  return useOrderMutation(async ({ deliveryStoreId }) => {
+    await flushStore(useCartStore);
+    const draft = useCartStore.getState();
+    const order = await submitDraft(draft, deliveryStoreId);
+    if (useCartStore.getState().id === draft.id) clearCart();
+    return order;
+  });
+}
+
+export function useCancelOrderMutation(orderId: string): OrderMutation {
+  return useOrderMutation(() => readBody(cancelOrder({ path: { order_id: orderId } })));
+}
+
+export function useReceiveOrderMutation(order: OrderResponse): OrderMutation<ReceiptRequest> {
+  // The event count distinguishes a later delivery of the same quantities from a repeat of this one.
+  const operationId = `receipt:${order.id}:${order.events.length}`;
+  return useOrderMutation((body) =>
+    sendIdempotentRequest(operationId, (headers) =>
+      receiveOrder({ path: { order_id: order.id }, body, headers }),
+    ),
+  );
+}

@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+
+import { useApproveOrderMutation, useRejectOrderMutation } from '@/api/approvals';
+import type { OrderSummary, RejectionRequest } from '@/api/generated';
+import { Button, ButtonRow } from '@/components/ui/button';
+import { OfflineHint } from '@/components/ui/notice';
+import { ReasonSheet } from '@/components/ui/reason-sheet';
+import { useDisclosure } from '@/hooks/use-disclosure';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { hasErrorCode } from '@/lib/api-error';
+import { getFirstName } from '@/lib/text';
+import { presentErrorToast, presentToast } from '@/stores/active-toast';
+
+export function DecisionButtons({ order }: { order: OrderSummary }) {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const rejectionSheet = useDisclosure();
+  const approveMutation = useApproveOrderMutation(order.id);
+  const rejectMutation = useRejectOrderMutation(order.id);
+  const { refOrderNo } = order;
+  const isDisabled = !isOnline || approveMutation.isSuccess || rejectMutation.isSuccess;
+
+  function approveOrder(): void {
+    approveMutation.mutate(undefined, {
+      onSuccess: () => presentToast({ message: t('approvals.approved', { refOrderNo }) }),
+      onError: presentErrorToast,
+    });
+  }
+
+  function rejectOrder(rejection: RejectionRequest): void {
+    rejectMutation.mutate(rejection, {
+      onSuccess: () => {
+        rejectionSheet.close();
+        presentToast({ message: t('approvals.rejected', { refOrderNo }) });
+      },
+      // After a conflict, the refetch unmounts the sheet together with its error message.
+      onError: (error) => hasErrorCode(error, 'order_status_conflict') && presentErrorToast(error),
+    });
+  }
+
+  return (
+    <>
+      <OfflineHint message={t('approvals.needsConnection')} />
+      <ButtonRow>
+        <Button
+          variant="dangerSecondary"
+          label={t('approvals.reject')}
+          disabled={isDisabled || approveMutation.isPending}
+          onPress={rejectionSheet.open}
+          className="grow"
+        />
+        <Button
+          label={t('approvals.approve')}
+          disabled={isDisabled}
+          isPending={approveMutation.isPending}
+          onPress={approveOrder}
+          className="grow"
+        />
+      </ButtonRow>
+      <ReasonSheet
+        isOpen={rejectionSheet.isOpen}
+        onClose={rejectionSheet.close}
+        title={t('approvals.rejectTitle')}
+        description={t('approvals.rejectDescription', { name: getFirstName(order.requester.fullName) })}
+        suggestions={Object.values(t('approvals.reasons', { returnObjects: true }))}
+        cancelLabel={t('orders.keepOrder')}
+        confirmLabel={t('approvals.reject')}
+        isPending={rejectMutation.isPending}
+        error={rejectMutation.error}
+        onSubmit={rejectOrder}
+      />
+    </>
+  );
+}

@@ -1,0 +1,53 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { StoreResponse } from '@/api/generated';
+import { flattenPages, loadNextPage } from '@/api/paged-query';
+import { useStoresQuery } from '@/api/stores';
+import type { SelectMenuProps } from '@/components/ui/select-menu';
+import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import { translateError } from '@/lib/api-error';
+import { joinParts } from '@/lib/text';
+import { useCurrentUser } from '@/stores/session-store';
+
+const MAX_OPTIONS_WITHOUT_SEARCH = 8;
+
+/** SelectMenu props for choosing a store of the user's own business unit, or of their whole scope. */
+export function useStoreOptions(
+  selectedStoreId: string | null | undefined,
+  onSelect: (store: StoreResponse) => void,
+  extent: 'businessUnit' | 'scope' = 'businessUnit',
+): SelectMenuProps<string> {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const [searchText, setSearchText] = useState('');
+  const q = useDebouncedValue(searchText);
+  const query = useStoresQuery({
+    q,
+    businessUnitId: extent === 'businessUnit' ? user.businessUnitId : undefined,
+  });
+  const stores = flattenPages(query.data);
+  const isSearchable = stores.length > MAX_OPTIONS_WITHOUT_SEARCH || searchText !== '' || q !== '';
+
+  function getEmptyMessage(): string | undefined {
+    if (query.isPaused) return t('common.offlineMessage');
+    if (query.isFetching) return t('common.loading');
+    return query.error ? translateError(t, query.error) : undefined;
+  }
+
+  return {
+    value: selectedStoreId,
+    options: stores.map(({ id, name, site, kind }) => ({
+      value: id,
+      label: name,
+      description: joinParts(site.name, t(`common.storeKinds.${kind}`)),
+    })),
+    onChange: (storeId) => {
+      const store = stores.find(({ id }) => id === storeId);
+      if (store) onSelect(store);
+    },
+    search: isSearchable ? { text: searchText, onChangeText: setSearchText } : undefined,
+    onEndReached: () => loadNextPage(query),
+    emptyMessage: getEmptyMessage(),
+  };
+}

@@ -1,0 +1,62 @@
+import { type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { flattenPages, loadNextPage, type PagedQuery } from '@/api/paged-query';
+import { translateError } from '@/lib/api-error';
+
+import { Notice } from './notice';
+import { QueryPlaceholder, StaleDataBanner } from './query-states';
+import { ScreenList, type ScreenListProps } from './screen-list';
+import { CardListSkeleton } from './skeleton';
+
+interface QueryListProps<Item> extends Omit<
+  ScreenListProps<Item>,
+  'items' | 'footer' | 'onRefresh' | 'onEndReached'
+> {
+  query: PagedQuery<Item>;
+  emptyState: ReactNode;
+  skeleton?: ReactNode;
+}
+
+/** A paged list with its loading, empty, error and offline states. */
+export function QueryList<Item>({ query, emptyState, skeleton, header, ...listProps }: QueryListProps<Item>) {
+  const { t } = useTranslation();
+  // Rows of the previous filters are shown only while the new rows are being fetched.
+  const data = query.isPlaceholderData && !query.isFetching ? undefined : query.data;
+  const items = useMemo(() => flattenPages(data), [data]);
+
+  function renderFooter(): ReactNode {
+    if (items.length === 0) {
+      return data && !query.isPlaceholderData ? (
+        emptyState
+      ) : (
+        <QueryPlaceholder query={query} skeleton={skeleton} />
+      );
+    }
+    if (query.isFetchingNextPage) return <CardListSkeleton cardCount={1} />;
+    if (!query.isFetchNextPageError) return null;
+    return (
+      <Notice
+        tone="danger"
+        message={translateError(t, query.error)}
+        action={{ label: t('common.retry'), onPress: query.fetchNextPage }}
+      />
+    );
+  }
+
+  return (
+    <ScreenList
+      {...listProps}
+      items={items}
+      header={
+        <>
+          <StaleDataBanner query={query} />
+          {header}
+        </>
+      }
+      footer={renderFooter()}
+      onRefresh={query.refetch}
+      onEndReached={() => loadNextPage(query)}
+    />
+  );
+}

@@ -1,0 +1,72 @@
+import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
+import { useScrollToTop } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { View } from 'react-native';
+
+import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
+import { useScreenScroll } from '@/hooks/use-screen-scroll';
+
+const ESTIMATED_ROW_HEIGHT = 120;
+
+export interface ScreenListProps<Item> {
+  items: Item[];
+  getKey: (item: Item) => string;
+  renderItem: (item: Item) => ReactElement;
+  /** Rows render again only when their item or this value changes. */
+  extraData?: unknown;
+  /** The list scrolls to the top when this value changes, such as the search text. */
+  scrollResetKey?: string;
+  header?: ReactNode;
+  footer?: ReactNode;
+  onRefresh?: () => Promise<unknown>;
+  onEndReached?: () => void;
+}
+
+/** A virtualized list of cards that fills a Screen. */
+export function ScreenList<Item>({
+  items,
+  getKey,
+  renderItem,
+  extraData,
+  scrollResetKey,
+  header,
+  footer,
+  onRefresh,
+  onEndReached,
+}: ScreenListProps<Item>) {
+  const listRef = useRef<LegendListRef>(null);
+  const scrollProps = useScreenScroll();
+  const refreshProps = usePullToRefresh(onRefresh);
+  useScrollToTop(listRef);
+
+  useEffect(() => {
+    if (listRef.current?.getState().scroll)
+      void listRef.current.scrollToOffset({ offset: 0, animated: false });
+  }, [scrollResetKey]);
+
+  return (
+    <LegendList
+      ref={listRef}
+      data={items}
+      keyExtractor={getKey}
+      renderItem={({ item }) => <View className="pb-3">{renderItem(item)}</View>}
+      extraData={extraData}
+      estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+      recycleItems={false}
+      maintainVisibleContentPosition={false}
+      ListHeaderComponent={
+        // The empty last child adds the gap below the header only when the header renders something.
+        <View className="gap-3">
+          {header}
+          <View />
+        </View>
+      }
+      ListFooterComponent={<View className="gap-3">{footer}</View>}
+      onEndReached={onEndReached}
+      keyboardDismissMode="on-drag"
+      style={{ flex: 1 }}
+      {...scrollProps}
+      {...(onRefresh && refreshProps)}
+    />
+  );
+}

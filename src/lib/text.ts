@@ -1,0 +1,13 @@
+/** Joins the non-empty parts with a middle dot: "WO-48213 · Today". */
+export function joinParts(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+export function getFirstName(fullName: string): string {
+  return fullName.split(' ')[0] ?? fullName;
+}
+
+export function getInitials(fullName: string): string {
+  const [firstInitial, ...otherInitials] = fullName.split(/\s+/).map(([initial]) => initial);
+  return [firstInitial, otherInitials.at(-1)].join('').toUpperCase();
+}

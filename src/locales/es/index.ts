@@ -1,0 +1,37 @@
+import approvals from './approvals.json';
+import auth from './auth.json';
+import cart from './cart.json';
+import catalog from './catalog.json';
+import common from './common.json';
+import accountsErrors from './errors/accounts.json';
+import administrationErrors from './errors/administration.json';
+import demandErrors from './errors/demand.json';
+import importsErrors from './errors/imports.json';
+import orderingErrors from './errors/ordering.json';
+import storeroomErrors from './errors/storeroom.json';
+import suppliersErrors from './errors/suppliers.json';
+import home from './home.json';
+import item from './item.json';
+import orders from './orders.json';
+import profile from './profile.json';
+
+export const es = {
+  approvals,
+  auth,
+  cart,
+  catalog,
+  common,
+  home,
+  item,
+  orders,
+  profile,
+  errors: {
+    ...accountsErrors,
+    ...administrationErrors,
+    ...demandErrors,
+    ...importsErrors,
+    ...orderingErrors,
+    ...storeroomErrors,
+    ...suppliersErrors,
+  },
+};

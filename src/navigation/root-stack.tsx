@@ -1,0 +1,50 @@
+import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { PropsWithChildren, ReactElement } from 'react';
+
+import { ToastHost } from '@/components/ui/toast-host';
+import { SessionEffects } from '@/providers/session-effects';
+import { useIsApprover, useIsSignedIn, useIsSignedOut } from '@/stores/session-store';
+
+import { signedOutScreens } from './routes/account-screens';
+import { approvalScreens, orderingScreens } from './routes/ordering-screens';
+import { Tabs } from './tabs';
+
+/** Sheets and toasts render above the screens and inside the navigation context. */
+function StackOverlays({ children }: PropsWithChildren): ReactElement {
+  const isSignedIn = useIsSignedIn();
+  return (
+    <>
+      <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
+      {isSignedIn && <SessionEffects />}
+      <ToastHost />
+    </>
+  );
+}
+
+export const RootStack = createNativeStackNavigator({
+  screenOptions: { headerShown: false },
+  layout: ({ children }) => <StackOverlays>{children}</StackOverlays>,
+  groups: {
+    SignedOut: { if: useIsSignedOut, screens: signedOutScreens },
+    SignedIn: {
+      if: useIsSignedIn,
+      screens: {
+        Tabs,
+        ...orderingScreens,
+      },
+    },
+    Approver: {
+      if: useIsApprover,
+      screens: {
+        ...approvalScreens,
+      },
+    },
+  },
+});
+
+type RootStackType = typeof RootStack;
+
+declare module '@react-navigation/core' {
+  interface RootNavigator extends RootStackType {}
+}

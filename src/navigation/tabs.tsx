@@ -1,0 +1,19 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+
+import { CatalogScreen } from '@/screens/catalog/catalog-screen';
+import { HomeScreen } from '@/screens/home/home-screen';
+import { OrdersScreen } from '@/screens/orders/orders-screen';
+import { ProfileScreen } from '@/screens/profile/profile-screen';
+
+import { FloatingTabBar } from './floating-tab-bar';
+
+export const Tabs = createBottomTabNavigator({
+  screenOptions: { headerShown: false },
+  tabBar: (props) => <FloatingTabBar {...props} />,
+  screens: {
+    Home: { screen: HomeScreen, linking: 'home' },
+    Catalog: { screen: CatalogScreen, linking: 'catalog' },
+    Orders: { screen: OrdersScreen, linking: 'orders' },
+    Profile: { screen: ProfileScreen, linking: 'profile' },
+  },
+});

@@ -1,0 +1,61 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { StatusBar } from 'expo-status-bar';
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { BinShelves } from '@/components/artwork/bin-shelves';
+import { Logo } from '@/components/artwork/logo';
+import { Text } from '@/components/ui/text';
+import { PALETTES } from '@/constants/palettes';
+
+const FADE_COLORS = [PALETTES.dark.brand, `${PALETTES.dark.brand}00`] as const;
+// Keeps the button below the focused field above the keyboard.
+const BUTTON_CLEARANCE = 110;
+
+/** The signed-out layout: a form sheet over the dark brand header. */
+export function AuthFrame({ title, children }: PropsWithChildren<{ title: string }>) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <View className="flex-1 bg-brand" style={{ paddingTop: insets.top }}>
+      <StatusBar style="light" />
+      <KeyboardAwareScrollView
+        bottomOffset={BUTTON_CLEARANCE}
+        bounces={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ flexGrow: 1 }}
+      >
+        <View className="min-h-52 w-full max-w-xl grow justify-end gap-2 self-center overflow-hidden px-6 pb-10">
+          <View className="absolute -bottom-3 -right-6">
+            <BinShelves variant="signIn" width={280} />
+            <LinearGradient
+              colors={FADE_COLORS}
+              start={{ x: 0.05, y: 0 }}
+              end={{ x: 0.85, y: 0 }}
+              style={StyleSheet.absoluteFill}
+            />
+          </View>
+          <View className="flex-row items-center gap-2">
+            <Logo size={40} />
+            <Text variant="title" className="text-4xl text-white">
+              Partrun
+            </Text>
+          </View>
+          <Text className="text-lg text-white/80">{t('auth.tagline')}</Text>
+        </View>
+        <View className="grow rounded-t-[32px] bg-surface" style={{ paddingBottom: insets.bottom }}>
+          <View className="w-full max-w-xl gap-4 self-center px-6 py-7">
+            <Text role="heading" variant="title">
+              {title}
+            </Text>
+            {children}
+          </View>
+        </View>
+      </KeyboardAwareScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,84 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { ItemImage } from '@/components/catalog/item-image';
+import { SplitRow } from '@/components/ui/detail-row';
+import { Icon } from '@/components/ui/icon';
+import { InlineMessage } from '@/components/ui/notice';
+import { QuantityStepper } from '@/components/ui/quantity-stepper';
+import { Text } from '@/components/ui/text';
+import { useLocaleFormat } from '@/hooks/use-locale-format';
+import { type CartLine, exceedsAvailableStock } from '@/lib/cart-lines';
+import { calculateLineTotal } from '@/lib/money';
+import { joinParts } from '@/lib/text';
+import { describePacks, describePriceUnit } from '@/lib/units';
+import { presentToast } from '@/stores/active-toast';
+import { addCartLines, removeCartLine, updateCartLine } from '@/stores/cart-store';
+
+interface CartLineRowProps {
+  line: CartLine;
+  onChangeSource: (lineId: string) => void;
+}
+
+export const CartLineRow = memo(function CartLineRow({ line, onChangeSource }: CartLineRowProps) {
+  const { t } = useTranslation();
+  const { formatMoney } = useLocaleFormat();
+  const sourceLabel = joinParts(
+    line.sourceStore?.name ?? t(`cart.sources.${line.source}`),
+    `${formatMoney(line.poUnitPrice)} / ${describePriceUnit(t, line)}`,
+  );
+
+  function removeLine(): void {
+    removeCartLine(line.id);
+    presentToast({
+      message: t('cart.lineRemoved'),
+      tone: 'info',
+      action: { label: t('common.undo'), onPress: () => addCartLines([line]) },
+    });
+  }
+
+  return (
+    <View className="flex-row gap-3 py-3">
+      <ItemImage url={line.thumbnailUrl} size={52} />
+      <View className="flex-1 gap-1.5">
+        <Pressable
+          role="button"
+          accessibilityHint={t('cart.changeSource')}
+          hitSlop={{ top: 10 }}
+          onPress={() => onChangeSource(line.id)}
+          className="active:opacity-60"
+        >
+          <Text variant="strong" numberOfLines={3}>
+            {line.description}
+          </Text>
+          <View className="flex-row items-center gap-0.5">
+            <Text variant="caption" className="shrink">
+              {sourceLabel}
+            </Text>
+            <Icon name="chevronDown" size={16} color="muted" />
+          </View>
+        </Pressable>
+        <SplitRow>
+          <QuantityStepper
+            name={line.description}
+            value={line.qty}
+            onChange={(qty) => updateCartLine(line.id, { qty })}
+            onRemove={removeLine}
+          />
+          <View className="items-end">
+            <Text variant="amount">{formatMoney(calculateLineTotal(line))}</Text>
+            {line.packSize > 1 && <Text variant="caption">{describePacks(t, line)}</Text>}
+          </View>
+        </SplitRow>
+        {exceedsAvailableStock(line) && (
+          <InlineMessage
+            tone="warning"
+            message={t('cart.onlyAvailable', { qty: line.availableQty })}
+            action={{ label: t('cart.changeSource'), onPress: () => onChangeSource(line.id) }}
+          />
+        )}
+      </View>
+    </View>
+  );
+});

@@ -1,0 +1,83 @@
+import { useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
+
+import { useStoreOptions } from '@/components/stores/use-store-options';
+import { RowGroup } from '@/components/ui/card';
+import { EmptyState } from '@/components/ui/empty-state';
+import { Screen } from '@/components/ui/screen';
+import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
+import { SelectField } from '@/components/ui/select-field';
+import { WorkOrderField } from '@/components/work-orders/work-order-field';
+import { useOpenTab } from '@/hooks/use-open-tab';
+import { updateCart, useCartStore } from '@/stores/cart-store';
+
+import { CartLineRow } from './cart-line-row';
+import { CartMenu } from './cart-menu';
+import { CheckoutFooter } from './checkout-footer';
+import { OrderOptions } from './order-options';
+import { PriceChangeSheet } from './price-change-sheet';
+import { ResubmissionSheet } from './resubmission-sheet';
+import { SourceSheet } from './source-sheet';
+import { useCheckout } from './use-checkout';
+
+function EmptyCartScreen() {
+  const { t } = useTranslation();
+  const openTab = useOpenTab();
+  return (
+    <Screen title={t('cart.title')}>
+      <ScreenScrollView>
+        <EmptyState
+          title={t('cart.empty')}
+          message={t('cart.emptyHint')}
+          action={{ label: t('catalog.searchAction'), icon: 'search', onPress: () => openTab('Catalog') }}
+        />
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+export function CartScreen() {
+  const { t } = useTranslation();
+  const lines = useCartStore((cart) => cart.lines);
+  const workOrderNo = useCartStore((cart) => cart.workOrderNo);
+  const workOrderInputRef = useRef<TextInput>(null);
+  const checkout = useCheckout(workOrderInputRef);
+  const storeOptions = useStoreOptions(checkout.deliveryStore?.id, ({ id, name }) =>
+    updateCart({ deliveryStore: { id, name } }),
+  );
+  if (lines.length === 0) return <EmptyCartScreen />;
+
+  return (
+    <Screen title={t('cart.title')} actions={<CartMenu />} footer={<CheckoutFooter checkout={checkout} />}>
+      <ScreenScrollView>
+        <RowGroup>
+          {lines.map((line) => (
+            <CartLineRow key={line.id} line={line} onChangeSource={checkout.setSourceLineId} />
+          ))}
+        </RowGroup>
+        <WorkOrderField
+          ref={workOrderInputRef}
+          value={workOrderNo}
+          onChangeText={(text) => updateCart({ workOrderNo: text })}
+          storeId={checkout.deliveryStore?.id}
+          error={checkout.fieldErrors.workOrderNo}
+        />
+        <SelectField
+          {...storeOptions}
+          icon="store"
+          label={t('cart.deliverTo')}
+          valueLabel={checkout.deliveryStore?.name}
+          error={checkout.fieldErrors.deliveryStore}
+        />
+        <OrderOptions />
+      </ScreenScrollView>
+      <SourceSheet
+        line={lines.find(({ id }) => id === checkout.sourceLineId)}
+        onClose={() => checkout.setSourceLineId(null)}
+      />
+      <PriceChangeSheet checkout={checkout} />
+      <ResubmissionSheet checkout={checkout} />
+    </Screen>
+  );
+}

@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Button } from '@/components/ui/button';
+import { ErrorNotice, Notice, OfflineHint } from '@/components/ui/notice';
+import { Text } from '@/components/ui/text';
+import { MAX_LINE_COUNT } from '@/constants/limits';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { useLocaleFormat } from '@/hooks/use-locale-format';
+import { hasErrorCode } from '@/lib/api-error';
+import { predictApproval } from '@/lib/approval-rules';
+import { calculateTotal } from '@/lib/money';
+import { useCartStore } from '@/stores/cart-store';
+import { useCurrentUser } from '@/stores/session-store';
+
+import type { Checkout } from './use-checkout';
+
+export function CheckoutFooter({ checkout }: { checkout: Checkout }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useLocaleFormat();
+  const isOnline = useIsOnline();
+  const { autoApproveLimit } = useCurrentUser().businessUnit;
+  const lines = useCartStore((cart) => cart.lines);
+  const total = calculateTotal(lines);
+  const hasTooManyLines = lines.length > MAX_LINE_COUNT;
+  const isCheckPending = hasErrorCode(checkout.error, 'work_order_check_pending');
+
+  return (
+    <>
+      <OfflineHint message={t('cart.needsConnection')} />
+      {hasTooManyLines && (
+        <Notice tone="danger" message={t('cart.tooManyLines', { maxCount: MAX_LINE_COUNT })} />
+      )}
+      {isCheckPending ? (
+        <Notice tone="warning" message={t('errors.work_order_check_pending')} />
+      ) : (
+        <ErrorNotice error={checkout.error} />
+      )}
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1">
+          <Text variant="strong">{t('common.total')}</Text>
+          <Text variant="caption">
+            {t(`cart.approval.${predictApproval(total, autoApproveLimit)}`, {
+              limit: formatMoney(autoApproveLimit),
+            })}
+          </Text>
+        </View>
+        <Text variant="title" className="text-[24px]">
+          {formatMoney(total)}
+        </Text>
+      </View>
+      <Button
+        label={t(isCheckPending ? 'common.retry' : 'cart.submit')}
+        disabled={!isOnline || hasTooManyLines}
+        isPending={checkout.isPending}
+        onPress={checkout.submitCart}
+      />
+    </>
+  );
+}

@@ -1,0 +1,58 @@
+import { useTranslation } from 'react-i18next';
+
+import { Divider } from '@/components/ui/card';
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { DetailRow } from '@/components/ui/detail-row';
+import { useLocaleFormat } from '@/hooks/use-locale-format';
+import { applyPriceChanges, getPriceChanges } from '@/lib/drafts';
+import { calculateTotal } from '@/lib/money';
+import { describePriceUnit } from '@/lib/units';
+import { updateCart, useCartStore } from '@/stores/cart-store';
+
+import type { Checkout } from './use-checkout';
+
+/** Asks the user to confirm the server's current prices after a `price_changed` refusal. */
+export function PriceChangeSheet({ checkout }: { checkout: Checkout }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useLocaleFormat();
+  const lines = useCartStore((cart) => cart.lines);
+  const changes = getPriceChanges(checkout.error);
+  const repricedLines = applyPriceChanges(lines, changes);
+
+  function adoptPrices(): void {
+    updateCart({ lines: repricedLines });
+    checkout.clearError();
+  }
+
+  function submitAtNewPrices(): void {
+    adoptPrices();
+    checkout.submitCart();
+  }
+
+  return (
+    <ConfirmSheet
+      isOpen={changes.length > 0}
+      onClose={adoptPrices}
+      title={t('cart.priceChange.title')}
+      description={t('errors.price_changed')}
+      cancelLabel={t('cart.priceChange.review')}
+      confirmLabel={t('cart.priceChange.confirm')}
+      onConfirm={submitAtNewPrices}
+    >
+      {changes.map(({ lineIndex, poUnitPrice, packSize }) => {
+        const line = lines[lineIndex];
+        if (!line) return null;
+        const prices = `${formatMoney(line.poUnitPrice)} → ${formatMoney(poUnitPrice)}`;
+        return (
+          <DetailRow
+            key={line.id}
+            label={line.description}
+            value={`${prices} / ${describePriceUnit(t, { ...line, packSize })}`}
+          />
+        );
+      })}
+      <Divider />
+      <DetailRow label={t('cart.priceChange.newTotal')} value={formatMoney(calculateTotal(repricedLines))} />
+    </ConfirmSheet>
+  );
+}

@@ -1,0 +1,57 @@
+import { CommonActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { TextInput } from 'react-native';
+
+import { CartButton } from '@/components/cart/cart-button';
+import { Screen } from '@/components/ui/screen';
+import { SearchField } from '@/components/ui/search-field';
+import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import { useCurrentUser } from '@/stores/session-store';
+
+import { CatalogFilterChips, type CatalogFilters } from './catalog-filter-chips';
+import { CatalogResults } from './catalog-results';
+
+export function CatalogScreen({ route }: StaticScreenProps<{ focusSearch?: boolean } | undefined>) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { homeStore } = useCurrentUser();
+  const searchInputRef = useRef<TextInput>(null);
+  const [searchText, setSearchText] = useState('');
+  const [filters, setFilters] = useState<CatalogFilters>({});
+  const q = useDebouncedValue(searchText.trim());
+  const store = filters.store ?? homeStore;
+  const shouldFocusSearch = route.params?.focusSearch;
+
+  useEffect(() => {
+    if (!shouldFocusSearch) return;
+    searchInputRef.current?.focus();
+    navigation.dispatch(CommonActions.replaceParams({}));
+  }, [navigation, shouldFocusSearch]);
+
+  const clearSearch = useCallback(() => {
+    setSearchText('');
+    setFilters({});
+  }, []);
+
+  return (
+    <Screen
+      title={t('common.tabs.catalog')}
+      subtitle={store && t('catalog.stockAt', { store: store.name })}
+      actions={<CartButton />}
+      toolbar={
+        <>
+          <SearchField
+            ref={searchInputRef}
+            placeholder={t('catalog.searchPlaceholder')}
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+          <CatalogFilterChips filters={filters} onChange={setFilters} />
+        </>
+      }
+    >
+      <CatalogResults q={q} filters={filters} stockStoreId={store?.id} onClear={clearSearch} />
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+
+import { useDashboardQuery } from '@/api/dashboard';
+import { FIELD_BOX_CLASSES } from '@/components/ui/field';
+import { Icon } from '@/components/ui/icon';
+import { QueryPlaceholder, StaleDataBanner } from '@/components/ui/query-states';
+import { Screen } from '@/components/ui/screen';
+import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
+import { CardListSkeleton } from '@/components/ui/skeleton';
+import { Text } from '@/components/ui/text';
+import { getFirstName } from '@/lib/text';
+import { useCurrentUser } from '@/stores/session-store';
+
+import { CountCards } from './count-cards';
+import { HomeStoreCard } from './home-store-card';
+import { HomeTitleBar } from './home-title-bar';
+import { IncomingOrders } from './incoming-orders';
+
+function SearchShortcut() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View className={FIELD_BOX_CLASSES}>
+      <Pressable
+        role="button"
+        aria-label={t('catalog.searchAction')}
+        onPress={() => navigation.navigate('Tabs', { screen: 'Catalog', params: { focusSearch: true } })}
+        className="min-h-[52px] flex-1 flex-row items-center gap-2.5 active:opacity-60"
+      >
+        <Icon name="search" color="muted" />
+        <Text tone="muted" numberOfLines={1} className="flex-1 text-lg">
+          {t('catalog.searchPlaceholder')}
+        </Text>
+      </Pressable>
+    </View>
+  );
+}
+
+export function HomeScreen() {
+  const { t } = useTranslation();
+  const user = useCurrentUser();
+  const dashboardQuery = useDashboardQuery();
+  const dashboard = dashboardQuery.data;
+
+  return (
+    <Screen titleBar={<HomeTitleBar />}>
+      <ScreenScrollView onRefresh={dashboardQuery.refetch}>
+        <Text role="heading" variant="title">
+          {t('home.greeting', { name: getFirstName(user.fullName) })}
+        </Text>
+        <StaleDataBanner query={dashboardQuery} />
+        <SearchShortcut />
+        <HomeStoreCard lowStockCount={dashboard?.lowStockCount} />
+        {dashboard ? (
+          <>
+            <CountCards dashboard={dashboard} />
+            <IncomingOrders orders={dashboard.incomingOrders} />
+          </>
+        ) : (
+          <QueryPlaceholder query={dashboardQuery} skeleton={<CardListSkeleton cardCount={3} />} />
+        )}
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,67 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { SourcedItem } from '@/api/generated';
+import { Button, ButtonRow } from '@/components/ui/button';
+import { QuantityStepper } from '@/components/ui/quantity-stepper';
+import { Text } from '@/components/ui/text';
+import { MAX_QTY } from '@/constants/limits';
+import { useLocaleFormat } from '@/hooks/use-locale-format';
+import { countUnits, resizeCartLine } from '@/lib/cart-lines';
+import { calculateTotal } from '@/lib/money';
+import { joinParts } from '@/lib/text';
+import { describePacks } from '@/lib/units';
+import { presentToast } from '@/stores/active-toast';
+import { setItemQty, useItemCartLine } from '@/stores/cart-store';
+
+export function AddToCartBar({ item }: { item: SourcedItem }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatMoney } = useLocaleFormat();
+  const cartLine = useItemCartLine(item.id);
+  const [enteredUnitQty, setEnteredUnitQty] = useState<number | null>(null);
+  const line =
+    cartLine && enteredUnitQty === null ? cartLine : resizeCartLine(item, cartLine, enteredUnitQty ?? 1);
+
+  function saveToCart(): void {
+    setItemQty(item, countUnits(line));
+    setEnteredUnitQty(null);
+    presentToast({ message: t(cartLine ? 'item.cartUpdated' : 'item.added') });
+  }
+
+  return (
+    <>
+      <Text variant="caption">
+        {joinParts(t(`cart.sources.${line.source}`), line.sourceStore?.name, describePacks(t, line))}
+      </Text>
+      <ButtonRow>
+        <QuantityStepper
+          name={item.name}
+          value={countUnits(line)}
+          step={line.packSize}
+          max={MAX_QTY * line.packSize}
+          onChange={setEnteredUnitQty}
+          className="self-stretch rounded-control"
+        />
+        {line === cartLine ? (
+          <Button
+            label={t('item.viewCart')}
+            icon="cart"
+            onPress={() => navigation.navigate('Cart')}
+            className="flex-1"
+          />
+        ) : (
+          <Button
+            label={joinParts(
+              t(cartLine ? 'item.updateCart' : 'item.addToCart'),
+              formatMoney(calculateTotal([line])),
+            )}
+            onPress={saveToCart}
+            className="flex-1 px-2"
+          />
+        )}
+      </ButtonRow>
+    </>
+  );
+}

@@ -1,0 +1,84 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useMarkOrderedMutation } from '@/api/approvals';
+import type { OrderResponse } from '@/api/generated';
+import { useCancelOrderMutation } from '@/api/orders';
+import { DecisionButtons } from '@/components/orders/decision-buttons';
+import { Button, ButtonRow } from '@/components/ui/button';
+import { ConfirmSheet } from '@/components/ui/confirm-sheet';
+import { OfflineHint } from '@/components/ui/notice';
+import { useDisclosure } from '@/hooks/use-disclosure';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { presentErrorToast, presentToast } from '@/stores/active-toast';
+
+/** The actions that the server permits on the order. */
+export function OrderActions({ order }: { order: OrderResponse }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const cancelSheet = useDisclosure();
+  const cancelMutation = useCancelOrderMutation(order.id);
+  const markOrderedMutation = useMarkOrderedMutation(order.id);
+  const { canApprove, canCancel, canMarkOrdered, canReceive } = order.permissions;
+
+  function cancelOrder(): void {
+    cancelMutation.mutate(undefined, {
+      onSuccess: () => presentToast({ message: t('orders.cancelled') }),
+      onError: presentErrorToast,
+      onSettled: cancelSheet.close,
+    });
+  }
+
+  function markAsOrdered(): void {
+    markOrderedMutation.mutate(undefined, {
+      onSuccess: () => presentToast({ message: t('orders.markedOrdered') }),
+      onError: presentErrorToast,
+    });
+  }
+
+  return (
+    <>
+      {canApprove ? <DecisionButtons order={order} /> : <OfflineHint />}
+      {canCancel && (
+        <Button
+          variant="dangerSecondary"
+          label={t('orders.cancel')}
+          disabled={!isOnline}
+          onPress={cancelSheet.open}
+        />
+      )}
+      {canReceive && (
+        <ButtonRow>
+          {canMarkOrdered && (
+            <Button
+              variant="secondary"
+              label={t('orders.markOrdered')}
+              disabled={!isOnline}
+              isPending={markOrderedMutation.isPending}
+              onPress={markAsOrdered}
+              className="grow"
+            />
+          )}
+          <Button
+            label={t('orders.receive.title')}
+            disabled={!isOnline}
+            onPress={() => navigation.navigate('Receive', { orderId: order.id })}
+            className="grow"
+          />
+        </ButtonRow>
+      )}
+      <ConfirmSheet
+        isOpen={cancelSheet.isOpen}
+        onClose={cancelSheet.close}
+        title={t('orders.cancelTitle')}
+        description={t('orders.cancelDescription')}
+        cancelLabel={t('orders.keepOrder')}
+        confirmLabel={t('orders.cancel')}
+        isDestructive
+        isPending={cancelMutation.isPending}
+        onConfirm={cancelOrder}
+      />
+    </>
+  );
+}

@@ -1,0 +1,42 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useOrderQuery } from '@/api/orders';
+import { PlaceholderScreen } from '@/components/ui/placeholder-screen';
+import { StaleDataBanner } from '@/components/ui/query-states';
+import { Screen } from '@/components/ui/screen';
+import { ScreenList } from '@/components/ui/screen-list';
+import { SectionTitle } from '@/components/ui/section-title';
+
+import { OrderActions } from './order-actions';
+import { OrderLineCard } from './order-line-card';
+import { OrderOverview } from './order-overview';
+import { OrderTimeline } from './order-timeline';
+
+export function OrderScreen({ route }: StaticScreenProps<{ orderId: string }>) {
+  const { t } = useTranslation();
+  const orderQuery = useOrderQuery(route.params.orderId);
+  const order = orderQuery.data;
+  if (!order) return <PlaceholderScreen title={t('orders.order')} query={orderQuery} />;
+  const hasActions = Object.values(order.permissions).some(Boolean);
+
+  return (
+    <Screen title={order.refOrderNo} footer={hasActions && <OrderActions order={order} />}>
+      <ScreenList
+        items={order.lines}
+        getKey={(line) => line.id}
+        renderItem={(line) => <OrderLineCard order={order} line={line} />}
+        extraData={order}
+        header={
+          <>
+            <StaleDataBanner query={orderQuery} />
+            <OrderOverview order={order} />
+            <SectionTitle title={t('orders.lines')} />
+          </>
+        }
+        footer={<OrderTimeline events={order.events} />}
+        onRefresh={orderQuery.refetch}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,88 @@
+import { CommonActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useDashboardQuery } from '@/api/dashboard';
+import { useOrdersQuery } from '@/api/orders';
+import { OrderCard } from '@/components/orders/order-card';
+import { Chip, ChipRow } from '@/components/ui/chip';
+import { EmptyState, NoResultsState } from '@/components/ui/empty-state';
+import { QueryList } from '@/components/ui/query-list';
+import { Screen } from '@/components/ui/screen';
+import { SearchField } from '@/components/ui/search-field';
+import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import { useOpenTab } from '@/hooks/use-open-tab';
+
+import { ApprovalsShortcut } from './approvals-shortcut';
+import { ANY_DATE, DateFilterButton, DateFilterChip } from './date-filter';
+import { STATUS_FILTERS, type StatusFilter } from './status-filters';
+
+export function OrdersScreen({ route }: StaticScreenProps<{ status?: StatusFilter } | undefined>) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const openTab = useOpenTab();
+  const [searchText, setSearchText] = useState('');
+  const [dateRange, setDateRange] = useState(ANY_DATE);
+  const q = useDebouncedValue(searchText.trim());
+  const statusFilter = STATUS_FILTERS.find(({ name }) => name === route.params?.status) ?? STATUS_FILTERS[0];
+
+  const filters = { q, status: statusFilter.statuses, ...dateRange };
+  const ordersQuery = useOrdersQuery(filters);
+  const openOrderCount = useDashboardQuery().data?.openOrderCount;
+  const isFiltered = Boolean(q || dateRange.dateFrom || dateRange.dateTo) || statusFilter.name !== 'all';
+  const selectStatus = (status: StatusFilter) => navigation.dispatch(CommonActions.setParams({ status }));
+
+  function clearFilters(): void {
+    setSearchText('');
+    setDateRange(ANY_DATE);
+    selectStatus('all');
+  }
+
+  return (
+    <Screen
+      title={t('common.tabs.orders')}
+      subtitle={openOrderCount ? t('orders.openCount', { count: openOrderCount }) : undefined}
+      actions={<DateFilterButton range={dateRange} onChange={setDateRange} />}
+      toolbar={
+        <>
+          <SearchField
+            placeholder={t('orders.searchPlaceholder')}
+            autoCapitalize="characters"
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+          <ChipRow>
+            <DateFilterChip range={dateRange} onChange={setDateRange} />
+            {STATUS_FILTERS.map(({ name }) => (
+              <Chip
+                key={name}
+                label={t(`orders.filters.${name}`)}
+                isSelected={name === statusFilter.name}
+                onPress={() => selectStatus(name)}
+              />
+            ))}
+          </ChipRow>
+        </>
+      }
+    >
+      <QueryList
+        query={ordersQuery}
+        getKey={(order) => order.id}
+        renderItem={(order) => <OrderCard order={order} />}
+        scrollResetKey={JSON.stringify(filters)}
+        header={!isFiltered && <ApprovalsShortcut />}
+        emptyState={
+          isFiltered ? (
+            <NoResultsState onClear={clearFilters} />
+          ) : (
+            <EmptyState
+              title={t('orders.empty')}
+              message={t('orders.emptyHint')}
+              action={{ label: t('catalog.searchAction'), icon: 'search', onPress: () => openTab('Catalog') }}
+            />
+          )
+        }
+      />
+    </Screen>
+  );
+}

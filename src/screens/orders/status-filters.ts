@@ -1,0 +1,16 @@
+import type { OrderStatus } from '@/api/generated';
+
+/** The chips of the Orders screen. An empty list selects every status. */
+export const STATUS_FILTERS = [
+  { name: 'all', statuses: [] },
+  { name: 'open', statuses: ['pending_approval', 'approved', 'ordered', 'partially_delivered'] },
+  { name: 'pending', statuses: ['pending_approval'] },
+  { name: 'approved', statuses: ['approved'] },
+  { name: 'ordered', statuses: ['ordered'] },
+  { name: 'partial', statuses: ['partially_delivered'] },
+  { name: 'delivered', statuses: ['delivered'] },
+  { name: 'rejected', statuses: ['rejected'] },
+  { name: 'cancelled', statuses: ['cancelled'] },
+] as const satisfies { name: string; statuses: OrderStatus[] }[];
+
+export type StatusFilter = (typeof STATUS_FILTERS)[number]['name'];

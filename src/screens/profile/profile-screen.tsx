@@ -1,0 +1,21 @@
+import { useTranslation } from 'react-i18next';
+
+import { Screen } from '@/components/ui/screen';
+import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
+
+import { AccountSection } from './account-section';
+import { IdentityCard } from './identity-card';
+import { PreferencesSection } from './preferences-section';
+
+export function ProfileScreen() {
+  const { t } = useTranslation();
+  return (
+    <Screen title={t('common.tabs.profile')}>
+      <ScreenScrollView>
+        <IdentityCard />
+        <PreferencesSection />
+        <AccountSection />
+      </ScreenScrollView>
+    </Screen>
+  );
+}

@@ -1,0 +1,102 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { OrderLineResponse, OrderResponse } from '@/api/generated';
+import { useOrderQuery, useReceiveOrderMutation } from '@/api/orders';
+import { Button } from '@/components/ui/button';
+import { EmptyState } from '@/components/ui/empty-state';
+import { LinkButton } from '@/components/ui/link-button';
+import { ErrorNotice, OfflineHint } from '@/components/ui/notice';
+import { PlaceholderScreen } from '@/components/ui/placeholder-screen';
+import { Screen } from '@/components/ui/screen';
+import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
+import { SectionTitle } from '@/components/ui/section-title';
+import { useIsOnline } from '@/hooks/use-is-online';
+import { presentToast } from '@/stores/active-toast';
+
+import { ReceiveLineCard } from './receive-line-card';
+
+function ReceiveForm({ order }: { order: OrderResponse }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isOnline = useIsOnline();
+  const receiveMutation = useReceiveOrderMutation(order);
+  // A line without an entry is received in full.
+  const [qtyByLineId, setQtyByLineId] = useState<Record<string, number>>({});
+
+  const openLines = order.permissions.canReceive ? order.lines.filter((line) => line.qtyOutstanding > 0) : [];
+  const getQty = (line: OrderLineResponse) => Math.min(qtyByLineId[line.id] ?? Infinity, line.qtyOutstanding);
+  const receiptLines = openLines
+    .map((line) => ({ orderLineId: line.id, qty: getQty(line) }))
+    .filter(({ qty }) => qty > 0);
+  const totalQty = receiptLines.reduce((total, { qty }) => total + qty, 0);
+  const isComplete = openLines.every((line) => getQty(line) === line.qtyOutstanding);
+
+  function toggleAllQuantities(): void {
+    setQtyByLineId(isComplete ? Object.fromEntries(openLines.map((line) => [line.id, 0])) : {});
+  }
+
+  function submitReceipt(): void {
+    receiveMutation.mutate(
+      { lines: receiptLines },
+      {
+        onSuccess: () => {
+          presentToast({ message: t(isComplete ? 'orders.receive.completed' : 'orders.receive.recorded') });
+          navigation.goBack();
+        },
+      },
+    );
+  }
+
+  const footer = (
+    <>
+      <OfflineHint />
+      <ErrorNotice error={receiveMutation.error} />
+      <Button
+        label={isComplete ? t('orders.receive.confirmAll') : t('orders.receive.confirm', { count: totalQty })}
+        disabled={!isOnline || totalQty === 0}
+        isPending={receiveMutation.isPending}
+        onPress={submitReceipt}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('orders.receive.title')}
+      subtitle={order.refOrderNo}
+      footer={openLines.length > 0 && footer}
+    >
+      <ScreenScrollView>
+        {openLines.length === 0 ? (
+          <EmptyState
+            icon="checkAll"
+            title={t('orders.receive.nothingOutstanding')}
+            action={{ label: t('common.done'), onPress: navigation.goBack }}
+          />
+        ) : (
+          <SectionTitle
+            title={t('orders.receive.prompt')}
+            accessory={
+              <LinkButton
+                label={t(isComplete ? 'orders.receive.clearAll' : 'orders.receive.fillAll')}
+                onPress={toggleAllQuantities}
+              />
+            }
+          />
+        )}
+        {openLines.map((line) => (
+          <ReceiveLineCard key={line.id} line={line} qty={getQty(line)} setQtyByLineId={setQtyByLineId} />
+        ))}
+      </ScreenScrollView>
+    </Screen>
+  );
+}
+
+export function ReceiveScreen({ route }: StaticScreenProps<{ orderId: string }>) {
+  const { t } = useTranslation();
+  const orderQuery = useOrderQuery(route.params.orderId);
+  if (!orderQuery.data) return <PlaceholderScreen title={t('orders.receive.title')} query={orderQuery} />;
+  return <ReceiveForm order={orderQuery.data} />;
+}

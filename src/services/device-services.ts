@@ -1,0 +1,12 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+
+import { DeviceDatePicker } from './date-picker';
+import type { Services } from './services';
+import { secureTokenStorage } from './token-storage';
+
+export const deviceServices: Services = {
+  DatePicker: DeviceDatePicker,
+  // The library types its ref as the gesture-handler wrapper, which forwards to TextInput.
+  SheetTextInput: BottomSheetTextInput as Services['SheetTextInput'],
+  tokenStorage: secureTokenStorage,
+};

@@ -1,0 +1,15 @@
+import * as SecureStore from 'expo-secure-store';
+
+export interface TokenStorage {
+  readToken: () => Promise<string | null>;
+  writeToken: (token: string) => Promise<void>;
+  deleteToken: () => Promise<void>;
+}
+
+const TOKEN_KEY = 'partrun.token';
+
+export const secureTokenStorage: TokenStorage = {
+  readToken: () => SecureStore.getItemAsync(TOKEN_KEY),
+  writeToken: (token) => SecureStore.setItemAsync(TOKEN_KEY, token),
+  deleteToken: () => SecureStore.deleteItemAsync(TOKEN_KEY),
+};

@@ -1,0 +1,29 @@
+import * as Haptics from 'expo-haptics';
+import { AccessibilityInfo } from 'react-native';
+import { create } from 'zustand';
+
+import { translateError } from '@/lib/api-error';
+import { i18n } from '@/lib/i18n';
+
+export interface Toast {
+  message: string;
+  tone?: 'success' | 'info' | 'error';
+  action?: { label: string; onPress: () => void };
+}
+
+export const useActiveToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
+
+export function presentToast(toast: Toast): void {
+  useActiveToast.setState({ toast });
+  AccessibilityInfo.announceForAccessibility(toast.message);
+  const { Error: errorFeedback, Success: successFeedback } = Haptics.NotificationFeedbackType;
+  void Haptics.notificationAsync(toast.tone === 'error' ? errorFeedback : successFeedback);
+}
+
+export function presentErrorToast(error: Error): void {
+  presentToast({ message: translateError(i18n.t, error), tone: 'error' });
+}
+
+export function dismissToast(): void {
+  useActiveToast.setState({ toast: null });
+}
