@@ -7,8 +7,9 @@ import { createPerUserStore } from './per-user-stores';
 /** The draft that is being edited. */
 export const useCartStore = createPerUserStore<Draft>('cart', createDraft);
 
+/** Skips supplier lines, whose quantity is changed only in the cart. */
 function findItemLine(cart: Draft, itemId: string): CartLine | undefined {
-  return cart.lines.find((line) => line.itemId === itemId);
+  return cart.lines.find((line) => line.itemId === itemId && line.source !== 'punchout');
 }
 
 export function useItemCartLine(itemId: string): CartLine | undefined {

@@ -16,6 +16,8 @@ import { describePacks, describePriceUnit } from '@/lib/units';
 import { presentToast } from '@/stores/active-toast';
 import { addCartLines, removeCartLine, updateCartLine } from '@/stores/cart-store';
 
+import { CartLineNotes } from './cart-line-notes';
+
 interface CartLineRowProps {
   line: CartLine;
   onChangeSource: (lineId: string) => void;
@@ -25,9 +27,10 @@ export const CartLineRow = memo(function CartLineRow({ line, onChangeSource }: C
   const { t } = useTranslation();
   const { formatMoney } = useLocaleFormat();
   const sourceLabel = joinParts(
-    line.sourceStore?.name ?? t(`cart.sources.${line.source}`),
+    line.sourceStore?.name ?? line.quote?.supplierName ?? t(`cart.sources.${line.source}`),
     `${formatMoney(line.poUnitPrice)} / ${describePriceUnit(t, line)}`,
   );
+  const hasOtherSources = line.itemId !== null;
 
   function removeLine(): void {
     removeCartLine(line.id);
@@ -43,8 +46,9 @@ export const CartLineRow = memo(function CartLineRow({ line, onChangeSource }: C
       <ItemImage url={line.thumbnailUrl} size={52} />
       <View className="flex-1 gap-1.5">
         <Pressable
-          role="button"
-          accessibilityHint={t('cart.changeSource')}
+          role={hasOtherSources ? 'button' : undefined}
+          accessibilityHint={hasOtherSources ? t('cart.changeSource') : undefined}
+          disabled={!hasOtherSources}
           hitSlop={{ top: 10 }}
           onPress={() => onChangeSource(line.id)}
           className="active:opacity-60"
@@ -56,7 +60,7 @@ export const CartLineRow = memo(function CartLineRow({ line, onChangeSource }: C
             <Text variant="caption" className="shrink">
               {sourceLabel}
             </Text>
-            <Icon name="chevronDown" size={16} color="muted" />
+            {hasOtherSources && <Icon name="chevronDown" size={16} color="muted" />}
           </View>
         </Pressable>
         <SplitRow>
@@ -71,6 +75,7 @@ export const CartLineRow = memo(function CartLineRow({ line, onChangeSource }: C
             {line.packSize > 1 && <Text variant="caption">{describePacks(t, line)}</Text>}
           </View>
         </SplitRow>
+        <CartLineNotes line={line} />
         {exceedsAvailableStock(line) && (
           <InlineMessage
             tone="warning"

@@ -9,14 +9,20 @@ import { QueryContent } from '@/components/ui/query-states';
 import { Sheet } from '@/components/ui/sheet';
 import { CardListSkeleton } from '@/components/ui/skeleton';
 import { useLocaleFormat } from '@/hooks/use-locale-format';
-import { type CartLine, countUnits, createCartLine, exceedsAvailableStock } from '@/lib/cart-lines';
+import { type CartLine, changeLineSource, exceedsAvailableStock } from '@/lib/cart-lines';
 import { joinParts } from '@/lib/text';
 import { updateCartLine } from '@/stores/cart-store';
 
-function SourceOptions({ line, onClose }: { line: CartLine; onClose: () => void }) {
+interface SourceOptionsProps {
+  line: CartLine;
+  itemId: string;
+  onClose: () => void;
+}
+
+function SourceOptions({ line, itemId, onClose }: SourceOptionsProps) {
   const { t } = useTranslation();
   const { formatMoney } = useLocaleFormat();
-  const itemQuery = useItemQuery(line.itemId);
+  const itemQuery = useItemQuery(itemId);
 
   function describeSource(item: ItemResponse, { stock, packSize }: SourceOption): string {
     if (stock) return joinParts(stock.store.name, t('cart.available', { count: stock.availableQty }));
@@ -28,7 +34,7 @@ function SourceOptions({ line, onClose }: { line: CartLine; onClose: () => void 
   }
 
   function selectSource(item: ItemResponse, source: SourceOption): void {
-    updateCartLine(line.id, createCartLine(item, countUnits(line), source));
+    updateCartLine(line.id, changeLineSource(line, item, source));
     onClose();
   }
 
@@ -47,6 +53,15 @@ function SourceOptions({ line, onClose }: { line: CartLine; onClose: () => void 
               onPress={() => selectSource(item, source)}
             />
           ))}
+          {line.quote && (
+            <OptionRow
+              label={t('cart.sources.punchout')}
+              description={line.quote.supplierName}
+              amount={formatMoney(line.poUnitPrice)}
+              isSelected
+              onPress={onClose}
+            />
+          )}
         </View>
       )}
     </QueryContent>
@@ -69,7 +84,7 @@ export function SourceSheet({ line, onClose }: { line: CartLine | undefined; onC
           message={t('errors.insufficient_stock', { availableQty: line.availableQty })}
         />
       )}
-      {line && <SourceOptions line={line} onClose={onClose} />}
+      {line?.itemId ? <SourceOptions line={line} itemId={line.itemId} onClose={onClose} /> : null}
     </Sheet>
   );
 }
