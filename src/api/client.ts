@@ -1,4 +1,4 @@
-import type { AxiosError } from 'axios';
+import type { AxiosError, AxiosResponse } from 'axios';
 
 import { ApiError, hasErrorCode } from '@/lib/api-error';
 import { useSessionStore } from '@/stores/session-store';
@@ -8,9 +8,17 @@ import { client } from './generated/client.gen';
 
 const REQUEST_TIMEOUT_MS = 10_000;
 
-function createApiError({ response, message }: AxiosError<ErrorResponse | undefined>): ApiError {
-  if (!response?.data?.code) return new ApiError('unreachable', message);
-  return new ApiError(response.data.code, response.data.message, response.data.details, response.status);
+/** A failed download has its JSON body as bytes, because of its `responseType`. */
+function readErrorBody({ config, headers, data }: AxiosResponse): ErrorResponse | undefined {
+  const isEncodedJson =
+    config.responseType === 'arraybuffer' && headers['content-type'] === 'application/json';
+  return isEncodedJson ? JSON.parse(new TextDecoder().decode(data)) : data;
+}
+
+function createApiError({ response, message }: AxiosError): ApiError {
+  const body = response && readErrorBody(response);
+  if (!body?.code) return new ApiError('unreachable', message);
+  return new ApiError(body.code, body.message, body.details, response?.status);
 }
 
 /** Configures the axios instance that the generated request functions use. */

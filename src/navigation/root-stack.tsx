@@ -4,9 +4,10 @@ import type { PropsWithChildren, ReactElement } from 'react';
 
 import { ToastHost } from '@/components/ui/toast-host';
 import { SessionEffects } from '@/providers/session-effects';
-import { useIsApprover, useIsSignedIn, useIsSignedOut } from '@/stores/session-store';
+import { useIsAdmin, useIsApprover, useIsSignedIn, useIsSignedOut } from '@/stores/session-store';
 
 import { signedOutScreens } from './routes/account-screens';
+import { adminScreens } from './routes/admin-screens';
 import { approvalScreens, orderingScreens } from './routes/ordering-screens';
 import { Tabs } from './tabs';
 
@@ -38,6 +39,12 @@ export const RootStack = createNativeStackNavigator({
       if: useIsApprover,
       screens: {
         ...approvalScreens,
+      },
+    },
+    Admin: {
+      if: useIsAdmin,
+      screens: {
+        ...adminScreens,
       },
     },
   },

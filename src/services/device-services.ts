@@ -1,6 +1,7 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 
 import { DeviceDatePicker } from './date-picker';
+import { deviceDocuments } from './documents';
 import type { Services } from './services';
 import { secureTokenStorage } from './token-storage';
 
@@ -8,5 +9,6 @@ export const deviceServices: Services = {
   DatePicker: DeviceDatePicker,
   // The library types its ref as the gesture-handler wrapper, which forwards to TextInput.
   SheetTextInput: BottomSheetTextInput as Services['SheetTextInput'],
+  documents: deviceDocuments,
   tokenStorage: secureTokenStorage,
 };

@@ -2,6 +2,7 @@ import type { ComponentType, Ref } from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
 
 import type { DatePickerProps } from './date-picker';
+import type { DocumentService } from './documents';
 import type { TokenStorage } from './token-storage';
 
 /** The device capabilities that an entry point hands to the app. */
@@ -9,5 +10,6 @@ export interface Services {
   DatePicker: ComponentType<DatePickerProps>;
   /** The text input that moves a bottom sheet above the keyboard. */
   SheetTextInput: ComponentType<TextInputProps & { ref?: Ref<TextInput> }>;
+  documents: DocumentService;
   tokenStorage: TokenStorage;
 }

@@ -5,12 +5,11 @@ import type { StoreResponse } from '@/api/generated';
 import { flattenPages, loadNextPage } from '@/api/paged-query';
 import { useStoresQuery } from '@/api/stores';
 import type { SelectMenuProps } from '@/components/ui/select-menu';
+import { MAX_OPTIONS_WITHOUT_SEARCH } from '@/constants/limits';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
-import { translateError } from '@/lib/api-error';
+import { getEmptyMenuMessage } from '@/lib/option-queries';
 import { joinParts } from '@/lib/text';
 import { useCurrentUser } from '@/stores/session-store';
-
-const MAX_OPTIONS_WITHOUT_SEARCH = 8;
 
 /** SelectMenu props for choosing a store of the user's own business unit, or of their whole scope. */
 export function useStoreOptions(
@@ -29,12 +28,6 @@ export function useStoreOptions(
   const stores = flattenPages(query.data);
   const isSearchable = stores.length > MAX_OPTIONS_WITHOUT_SEARCH || searchText !== '' || q !== '';
 
-  function getEmptyMessage(): string | undefined {
-    if (query.isPaused) return t('common.offlineMessage');
-    if (query.isFetching) return t('common.loading');
-    return query.error ? translateError(t, query.error) : undefined;
-  }
-
   return {
     value: selectedStoreId,
     options: stores.map(({ id, name, site, kind }) => ({
@@ -48,6 +41,6 @@ export function useStoreOptions(
     },
     search: isSearchable ? { text: searchText, onChangeText: setSearchText } : undefined,
     onEndReached: () => loadNextPage(query),
-    emptyMessage: getEmptyMessage(),
+    emptyMessage: getEmptyMenuMessage(t, query),
   };
 }

@@ -1,8 +1,10 @@
+import admin from './admin.json';
 import approvals from './approvals.json';
 import auth from './auth.json';
 import cart from './cart.json';
 import catalog from './catalog.json';
 import common from './common.json';
+import documents from './documents.json';
 import accountsErrors from './errors/accounts.json';
 import administrationErrors from './errors/administration.json';
 import demandErrors from './errors/demand.json';
@@ -10,17 +12,21 @@ import importsErrors from './errors/imports.json';
 import orderingErrors from './errors/ordering.json';
 import storeroomErrors from './errors/storeroom.json';
 import suppliersErrors from './errors/suppliers.json';
+import forms from './forms.json';
 import home from './home.json';
 import item from './item.json';
 import orders from './orders.json';
 import profile from './profile.json';
 
 export const frCA = {
+  admin,
   approvals,
   auth,
   cart,
   catalog,
   common,
+  documents,
+  forms,
   home,
   item,
   orders,

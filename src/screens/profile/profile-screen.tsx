@@ -5,6 +5,7 @@ import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
 
 import { AccountSection } from './account-section';
 import { IdentityCard } from './identity-card';
+import { ManageSection } from './manage-section';
 import { PreferencesSection } from './preferences-section';
 
 export function ProfileScreen() {
@@ -14,6 +15,7 @@ export function ProfileScreen() {
       <ScreenScrollView>
         <IdentityCard />
         <PreferencesSection />
+        <ManageSection />
         <AccountSection />
       </ScreenScrollView>
     </Screen>
