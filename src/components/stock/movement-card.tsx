@@ -1,0 +1,114 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { twJoin } from 'tailwind-merge';
+
+import type { MovementKind, StockMovementResponse } from '@/api/generated';
+import { useReverseMovementMutation } from '@/api/stock';
+import { Card } from '@/components/ui/card';
+import { Chip } from '@/components/ui/chip';
+import { IconTile } from '@/components/ui/icon-tile';
+import { LinkButton } from '@/components/ui/link-button';
+import { InlineMessage } from '@/components/ui/notice';
+import { ReasonSheet } from '@/components/ui/reason-sheet';
+import { Text } from '@/components/ui/text';
+import type { IconName } from '@/constants/icons';
+import type { TileTint } from '@/constants/palettes';
+import { useDisclosure } from '@/hooks/use-disclosure';
+import { useLocaleFormat } from '@/hooks/use-locale-format';
+import { describeMovement, describeMovementFlag, formatQtyDelta } from '@/lib/movement-text';
+import { joinParts } from '@/lib/text';
+import { presentToast } from '@/stores/active-toast';
+
+export const MOVEMENT_TILES: Record<MovementKind, { icon: IconName; tint: TileTint }> = {
+  issue: { icon: 'tool', tint: 'blue' },
+  receipt: { icon: 'package', tint: 'green' },
+  return: { icon: 'reorder', tint: 'cyan' },
+  transfer_out: { icon: 'transfer', tint: 'purple' },
+  transfer_in: { icon: 'transfer', tint: 'purple' },
+  count: { icon: 'count', tint: 'orange' },
+  reversal: { icon: 'undo', tint: 'grey' },
+};
+
+function UndoButton({ movement }: { movement: StockMovementResponse }) {
+  const { t } = useTranslation();
+  const sheet = useDisclosure();
+  const reverseMutation = useReverseMovementMutation(movement.id);
+  const summary = joinParts(describeMovement(t, movement), formatQtyDelta(movement.qtyDelta), movement.item.name);
+
+  function handleSuccess(): void {
+    sheet.close();
+    presentToast({ message: t('stock.undo.done') });
+  }
+
+  return (
+    <>
+      {movement.canReverse && (
+        <Chip
+          label={t('common.undo')}
+          accessibilityLabel={`${t('common.undo')}: ${summary}`}
+          onPress={sheet.open}
+          className="bg-fill"
+        />
+      )}
+      <ReasonSheet
+        isOpen={sheet.isOpen}
+        onClose={sheet.close}
+        title={t('stock.undo.title')}
+        description={summary}
+        suggestions={Object.values(t('stock.undo.reasons', { returnObjects: true }))}
+        confirmLabel={t('stock.undo.confirm')}
+        cancelLabel={t('stock.keep')}
+        isPending={reverseMutation.isPending}
+        error={reverseMutation.error}
+        onSubmit={(body) => reverseMutation.mutate(body, { onSuccess: handleSuccess })}
+      />
+    </>
+  );
+}
+
+export function MovementCard({ movement }: { movement: StockMovementResponse }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDayAndTime } = useLocaleFormat();
+  const { order, isReversed, qtyDelta } = movement;
+  const flag = describeMovementFlag(t, movement);
+  const reversedClasses = twJoin(isReversed && 'text-muted line-through');
+
+  return (
+    <Card className="gap-2 p-3">
+      <View className="flex-row gap-3">
+        <IconTile {...MOVEMENT_TILES[movement.kind]} />
+        <View className="flex-1">
+          <View className="flex-row gap-3">
+            <Text variant="strong" numberOfLines={2} className={twJoin('flex-1', reversedClasses)}>
+              {movement.item.name}
+            </Text>
+            <Text variant="amount" tone={qtyDelta > 0 ? 'success' : 'content'} className={reversedClasses}>
+              {formatQtyDelta(qtyDelta)}
+            </Text>
+          </View>
+          <View className="flex-row items-end gap-2">
+            <View className="flex-1 gap-0.5">
+              <Text variant="caption" tone="content">
+                {joinParts(describeMovement(t, movement), movement.workOrderNo, movement.reason)}
+              </Text>
+              {order && (
+                <LinkButton
+                  label={order.refOrderNo}
+                  onPress={() => navigation.navigate('Order', { orderId: order.id })}
+                />
+              )}
+              <Text variant="caption">
+                {joinParts(movement.user.fullName, formatDayAndTime(movement.occurredAt))}
+              </Text>
+            </View>
+            {isReversed && <Text variant="label">{t('stock.movements.reversal')}</Text>}
+            <UndoButton movement={movement} />
+          </View>
+        </View>
+      </View>
+      {flag ? <InlineMessage tone="warning" message={flag} /> : null}
+    </Card>
+  );
+}

@@ -1,0 +1,36 @@
+import type { TFunction } from 'i18next';
+
+import type { StoreStockResponse } from '@/api/generated';
+
+import { joinParts } from './text';
+
+const DAYS_PER_WEEK = 7;
+const DAYS_PER_MONTH = 30;
+const DAYS_PER_YEAR = 365;
+
+export function describeBin(t: TFunction, bin: string): string {
+  return bin === '' ? t('stock.noBin') : t('item.bin', { bin });
+}
+
+/** Rounds `daysLeft` to the largest unit of which it holds at least two. */
+export function describeDaysLeft(t: TFunction, daysLeft: number): string {
+  if (daysLeft > DAYS_PER_YEAR) return t('stock.timeLeft.overOneYear');
+  if (daysLeft >= 2 * DAYS_PER_MONTH)
+    return t('stock.timeLeft.months', { months: Math.round(daysLeft / DAYS_PER_MONTH) });
+  if (daysLeft >= 2 * DAYS_PER_WEEK)
+    return t('stock.timeLeft.weeks', { weeks: Math.round(daysLeft / DAYS_PER_WEEK) });
+  return t('stock.timeLeft.days', { count: Math.max(Math.round(daysLeft), 1) });
+}
+
+/** Returns "2 reserved · 12 on order", without the figures that are zero. */
+export function describeCommitments(t: TFunction, { reserved, onOrderQty }: StoreStockResponse): string {
+  return joinParts(
+    reserved > 0 && t('item.reserved', { count: reserved }),
+    onOrderQty > 0 && t('stock.onOrderQty', { qty: onOrderQty }),
+  );
+}
+
+export function getStockTone({ availableQty, isLow }: StoreStockResponse): 'danger' | 'warning' | 'content' {
+  if (availableQty === 0) return 'danger';
+  return isLow ? 'warning' : 'content';
+}

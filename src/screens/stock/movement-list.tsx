@@ -1,0 +1,48 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useStoreMovementsQuery } from '@/api/stock';
+import { MovementCard } from '@/components/stock/movement-card';
+import { Chip, ChipRow } from '@/components/ui/chip';
+import { EmptyState, NoResultsState } from '@/components/ui/empty-state';
+import { QueryList } from '@/components/ui/query-list';
+import { useIsApprover } from '@/stores/session-store';
+
+interface MovementListProps {
+  storeId: string;
+  /** Limits the history to one item. */
+  itemId?: string;
+  header: ReactNode;
+}
+
+export function MovementList({ storeId, itemId, header }: MovementListProps) {
+  const { t } = useTranslation();
+  const isApprover = useIsApprover();
+  const [flagged, setFlagged] = useState(false);
+  const query = useStoreMovementsQuery(storeId, { itemId, flagged });
+
+  return (
+    <QueryList
+      query={query}
+      getKey={(movement) => movement.id}
+      renderItem={(movement) => <MovementCard movement={movement} />}
+      header={
+        <>
+          {header}
+          {isApprover && !itemId && (
+            <ChipRow>
+              <Chip label={t('stock.flags.filter')} isSelected={flagged} onPress={() => setFlagged(!flagged)} />
+            </ChipRow>
+          )}
+        </>
+      }
+      emptyState={
+        flagged ? (
+          <NoResultsState message={t('stock.flags.none')} onClear={() => setFlagged(false)} />
+        ) : (
+          <EmptyState icon="history" title={t('stock.empty.history')} message={t('stock.empty.historyHint')} />
+        )
+      }
+    />
+  );
+}

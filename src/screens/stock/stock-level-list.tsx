@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { StoreStockView } from '@/api/generated';
+import { useStoreStockQuery } from '@/api/stock';
+import { StockLevelCard } from '@/components/stock/stock-level-card';
+import { EmptyState, NoResultsState } from '@/components/ui/empty-state';
+import { QueryList } from '@/components/ui/query-list';
+import { SearchField } from '@/components/ui/search-field';
+import { CardListSkeleton } from '@/components/ui/skeleton';
+import { useDebouncedValue } from '@/hooks/use-debounced-value';
+
+interface StockLevelListProps {
+  storeId: string;
+  view: StoreStockView;
+  header: ReactNode;
+}
+
+export function StockLevelList({ storeId, view, header }: StockLevelListProps) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [searchText, setSearchText] = useState('');
+  const debouncedSearchText = useDebouncedValue(searchText.trim());
+  const q = view === 'all' ? debouncedSearchText : '';
+  const query = useStoreStockQuery(storeId, { view, q });
+
+  return (
+    <QueryList
+      query={query}
+      getKey={(stock) => stock.itemId}
+      renderItem={(stock) => (
+        <StockLevelCard stock={stock} onPress={() => navigation.navigate('Item', { itemId: stock.itemId })} />
+      )}
+      header={
+        <>
+          {header}
+          {view === 'all' && (
+            <SearchField placeholder={t('stock.searchPlaceholder')} value={searchText} onChangeText={setSearchText} />
+          )}
+        </>
+      }
+      skeleton={<CardListSkeleton hasImage />}
+      emptyState={
+        q === '' ? (
+          <EmptyState
+            icon={view === 'low' ? 'checkAll' : undefined}
+            title={t(`stock.empty.${view}`)}
+            message={t(`stock.empty.${view}Hint`)}
+          />
+        ) : (
+          <NoResultsState onClear={() => setSearchText('')} />
+        )
+      }
+    />
+  );
+}

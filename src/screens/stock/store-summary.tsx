@@ -1,0 +1,22 @@
+import { useStoreOverviewQuery } from '@/api/stock';
+import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
+
+import { QuickActions } from './quick-actions';
+
+/** The actions and notices above a store's lists. */
+export function StoreSummary({ storeId }: { storeId: string }) {
+  const { data: overview, isFetching } = useStoreOverviewQuery(storeId);
+
+  if (!overview) {
+    return isFetching ? (
+      <Skeleton>
+        <SkeletonBlock className="h-[92px] rounded-card" />
+      </Skeleton>
+    ) : null;
+  }
+  return (
+    <>
+      <QuickActions overview={overview} />
+    </>
+  );
+}
