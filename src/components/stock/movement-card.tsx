@@ -34,7 +34,11 @@ function UndoButton({ movement }: { movement: StockMovementResponse }) {
   const { t } = useTranslation();
   const sheet = useDisclosure();
   const reverseMutation = useReverseMovementMutation(movement.id);
-  const summary = joinParts(describeMovement(t, movement), formatQtyDelta(movement.qtyDelta), movement.item.name);
+  const summary = joinParts(
+    describeMovement(t, movement),
+    formatQtyDelta(movement.qtyDelta),
+    movement.item.name,
+  );
 
   function handleSuccess(): void {
     sheet.close();

@@ -17,6 +17,7 @@ import home from './home.json';
 import item from './item.json';
 import orders from './orders.json';
 import profile from './profile.json';
+import stock from './stock.json';
 
 export const en = {
   admin,
@@ -31,6 +32,7 @@ export const en = {
   item,
   orders,
   profile,
+  stock,
   errors: {
     ...accountsErrors,
     ...administrationErrors,

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
@@ -6,6 +7,7 @@ import { AccentCard } from '@/components/ui/accent-card';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { useOpenTab } from '@/hooks/use-open-tab';
+import { selectStore } from '@/stores/selected-store';
 import { useCurrentUser } from '@/stores/session-store';
 
 function PillButton({ label, onPress }: { label: string; onPress: () => void }) {
@@ -27,7 +29,13 @@ function PillButton({ label, onPress }: { label: string; onPress: () => void }) 
 export function HomeStoreCard({ lowStockCount }: { lowStockCount: number | undefined }) {
   const { t } = useTranslation();
   const openTab = useOpenTab();
+  const navigation = useNavigation();
   const { homeStore } = useCurrentUser();
+
+  function openHomeStoreStock(): void {
+    selectStore(null);
+    navigation.navigate('Tabs', { screen: 'Stock', params: { view: lowStockCount ? 'low' : 'all' } });
+  }
 
   return (
     <AccentCard>
@@ -47,7 +55,7 @@ export function HomeStoreCard({ lowStockCount }: { lowStockCount: number | undef
         {homeStore ? (
           <PillButton
             label={lowStockCount ? t('home.lowStock', { count: lowStockCount }) : t('home.browseStock')}
-            onPress={() => openTab('Catalog')}
+            onPress={openHomeStoreStock}
           />
         ) : (
           <PillButton label={t('home.chooseHomeStore')} onPress={() => openTab('Profile')} />

@@ -31,7 +31,11 @@ export function MovementList({ storeId, itemId, header }: MovementListProps) {
           {header}
           {isApprover && !itemId && (
             <ChipRow>
-              <Chip label={t('stock.flags.filter')} isSelected={flagged} onPress={() => setFlagged(!flagged)} />
+              <Chip
+                label={t('stock.flags.filter')}
+                isSelected={flagged}
+                onPress={() => setFlagged(!flagged)}
+              />
             </ChipRow>
           )}
         </>
@@ -40,7 +44,11 @@ export function MovementList({ storeId, itemId, header }: MovementListProps) {
         flagged ? (
           <NoResultsState message={t('stock.flags.none')} onClear={() => setFlagged(false)} />
         ) : (
-          <EmptyState icon="history" title={t('stock.empty.history')} message={t('stock.empty.historyHint')} />
+          <EmptyState
+            icon="history"
+            title={t('stock.empty.history')}
+            message={t('stock.empty.historyHint')}
+          />
         )
       }
     />

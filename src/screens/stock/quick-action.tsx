@@ -31,7 +31,13 @@ export function QuickAction({ icon, tint, label, badgeCount = 0, onPress }: Quic
           </View>
         )}
       </View>
-      <Text variant="label" tone="content" numberOfLines={1} adjustsFontSizeToFit className="tracking-[-0.2px]">
+      <Text
+        variant="label"
+        tone="content"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        className="tracking-[-0.2px]"
+      >
         {label}
       </Text>
     </Card>

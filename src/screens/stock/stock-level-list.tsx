@@ -36,7 +36,11 @@ export function StockLevelList({ storeId, view, header }: StockLevelListProps) {
         <>
           {header}
           {view === 'all' && (
-            <SearchField placeholder={t('stock.searchPlaceholder')} value={searchText} onChangeText={setSearchText} />
+            <SearchField
+              placeholder={t('stock.searchPlaceholder')}
+              value={searchText}
+              onChangeText={setSearchText}
+            />
           )}
         </>
       }

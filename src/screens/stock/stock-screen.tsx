@@ -21,7 +21,9 @@ function NoStoreScreen() {
     <Screen title={t('common.tabs.stock')}>
       <ScreenScrollView>
         <EmptyState title={t('stock.empty.store')} message={t('stock.empty.storeHint')} />
-        <StoreMenu renderTrigger={(openMenu) => <Button label={t('stock.chooseStore')} onPress={openMenu} />} />
+        <StoreMenu
+          renderTrigger={(openMenu) => <Button label={t('stock.chooseStore')} onPress={openMenu} />}
+        />
       </ScreenScrollView>
     </Screen>
   );
