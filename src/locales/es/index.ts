@@ -18,6 +18,7 @@ import item from './item.json';
 import orders from './orders.json';
 import profile from './profile.json';
 import stock from './stock.json';
+import suggestions from './suggestions.json';
 
 export const es = {
   admin,
@@ -33,6 +34,7 @@ export const es = {
   orders,
   profile,
   stock,
+  suggestions,
   errors: {
     ...accountsErrors,
     ...administrationErrors,
