@@ -1,11 +1,15 @@
 import './browser.css';
 
 import type { Services } from '@/services/services';
+import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { TextInput } from 'react-native';
 
 import { BrowserDatePicker } from './browser-date-picker';
 import { browserDocuments } from './browser-documents';
 import { browserTokenStorage } from './browser-token-storage';
+
+// In a browser, single sign-on runs in a popup, which posts its redirect URL to the opener.
+maybeCompleteAuthSession();
 
 /** Replacements for the native modules that the browser preview lacks. */
 export const browserServices: Partial<Services> = {

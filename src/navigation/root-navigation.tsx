@@ -5,6 +5,8 @@ import { useMemo } from 'react';
 import { PALETTES } from '@/constants/palettes';
 import { useActiveColorScheme } from '@/hooks/use-palette';
 
+import { resolveDeepLink } from './deep-links';
+import { applyDeferredNavigation, navigationRef } from './deferred-navigation';
 import { RootStack } from './root-stack';
 
 const Navigation = createStaticNavigation(RootStack);
@@ -16,8 +18,20 @@ const NAVIGATION_THEMES = {
 
 export function RootNavigation({ onReady }: { onReady: () => void }) {
   const linking = useMemo(
-    () => ({ prefixes: [Linking.createURL('/')], config: { initialRouteName: 'Tabs' } }),
+    () => ({
+      prefixes: [Linking.createURL('/')],
+      config: { initialRouteName: 'Tabs' },
+      getStateFromPath: resolveDeepLink,
+    }),
     [],
   );
-  return <Navigation theme={NAVIGATION_THEMES[useActiveColorScheme()]} linking={linking} onReady={onReady} />;
+  return (
+    <Navigation
+      ref={navigationRef}
+      theme={NAVIGATION_THEMES[useActiveColorScheme()]}
+      linking={linking}
+      onReady={onReady}
+      onStateChange={applyDeferredNavigation}
+    />
+  );
 }

@@ -6,7 +6,7 @@ import { ToastHost } from '@/components/ui/toast-host';
 import { SessionEffects } from '@/providers/session-effects';
 import { useIsAdmin, useIsApprover, useIsSignedIn, useIsSignedOut } from '@/stores/session-store';
 
-import { signedOutScreens } from './routes/account-screens';
+import { accountScreens, signedOutScreens } from './routes/account-screens';
 import { adminScreens } from './routes/admin-screens';
 import { approvalScreens, orderingScreens } from './routes/ordering-screens';
 import { Tabs } from './tabs';
@@ -32,6 +32,7 @@ export const RootStack = createNativeStackNavigator({
       if: useIsSignedIn,
       screens: {
         Tabs,
+        ...accountScreens,
         ...orderingScreens,
       },
     },

@@ -8,15 +8,25 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BinShelves } from '@/components/artwork/bin-shelves';
 import { Logo } from '@/components/artwork/logo';
+import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { PALETTES } from '@/constants/palettes';
+
+import { LanguageButton } from './language-button';
 
 const FADE_COLORS = [PALETTES.dark.brand, `${PALETTES.dark.brand}00`] as const;
 // Keeps the button below the focused field above the keyboard.
 const BUTTON_CLEARANCE = 110;
 
+interface AuthFrameProps {
+  title: string;
+  description?: string;
+  /** Adds a back button and omits the tagline. */
+  onBack?: () => void;
+}
+
 /** The signed-out layout: a form sheet over the dark brand header. */
-export function AuthFrame({ title, children }: PropsWithChildren<{ title: string }>) {
+export function AuthFrame({ title, description, onBack, children }: PropsWithChildren<AuthFrameProps>) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
 
@@ -29,7 +39,7 @@ export function AuthFrame({ title, children }: PropsWithChildren<{ title: string
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{ flexGrow: 1 }}
       >
-        <View className="min-h-52 w-full max-w-xl grow justify-end gap-2 self-center overflow-hidden px-6 pb-10">
+        <View className="w-full max-w-xl grow gap-2 self-center overflow-hidden px-6 pb-7 pt-3">
           <View className="absolute -bottom-3 -right-6">
             <BinShelves variant="signIn" width={280} />
             <LinearGradient
@@ -39,19 +49,28 @@ export function AuthFrame({ title, children }: PropsWithChildren<{ title: string
               style={StyleSheet.absoluteFill}
             />
           </View>
+          <View className="grow flex-row justify-between pb-4">
+            <View>
+              {onBack && <IconButton icon="chevronLeft" label={t('common.back')} onPress={onBack} />}
+            </View>
+            <LanguageButton />
+          </View>
           <View className="flex-row items-center gap-2">
             <Logo size={40} />
             <Text variant="title" className="text-4xl text-white">
               Partrun
             </Text>
           </View>
-          <Text className="text-lg text-white/80">{t('auth.tagline')}</Text>
+          {!onBack && <Text className="text-lg text-white/80">{t('auth.tagline')}</Text>}
         </View>
         <View className="grow rounded-t-[32px] bg-surface" style={{ paddingBottom: insets.bottom }}>
           <View className="w-full max-w-xl gap-4 self-center px-6 py-7">
-            <Text role="heading" variant="title">
-              {title}
-            </Text>
+            <View className="gap-1">
+              <Text role="heading" variant="title">
+                {title}
+              </Text>
+              {description ? <Text tone="muted">{description}</Text> : null}
+            </View>
             {children}
           </View>
         </View>

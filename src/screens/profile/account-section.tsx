@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useSignOutMutation } from '@/api/session';
@@ -6,9 +7,12 @@ import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { MenuRow } from '@/components/ui/menu-row';
 import { GroupTitle } from '@/components/ui/section-title';
 import { useDisclosure } from '@/hooks/use-disclosure';
+import { useCurrentUser } from '@/stores/session-store';
 
 export function AccountSection() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { hasPassword } = useCurrentUser();
   const signOutSheet = useDisclosure();
   const signOutMutation = useSignOutMutation();
 
@@ -16,6 +20,14 @@ export function AccountSection() {
     <>
       <GroupTitle title={t('profile.account')} />
       <RowGroup>
+        {hasPassword && (
+          <MenuRow
+            icon="lock"
+            tint="grey"
+            label={t('auth.change.title')}
+            onPress={() => navigation.navigate('ChangePassword')}
+          />
+        )}
         <MenuRow icon="signOut" tint="rose" label={t('profile.signOut')} onPress={signOutSheet.open} />
       </RowGroup>
       <ConfirmSheet

@@ -1,0 +1,33 @@
+/** Reads the messages that the SMTP catcher has received. */
+import { expect } from '@playwright/test';
+
+// Exceeds the worker's 10 s sweep interval.
+const DELIVERY_TIMEOUT_MS = 30_000;
+
+export interface Email {
+  to: { address: string }[];
+  subject: string;
+  text: string;
+}
+
+export async function listEmails(inboxUrl: string, recipient: string) {
+  const emails: Email[] = await (await fetch(`${inboxUrl}/api/email`)).json();
+  return emails.filter(({ to }) => to.some(({ address }) => address === recipient));
+}
+
+/** Returns the latest email to `recipient` whose subject matches. */
+export async function waitForEmail(inboxUrl: string, recipient: string, subjectPattern: RegExp) {
+  const findEmail = async () =>
+    (await listEmails(inboxUrl, recipient)).findLast(({ subject }) => subjectPattern.test(subject));
+  await expect.poll(findEmail, { timeout: DELIVERY_TIMEOUT_MS }).toBeDefined();
+  return (await findEmail())!;
+}
+
+export function extractPasswordCode(email: Email) {
+  return /[?&]code=([A-Z0-9-]+)/.exec(email.text)![1]!;
+}
+
+/** Returns the URL of the email's button, which opens the app. */
+export function extractAppLink(email: Email) {
+  return /http\S+\/open#\S+/.exec(email.text)![0];
+}

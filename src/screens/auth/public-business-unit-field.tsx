@@ -1,0 +1,50 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { usePublicBusinessUnitsQuery } from '@/api/access-request-form';
+import { flattenPages, loadNextPage } from '@/api/paged-query';
+import { LinkButton } from '@/components/ui/link-button';
+import { findOptionLabel } from '@/components/ui/option-row';
+import { SelectField } from '@/components/ui/select-field';
+import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import { translateError } from '@/lib/api-error';
+
+interface PublicBusinessUnitFieldProps {
+  value: string;
+  onChange: (businessUnitId: string) => void;
+  error?: string;
+}
+
+export function PublicBusinessUnitField({ value, onChange, error }: PublicBusinessUnitFieldProps) {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const [selectedName, setSelectedName] = useState<string>();
+  const query = usePublicBusinessUnitsQuery(useDebouncedValue(searchText));
+  const options = flattenPages(query.data).map(({ id, name }) => ({ value: id, label: name }));
+  const emptyMessages = {
+    paused: t('common.offlineMessage'),
+    fetching: t('common.loading'),
+    idle: undefined,
+  };
+
+  function selectBusinessUnit(businessUnitId: string): void {
+    setSelectedName(findOptionLabel(options, businessUnitId));
+    onChange(businessUnitId);
+  }
+
+  return (
+    <SelectField
+      icon="businessUnit"
+      label={t('auth.access.businessUnit')}
+      labelAccessory={query.isError && <LinkButton label={t('common.retry')} onPress={query.refetch} />}
+      error={query.isError ? translateError(t, query.error) : error}
+      options={options}
+      value={value}
+      valueLabel={selectedName}
+      onChange={selectBusinessUnit}
+      search={{ text: searchText, onChangeText: setSearchText }}
+      onEndReached={() => loadNextPage(query)}
+      emptyMessage={emptyMessages[query.fetchStatus]}
+    />
+  );
+}
