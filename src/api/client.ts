@@ -1,6 +1,7 @@
-import type { AxiosError, AxiosResponse } from 'axios';
+import { type AxiosError, type AxiosResponse, isCancel } from 'axios';
 
 import { ApiError, hasErrorCode } from '@/lib/api-error';
+import { useConnectionStore } from '@/stores/connection-store';
 import { useSessionStore } from '@/stores/session-store';
 
 import type { ErrorResponse } from './generated';
@@ -21,13 +22,18 @@ function createApiError({ response, message }: AxiosError): ApiError {
   return new ApiError(body.code, body.message, body.details, response?.status);
 }
 
+function recordResponse(response: AxiosResponse): AxiosResponse {
+  useConnectionStore.setState({ unreachableError: null });
+  return response;
+}
+
 /** Configures the axios instance that the generated request functions use. */
 export function configureClient(apiUrl: string, onSessionRefused: (error: ApiError) => void): void {
   const getToken = () => useSessionStore.getState().token ?? undefined;
   client.setConfig({ baseURL: apiUrl, timeout: REQUEST_TIMEOUT_MS, auth: getToken });
 
   client.instance.interceptors.response.clear();
-  client.instance.interceptors.response.use(undefined, (axiosError: AxiosError<ErrorResponse>) => {
+  client.instance.interceptors.response.use(recordResponse, (axiosError: AxiosError<ErrorResponse>) => {
     const error = createApiError(axiosError);
     const isCurrentSession = axiosError.config?.headers.Authorization === `Bearer ${getToken()}`;
     if (
@@ -35,6 +41,9 @@ export function configureClient(apiUrl: string, onSessionRefused: (error: ApiErr
       hasErrorCode(error, 'unauthenticated', 'user_inactive', 'business_unit_inactive')
     ) {
       onSessionRefused(error);
+    }
+    if (!isCancel(axiosError)) {
+      useConnectionStore.setState({ unreachableError: error.code === 'unreachable' ? error : null });
     }
     throw error;
   });

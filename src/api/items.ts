@@ -1,5 +1,6 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
+import { useFacetsFallback, useItemFallback, useSearchFallback } from './catalog-fallback';
 import { readBody } from './client';
 import {
   getItem,
@@ -19,17 +20,19 @@ import { type PagedQuery, usePagedQuery } from './paged-query';
 export function useItemSearchQuery(
   filters: SearchItemsData['query'],
 ): PagedQuery<SourcedItem, ItemSearchPage> {
-  return usePagedQuery({
+  const serverQuery = usePagedQuery({
     queryKey: ['items', 'search', filters],
     fetchPage: (cursor, signal) => searchItems({ query: { ...filters, cursor }, signal }),
   });
+  return useSearchFallback(serverQuery, filters);
 }
 
 export function useItemFacetsQuery(): UseQueryResult<ItemFacetsResponse> {
-  return useQuery({
+  const serverQuery = useQuery({
     queryKey: ['items', 'facets'],
     queryFn: ({ signal }) => readBody(getItemFacets({ signal })),
   });
+  return useFacetsFallback(serverQuery);
 }
 
 export function useRecentItemsQuery(): UseQueryResult<SourcedItem[]> {
@@ -41,10 +44,11 @@ export function useRecentItemsQuery(): UseQueryResult<SourcedItem[]> {
 }
 
 export function useItemQuery(itemId: string): UseQueryResult<ItemResponse> {
-  return useQuery({
+  const serverQuery = useQuery({
     queryKey: ['items', 'detail', itemId],
     queryFn: ({ signal }) => readBody(getItem({ path: { item_id: itemId }, signal })),
   });
+  return useItemFallback(serverQuery, itemId);
 }
 
 export function useItemStockLevelsQuery(itemId: string): PagedQuery<StockLevelResponse> {

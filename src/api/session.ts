@@ -5,17 +5,21 @@ import type { ApiError } from '@/lib/api-error';
 import { useServices } from '@/providers/services-context';
 import type { TokenStorage } from '@/services/token-storage';
 import { dismissToast } from '@/stores/active-toast';
+import { deleteCaches } from '@/stores/cache-storage';
 import { loadPerUserStores } from '@/stores/per-user-stores';
 import { useSessionStore } from '@/stores/session-store';
+import { clearSyncedCatalog, restoreSyncedCatalog } from '@/stores/synced-catalog-store';
 
 import { readBody } from './client';
 import { createSession, deleteSession, type SessionResponse, type SignInRequest } from './generated';
 import { storeProfile } from './profile';
 import { queryClient } from './query-client';
+import { restoreQueryCache } from './query-persistence';
 
 async function activateSession({ token, user }: SessionResponse): Promise<void> {
   queryClient.clear();
-  await loadPerUserStores(user.id);
+  await Promise.all([loadPerUserStores(user.id), restoreQueryCache(user.id), deleteCaches(user.id)]);
+  restoreSyncedCatalog(user.id);
   useSessionStore.setState({ token, user, endingError: null });
   storeProfile(user);
 }
@@ -40,6 +44,8 @@ export async function endSession(
   dismissToast();
   await tokenStorage.deleteToken();
   queryClient.clear();
+  clearSyncedCatalog();
+  await deleteCaches();
 }
 
 export function useSignInMutation(): UseMutationResult<void, Error, SignInRequest> {

@@ -21,6 +21,11 @@ export const useSessionStore = create<SessionState>()(
   }),
 );
 
+export function getSignedInUserId(): string | undefined {
+  const { token, user } = useSessionStore.getState();
+  return token === null ? undefined : user?.id;
+}
+
 export function useIsSignedIn(): boolean {
   return useSessionStore((state) => state.token !== null);
 }
