@@ -1,8 +1,8 @@
 import { getStateFromPath } from '@react-navigation/native';
 
+import { deferNavigation } from '@/lib/deferred-navigation';
 import { useSessionStore } from '@/stores/session-store';
 
-import { deferNavigation } from './deferred-navigation';
 import { signedOutScreens } from './routes/account-screens';
 
 /** Resolves a deep link for the current session. A link that requires sign-in is deferred until then. */

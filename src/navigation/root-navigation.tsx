@@ -4,9 +4,9 @@ import { useMemo } from 'react';
 
 import { PALETTES } from '@/constants/palettes';
 import { useActiveColorScheme } from '@/hooks/use-palette';
+import { applyDeferredNavigation, navigationRef } from '@/lib/deferred-navigation';
 
 import { resolveDeepLink } from './deep-links';
-import { applyDeferredNavigation, navigationRef } from './deferred-navigation';
 import { RootStack } from './root-stack';
 
 const Navigation = createStaticNavigation(RootStack);

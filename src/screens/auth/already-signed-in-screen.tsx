@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
-import { deferNavigation } from '@/navigation/deferred-navigation';
+import { deferNavigation } from '@/lib/deferred-navigation';
 import { useCurrentUser } from '@/stores/session-store';
 
 import type { SetPasswordParams } from './set-password-screen';
