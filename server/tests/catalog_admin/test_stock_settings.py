@@ -66,3 +66,9 @@ def test_stores_that_stock_the_item_are_listed_first(
         ("Van 7", False),
         ("North Plant Crib", True),
     ]
+
+
+def test_settings_of_one_store_are_read_back(save_settings, admin_client, stores_path, store):
+    saved_settings = save_settings(bin="A-1", openingQty=5)
+
+    assert admin_client.get(f"{stores_path}/{store.id}").json() == saved_settings

@@ -189,3 +189,17 @@ def test_import_is_hidden_from_other_administrators(import_client, create_client
     other_client = create_client(create_user(db_session, business_unit, role=Role.ADMIN))
 
     assert other_client.get(f"/admin/imports/{job['id']}").status_code == 404
+
+
+def test_percent_encoded_file_name_is_decoded(admin_client):
+    files = {"file": ("Pi%C3%A8ces%202027.csv", b"SKU,Name,Price\nA-1,Belt,4.00\n")}
+
+    job = admin_client.post("/admin/imports", data={"kind": "items"}, files=files).json()
+
+    assert job["fileName"] == "Pièces 2027.csv"
+
+
+def test_previewed_import_names_its_store(import_client, store):
+    job = import_client.preview_file("SKU,Name,Price,Quantity\nA-1,Belt,4.00,3\n", store=store)
+
+    assert job["store"] == {"id": str(store.id), "name": store.name}

@@ -105,6 +105,13 @@ def list_item_stock_settings(
     return stock_settings.list_stock_settings(db_session, item_id=item_id, user=user, page=page)
 
 
+@router.get("/{item_id}/stores/{store_id}")
+def get_item_stock_settings(
+    item_id: UUID, store_id: UUID, db_session: DatabaseSession, user: CurrentAdmin
+) -> StoreStockSettings:
+    return stock_settings.get_stock_settings(db_session, key=StockKey(item_id, store_id), user=user)
+
+
 @router.put("/{item_id}/stores/{store_id}")
 def save_item_stock_settings(
     item_id: UUID, store_id: UUID, body: StockSettingsRequest, db_session: DatabaseSession, user: CurrentAdmin

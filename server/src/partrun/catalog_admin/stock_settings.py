@@ -38,6 +38,15 @@ def _select_eligible_stores(item: Item, user: User) -> Select[Store]:
     )
 
 
+def _get_eligible_store(db_session: Session, item: Item, store_id: UUID, user: User) -> Store:
+    store = db_session.scalar(_select_eligible_stores(item, user).where(Store.id == store_id))
+    if store is None:
+        raise StoreUnavailableError(
+            f"store_id={store_id} is not an active {item.currency} store in scope", store_id=store_id
+        )
+    return store
+
+
 def _get_settings(db_session: Session, item: Item, stores: Collection[Store]) -> list[StoreStockSettings]:
     rows = db_session.execute(
         STOCK_LEVEL_QUERY.add_columns(HAS_MOVEMENTS).where(
@@ -69,6 +78,12 @@ def list_stock_settings(
     return Page(items=_get_settings(db_session, item, store_page.items), next_cursor=store_page.next_cursor)
 
 
+def get_stock_settings(db_session: Session, *, key: StockKey, user: User) -> StoreStockSettings:
+    item = get_visible_item(db_session, item_id=key.item_id, user=user)
+    store = _get_eligible_store(db_session, item, key.store_id, user)
+    return _get_settings(db_session, item, [store])[0]
+
+
 def _record_opening_stock(
     db_session: Session, level: StockLevel, body: StockSettingsRequest, user: User
 ) -> None:
@@ -95,11 +110,7 @@ def save_stock_settings(
     db_session: Session, body: StockSettingsRequest, *, key: StockKey, user: User
 ) -> StoreStockSettings:
     item = get_visible_item(db_session, item_id=key.item_id, user=user)
-    store = db_session.scalar(_select_eligible_stores(item, user).where(Store.id == key.store_id))
-    if store is None:
-        raise StoreUnavailableError(
-            f"store_id={key.store_id} is not an active {item.currency} store in scope", store_id=key.store_id
-        )
+    store = _get_eligible_store(db_session, item, key.store_id, user)
     db_session.execute(
         insert(StockLevel)
         .values(**key._asdict(), unit_cost=item.unit_price, lead_time_days=item.lead_time_days or 0)

@@ -3,6 +3,7 @@
 import shutil
 from itertools import islice
 from pathlib import Path
+from urllib.parse import unquote
 from uuid import UUID, uuid4
 
 from fastapi import UploadFile
@@ -115,7 +116,8 @@ def _inspect_upload(settings: Settings, job: ImportJob, sheet_name: str | None) 
 def create_job(
     db_session: Session, settings: Settings, upload: UploadFile, *, kind: ImportKind, user: User
 ) -> ImportJob:
-    file_name = "".join(filter(str.isprintable, upload.filename or kind))[:MAX_DISPLAY_LENGTH]
+    # React Native percent-encodes the filename of a multipart part.
+    file_name = "".join(filter(str.isprintable, unquote(upload.filename or kind)))[:MAX_DISPLAY_LENGTH]
     job = ImportJob(
         id=uuid4(), user_id=user.id, kind=kind, file_name=file_name, currency=user.business_unit.currency
     )

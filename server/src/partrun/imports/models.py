@@ -2,10 +2,11 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import CHAR, JSON, ForeignKey, Index
-from sqlalchemy.orm import Mapped, mapped_column
+from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from partrun.core.models import Base, CreatedAt, JsonObject, PrimaryKey
 from partrun.imports.reading.fields import ImportKind
+from partrun.organization.models import Store
 
 
 class ImportStatus(StrEnum):
@@ -49,6 +50,8 @@ class ImportJob(Base):
     error: Mapped[JsonObject | None]
     invited_user_count: Mapped[int | None]
     created_at: Mapped[CreatedAt]
+
+    store: Mapped[Store | None] = relationship(viewonly=True)
 
 
 class ImportRow(Base):

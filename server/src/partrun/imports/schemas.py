@@ -9,6 +9,7 @@ from partrun.core.schemas import ApiModel
 from partrun.imports.models import ImportStatus, RowAction
 from partrun.imports.reading.fields import ImportField, ImportKind
 from partrun.imports.reading.refusals import RowRefusal
+from partrun.organization.schemas import StoreSummary
 
 
 class ImportColumn(ApiModel):
@@ -75,6 +76,7 @@ class ImportResponse(ImportSummary):
     mapping: dict[ImportField, int]
     currency: str
     store_id: UUID | None
+    store: StoreSummary | None
 
 
 class ImportSheetRequest(ApiModel):

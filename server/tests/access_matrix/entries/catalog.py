@@ -41,5 +41,6 @@ ENTRIES = [
     FilteredEntry(
         "GET /admin/items/{item_id}/stores", ADMINS, fixtures=("stock_level",), scoped_text="{store_id}"
     ),
+    ScopedEntry("GET /admin/items/{item_id}/stores/{store_id}", ADMINS),
     ScopedEntry("PUT /admin/items/{item_id}/stores/{store_id}", ADMINS, json={"bin": "A-01"}),
 ]
