@@ -4,6 +4,7 @@ import type { Services } from '@/services/services';
 import { maybeCompleteAuthSession } from 'expo-web-browser';
 import { TextInput } from 'react-native';
 
+import { browserCamera } from './browser-camera';
 import { BrowserDatePicker } from './browser-date-picker';
 import { browserDocuments } from './browser-documents';
 import { browserTokenStorage } from './browser-token-storage';
@@ -15,6 +16,7 @@ maybeCompleteAuthSession();
 export const browserServices: Partial<Services> = {
   DatePicker: BrowserDatePicker,
   SheetTextInput: TextInput,
+  camera: browserCamera,
   documents: browserDocuments,
   tokenStorage: browserTokenStorage,
 };

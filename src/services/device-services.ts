@@ -1,5 +1,6 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 
+import { deviceCamera } from './camera';
 import { DeviceDatePicker } from './date-picker';
 import { deviceDocuments } from './documents';
 import type { Services } from './services';
@@ -9,6 +10,7 @@ export const deviceServices: Services = {
   DatePicker: DeviceDatePicker,
   // The library types its ref as the gesture-handler wrapper, which forwards to TextInput.
   SheetTextInput: BottomSheetTextInput as Services['SheetTextInput'],
+  camera: deviceCamera,
   documents: deviceDocuments,
   tokenStorage: secureTokenStorage,
 };

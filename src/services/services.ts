@@ -1,6 +1,7 @@
 import type { ComponentType, Ref } from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
 
+import type { CameraService } from './camera';
 import type { DatePickerProps } from './date-picker';
 import type { DocumentService } from './documents';
 import type { TokenStorage } from './token-storage';
@@ -10,6 +11,7 @@ export interface Services {
   DatePicker: ComponentType<DatePickerProps>;
   /** The text input that moves a bottom sheet above the keyboard. */
   SheetTextInput: ComponentType<TextInputProps & { ref?: Ref<TextInput> }>;
+  camera: CameraService;
   documents: DocumentService;
   tokenStorage: TokenStorage;
 }

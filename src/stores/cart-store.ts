@@ -1,5 +1,5 @@
 import type { SourcedItem } from '@/api/generated';
-import { type CartLine, createCartLine, resizeCartLine } from '@/lib/cart-lines';
+import { type CartLine, countUnits, createCartLine, resizeCartLine } from '@/lib/cart-lines';
 import { createDraft, type Draft } from '@/lib/drafts';
 
 import { createPerUserStore } from './per-user-stores';
@@ -46,4 +46,14 @@ export function setItemQty(item: SourcedItem, unitQty: number): void {
   } else {
     addCartLines([createCartLine(item, unitQty)]);
   }
+}
+
+/** Adds one unit of `item`, or one pack from a source that sells packs, and returns the new unit count. */
+export function incrementItemQty(item: SourcedItem): number {
+  const countItemUnits = () => {
+    const line = findItemLine(useCartStore.getState(), item.id);
+    return line ? countUnits(line) : 0;
+  };
+  setItemQty(item, countItemUnits() + 1);
+  return countItemUnits();
 }

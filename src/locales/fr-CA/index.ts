@@ -17,6 +17,7 @@ import home from './home.json';
 import item from './item.json';
 import orders from './orders.json';
 import profile from './profile.json';
+import scanner from './scanner.json';
 import stock from './stock.json';
 import suggestions from './suggestions.json';
 
@@ -33,6 +34,7 @@ export const frCA = {
   item,
   orders,
   profile,
+  scanner,
   stock,
   suggestions,
   errors: {

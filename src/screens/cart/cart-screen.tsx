@@ -1,19 +1,22 @@
-import { useRef } from 'react';
+import { type ReactNode, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput } from 'react-native';
+import { type TextInput, View } from 'react-native';
 
 import { useStoreOptions } from '@/components/stores/use-store-options';
+import { Button } from '@/components/ui/button';
 import { RowGroup } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
 import { SelectField } from '@/components/ui/select-field';
 import { WorkOrderField } from '@/components/work-orders/work-order-field';
+import { useDisclosure } from '@/hooks/use-disclosure';
 import { useOpenTab } from '@/hooks/use-open-tab';
 import { updateCart, useCartStore } from '@/stores/cart-store';
 
 import { CartLineRow } from './cart-line-row';
 import { CartMenu } from './cart-menu';
+import { CartScannerSheet } from './cart-scanner-sheet';
 import { CheckoutFooter } from './checkout-footer';
 import { OrderOptions } from './order-options';
 import { PriceChangeSheet } from './price-change-sheet';
@@ -21,7 +24,7 @@ import { ResubmissionSheet } from './resubmission-sheet';
 import { SourceSheet } from './source-sheet';
 import { useCheckout } from './use-checkout';
 
-function EmptyCartScreen() {
+function EmptyCartScreen({ scanButton }: { scanButton: ReactNode }) {
   const { t } = useTranslation();
   const openTab = useOpenTab();
   return (
@@ -32,12 +35,13 @@ function EmptyCartScreen() {
           message={t('cart.emptyHint')}
           action={{ label: t('catalog.searchAction'), icon: 'search', onPress: () => openTab('Catalog') }}
         />
+        <View className="-mt-8 items-center">{scanButton}</View>
       </ScreenScrollView>
     </Screen>
   );
 }
 
-export function CartScreen() {
+function CartContent({ scanButton }: { scanButton: ReactNode }) {
   const { t } = useTranslation();
   const lines = useCartStore((cart) => cart.lines);
   const workOrderNo = useCartStore((cart) => cart.workOrderNo);
@@ -46,7 +50,7 @@ export function CartScreen() {
   const storeOptions = useStoreOptions(checkout.deliveryStore?.id, ({ id, name }) =>
     updateCart({ deliveryStore: { id, name } }),
   );
-  if (lines.length === 0) return <EmptyCartScreen />;
+  if (lines.length === 0) return <EmptyCartScreen scanButton={scanButton} />;
 
   return (
     <Screen title={t('cart.title')} actions={<CartMenu />} footer={<CheckoutFooter checkout={checkout} />}>
@@ -56,6 +60,7 @@ export function CartScreen() {
             <CartLineRow key={line.id} line={line} onChangeSource={checkout.setSourceLineId} />
           ))}
         </RowGroup>
+        {scanButton}
         <WorkOrderField
           ref={workOrderInputRef}
           value={workOrderNo}
@@ -79,5 +84,27 @@ export function CartScreen() {
       <PriceChangeSheet checkout={checkout} />
       <ResubmissionSheet checkout={checkout} />
     </Screen>
+  );
+}
+
+/** The scanner is outside the content, so that it stays open when the first scan fills an empty cart. */
+export function CartScreen() {
+  const { t } = useTranslation();
+  const scanner = useDisclosure();
+  return (
+    <>
+      <CartContent
+        scanButton={
+          <Button
+            variant="secondary"
+            icon="scan"
+            label={t('scanner.title')}
+            onPress={scanner.open}
+            className="px-7"
+          />
+        }
+      />
+      <CartScannerSheet isOpen={scanner.isOpen} onClose={scanner.close} />
+    </>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
 import { CartButton } from '@/components/cart/cart-button';
+import { SearchScanButton } from '@/components/scanner/scan-button';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
@@ -46,6 +47,7 @@ export function CatalogScreen({ route }: StaticScreenProps<{ focusSearch?: boole
             placeholder={t('catalog.searchPlaceholder')}
             value={searchText}
             onChangeText={setSearchText}
+            trailing={<SearchScanButton />}
           />
           <CatalogFilterChips filters={filters} onChange={setFilters} />
         </>

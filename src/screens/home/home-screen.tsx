@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { useDashboardQuery } from '@/api/dashboard';
+import { SearchScanButton } from '@/components/scanner/scan-button';
 import { FIELD_BOX_CLASSES } from '@/components/ui/field';
 import { Icon } from '@/components/ui/icon';
 import { QueryPlaceholder, StaleDataBanner } from '@/components/ui/query-states';
@@ -34,6 +35,9 @@ function SearchShortcut() {
           {t('catalog.searchPlaceholder')}
         </Text>
       </Pressable>
+      <View className="-me-3">
+        <SearchScanButton />
+      </View>
     </View>
   );
 }

@@ -16,6 +16,7 @@ import { useIsOnline } from '@/hooks/use-is-online';
 import { presentToast } from '@/stores/active-toast';
 
 import { ReceiveLineCard } from './receive-line-card';
+import { ReceiveScanButton } from './receive-scan-button';
 
 function ReceiveForm({ order }: { order: OrderResponse }) {
   const { t } = useTranslation();
@@ -66,6 +67,16 @@ function ReceiveForm({ order }: { order: OrderResponse }) {
     <Screen
       title={t('orders.receive.title')}
       subtitle={order.refOrderNo}
+      actions={
+        openLines.length > 0 && (
+          <ReceiveScanButton
+            storeId={order.deliveryStore.id}
+            openLines={openLines}
+            qtyByLineId={qtyByLineId}
+            onChange={setQtyByLineId}
+          />
+        )
+      }
       footer={openLines.length > 0 && footer}
     >
       <ScreenScrollView>

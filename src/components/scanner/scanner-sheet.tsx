@@ -1,0 +1,102 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, View } from 'react-native';
+
+import type { SourcedItem } from '@/api/generated';
+import { Button } from '@/components/ui/button';
+import { Notice } from '@/components/ui/notice';
+import { SearchField } from '@/components/ui/search-field';
+import { Sheet } from '@/components/ui/sheet';
+import { usePalette } from '@/hooks/use-palette';
+import { useIsAdmin } from '@/stores/session-store';
+
+import { CodeAttachmentForm } from './code-attachment-form';
+import { ItemMatches } from './item-matches';
+import { KeyboardScannerInput } from './keyboard-scanner-input';
+import { type ScanOptions, useScanSession } from './use-scan-session';
+import { Viewfinder } from './viewfinder';
+
+interface ScannerProps extends ScanOptions {
+  onClose: () => void;
+}
+
+function Scanner(props: ScannerProps) {
+  const { t } = useTranslation();
+  const palette = usePalette();
+  const isAdmin = useIsAdmin();
+  const { lastResult, isResolving, submitCode, submitItem } = useScanSession(props);
+  const [typedText, setTypedText] = useState('');
+  const [codeToAttach, setCodeToAttach] = useState<string>();
+
+  function selectItem(item: SourcedItem): void {
+    setTypedText('');
+    setCodeToAttach(undefined);
+    submitItem(item);
+  }
+
+  function submitTypedCode(): void {
+    setTypedText('');
+    void submitCode(typedText);
+  }
+
+  if (codeToAttach) {
+    return (
+      <CodeAttachmentForm
+        code={codeToAttach}
+        onAttached={selectItem}
+        onCancel={() => setCodeToAttach(undefined)}
+      />
+    );
+  }
+  return (
+    <>
+      {typedText === '' && (
+        <View className="gap-3">
+          <KeyboardScannerInput onScan={submitCode} />
+          <Viewfinder onScan={submitCode} />
+          {lastResult && <Notice tone={lastResult.tone} message={lastResult.message} />}
+          {isAdmin && lastResult?.unknownCode !== undefined && (
+            <Button
+              variant="secondary"
+              icon="label"
+              label={t('scanner.attach.start')}
+              onPress={() => setCodeToAttach(lastResult.unknownCode)}
+            />
+          )}
+        </View>
+      )}
+      <SearchField
+        placeholder={t('scanner.typeCode')}
+        value={typedText}
+        onChangeText={setTypedText}
+        onSubmitEditing={submitTypedCode}
+        trailing={
+          isResolving && (
+            <ActivityIndicator aria-label={t('common.loading')} color={palette.muted} className="px-3" />
+          )
+        }
+      />
+      {typedText !== '' && <ItemMatches searchText={typedText} onSelect={selectItem} />}
+      {props.isContinuous && <Button label={t('common.done')} onPress={props.onClose} />}
+    </>
+  );
+}
+
+/** Identifies an item by camera, keyboard-type scanner, typed code or name. */
+export function ScannerSheet({
+  isOpen,
+  title,
+  ...scannerProps
+}: ScannerProps & { isOpen: boolean; title?: string }) {
+  const { t } = useTranslation();
+  return (
+    <Sheet
+      isOpen={isOpen}
+      onClose={scannerProps.onClose}
+      title={title ?? t('scanner.title')}
+      description={t(scannerProps.isContinuous ? 'scanner.continuousHint' : 'scanner.hint')}
+    >
+      <Scanner {...scannerProps} />
+    </Sheet>
+  );
+}
