@@ -38,6 +38,12 @@ export function createDraft(): Draft {
   };
 }
 
+/** Returns whether `draft` has lines that are charged to a work order other than `workOrderNo`. */
+export function isForOtherWorkOrder(draft: Draft, workOrderNo: string | null): boolean {
+  const draftWorkOrderNo = draft.workOrderNo.trim().toUpperCase();
+  return draft.lines.length > 0 && draftWorkOrderNo !== '' && draftWorkOrderNo !== workOrderNo;
+}
+
 export function createOrderRequest(draft: Draft, deliveryStoreId: string): OrderRequest {
   const { workOrderNo, neededBy, urgent, note, lines } = draft;
   return { workOrderNo, deliveryStoreId, neededBy, urgent, note, lines: lines.map(createLineRequest) };

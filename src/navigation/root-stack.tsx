@@ -9,6 +9,7 @@ import { useIsAdmin, useIsApprover, useIsSignedIn, useIsSignedOut } from '@/stor
 import { accountScreens, signedOutScreens } from './routes/account-screens';
 import { adminScreens } from './routes/admin-screens';
 import { approvalScreens, orderingScreens } from './routes/ordering-screens';
+import { replenishmentScreens, stockSuggestionScreens } from './routes/replenishment-screens';
 import { Tabs } from './tabs';
 
 /** Sheets and toasts render above the screens and inside the navigation context. */
@@ -34,12 +35,14 @@ export const RootStack = createNativeStackNavigator({
         Tabs,
         ...accountScreens,
         ...orderingScreens,
+        ...replenishmentScreens,
       },
     },
     Approver: {
       if: useIsApprover,
       screens: {
         ...approvalScreens,
+        ...stockSuggestionScreens,
       },
     },
     Admin: {

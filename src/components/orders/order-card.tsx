@@ -13,7 +13,8 @@ import { useCurrentUser } from '@/stores/session-store';
 
 import { StatusBadge } from './status-badge';
 
-export function OrderCard({ order }: { order: OrderSummary }) {
+/** Without `onPress`, the card opens the order. */
+export function OrderCard({ order, onPress }: { order: OrderSummary; onPress?: () => void }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const user = useCurrentUser();
@@ -31,7 +32,7 @@ export function OrderCard({ order }: { order: OrderSummary }) {
   );
 
   return (
-    <Card onPress={() => navigation.navigate('Order', { orderId: order.id })} className="gap-2">
+    <Card onPress={onPress ?? (() => navigation.navigate('Order', { orderId: order.id }))} className="gap-2">
       <SplitRow>
         <Text variant="strong">{order.refOrderNo}</Text>
         <StatusBadge status={order.status} />

@@ -71,11 +71,17 @@ function UndoButton({ movement }: { movement: StockMovementResponse }) {
   );
 }
 
-export function MovementCard({ movement }: { movement: StockMovementResponse }) {
+interface MovementCardProps {
+  movement: StockMovementResponse;
+  /** The store's business unit, in which the work order number is unique. */
+  businessUnitId: string | undefined;
+}
+
+export function MovementCard({ movement, businessUnitId }: MovementCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDayAndTime } = useLocaleFormat();
-  const { order, isReversed, qtyDelta } = movement;
+  const { order, workOrderNo, isReversed, qtyDelta } = movement;
   const flag = describeMovementFlag(t, movement);
   const reversedClasses = twJoin(isReversed && 'text-muted line-through');
 
@@ -95,14 +101,22 @@ export function MovementCard({ movement }: { movement: StockMovementResponse }) 
           <View className="flex-row items-end gap-2">
             <View className="flex-1 gap-0.5">
               <Text variant="caption" tone="content">
-                {joinParts(describeMovement(t, movement), movement.workOrderNo, movement.reason)}
+                {joinParts(describeMovement(t, movement), movement.reason)}
               </Text>
-              {order && (
-                <LinkButton
-                  label={order.refOrderNo}
-                  onPress={() => navigation.navigate('Order', { orderId: order.id })}
-                />
-              )}
+              <View className="flex-row flex-wrap gap-x-8 gap-y-1">
+                {workOrderNo ? (
+                  <LinkButton
+                    label={workOrderNo}
+                    onPress={() => navigation.navigate('WorkOrder', { workOrderNo, businessUnitId })}
+                  />
+                ) : null}
+                {order && (
+                  <LinkButton
+                    label={order.refOrderNo}
+                    onPress={() => navigation.navigate('Order', { orderId: order.id })}
+                  />
+                )}
+              </View>
               <Text variant="caption">
                 {joinParts(movement.user.fullName, formatDayAndTime(movement.occurredAt))}
               </Text>

@@ -4,6 +4,7 @@ import auth from './auth.json';
 import cart from './cart.json';
 import catalog from './catalog.json';
 import common from './common.json';
+import corrections from './corrections.json';
 import documents from './documents.json';
 import accountsErrors from './errors/accounts.json';
 import administrationErrors from './errors/administration.json';
@@ -13,13 +14,17 @@ import orderingErrors from './errors/ordering.json';
 import storeroomErrors from './errors/storeroom.json';
 import suppliersErrors from './errors/suppliers.json';
 import forms from './forms.json';
+import fulfillment from './fulfillment.json';
 import home from './home.json';
 import item from './item.json';
+import labels from './labels.json';
 import orders from './orders.json';
 import profile from './profile.json';
+import replenishment from './replenishment.json';
 import scanner from './scanner.json';
 import stock from './stock.json';
 import suggestions from './suggestions.json';
+import workOrder from './workOrder.json';
 
 export const frCA = {
   admin,
@@ -28,15 +33,20 @@ export const frCA = {
   cart,
   catalog,
   common,
+  corrections,
   documents,
   forms,
+  fulfillment,
   home,
   item,
+  labels,
   orders,
   profile,
+  replenishment,
   scanner,
   stock,
   suggestions,
+  workOrder,
   errors: {
     ...accountsErrors,
     ...administrationErrors,

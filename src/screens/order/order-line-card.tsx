@@ -12,6 +12,8 @@ import { useLocaleFormat } from '@/hooks/use-locale-format';
 import { joinParts } from '@/lib/text';
 import { describePriceUnit } from '@/lib/units';
 
+import { CloseRemainderButton } from './close-remainder-button';
+
 export function OrderLineCard({ order, line }: { order: OrderResponse; line: OrderLineResponse }) {
   const { t } = useTranslation();
   const { formatMoney, formatDate } = useLocaleFormat();
@@ -38,6 +40,7 @@ export function OrderLineCard({ order, line }: { order: OrderResponse; line: Ord
         </SplitRow>
         <Text variant="caption">{origin}</Text>
       </View>
+      <CloseRemainderButton order={order} line={line} />
     </Card>
   );
 }

@@ -10,6 +10,7 @@ import { useLocaleFormat } from '@/hooks/use-locale-format';
 import { useCurrentUser } from '@/stores/session-store';
 
 import { OrderProgress } from './order-progress';
+import { WorkOrderRow } from './work-order-row';
 
 export function OrderOverview({ order }: { order: OrderResponse }) {
   const { t } = useTranslation();
@@ -29,7 +30,7 @@ export function OrderOverview({ order }: { order: OrderResponse }) {
       {order.rejectReason ? <Notice tone="danger" message={order.rejectReason} /> : null}
       <Divider />
       {order.urgent && <InlineMessage tone="warning" icon="urgent" message={t('orders.urgent')} />}
-      <DetailRow label={t('cart.workOrder.label')} value={order.workOrderNo} />
+      <WorkOrderRow order={order} />
       <DetailRow
         label={t('orders.purpose')}
         value={order.kind === 'replenishment' ? t('orders.replenishment') : order.workOrderDescription}

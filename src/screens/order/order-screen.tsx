@@ -12,6 +12,7 @@ import { OrderActions } from './order-actions';
 import { OrderLineCard } from './order-line-card';
 import { OrderOverview } from './order-overview';
 import { OrderTimeline } from './order-timeline';
+import { ShortfallCards } from './shortfall-cards';
 
 export function OrderScreen({ route }: StaticScreenProps<{ orderId: string }>) {
   const { t } = useTranslation();
@@ -30,11 +31,12 @@ export function OrderScreen({ route }: StaticScreenProps<{ orderId: string }>) {
         header={
           <>
             <StaleDataBanner query={orderQuery} />
+            <ShortfallCards order={order} />
             <OrderOverview order={order} />
             <SectionTitle title={t('orders.lines')} />
           </>
         }
-        footer={<OrderTimeline events={order.events} />}
+        footer={<OrderTimeline order={order} />}
         onRefresh={orderQuery.refetch}
       />
     </Screen>

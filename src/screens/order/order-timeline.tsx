@@ -2,12 +2,15 @@ import type { ComponentProps } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { OrderAction, OrderEventResponse } from '@/api/generated';
+import type { OrderAction, OrderEventResponse, OrderResponse } from '@/api/generated';
 import { RowGroup } from '@/components/ui/card';
 import { IconTile } from '@/components/ui/icon-tile';
 import { SectionTitle } from '@/components/ui/section-title';
 import { Text } from '@/components/ui/text';
 import { useLocaleFormat } from '@/hooks/use-locale-format';
+import { findEventReceipt } from '@/lib/receipts';
+
+import { ReceiptReversalButton } from './receipt-reversal-button';
 
 const EVENT_TILES: Record<OrderAction, ComponentProps<typeof IconTile>> = {
   submit: { icon: 'send', tint: 'purple' },
@@ -24,9 +27,10 @@ const EVENT_TILES: Record<OrderAction, ComponentProps<typeof IconTile>> = {
   close_shortfall: { icon: 'block', tint: 'grey' },
 };
 
-function EventRow({ event }: { event: OrderEventResponse }) {
+function EventRow({ order, event }: { order: OrderResponse; event: OrderEventResponse }) {
   const { t } = useTranslation();
   const { formatDayAndTime } = useLocaleFormat();
+  const receipt = findEventReceipt(order, event);
   const values = { name: event.actor?.fullName ?? 'Partrun', qty: event.qty };
 
   return (
@@ -37,17 +41,20 @@ function EventRow({ event }: { event: OrderEventResponse }) {
         {event.note ? <Text>{event.note}</Text> : null}
         <Text variant="caption">{formatDayAndTime(event.createdAt)}</Text>
       </View>
+      {receipt && <ReceiptReversalButton order={order} receipt={receipt} />}
     </View>
   );
 }
 
 /** The order's events, newest first. */
-export function OrderTimeline({ events }: { events: OrderEventResponse[] }) {
+export function OrderTimeline({ order }: { order: OrderResponse }) {
   const { t } = useTranslation();
   return (
     <>
       <SectionTitle title={t('orders.activity')} />
-      <RowGroup>{events.map((event) => <EventRow key={event.id} event={event} />).reverse()}</RowGroup>
+      <RowGroup>
+        {order.events.map((event) => <EventRow key={event.id} order={order} event={event} />).reverse()}
+      </RowGroup>
     </>
   );
 }

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { OrderLineResponse, OrderResponse } from '@/api/generated';
 import { useOrderQuery, useReceiveOrderMutation } from '@/api/orders';
+import { presentReceiptToast } from '@/components/orders/receipt-toast';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { LinkButton } from '@/components/ui/link-button';
@@ -13,7 +14,6 @@ import { Screen } from '@/components/ui/screen';
 import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
 import { SectionTitle } from '@/components/ui/section-title';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { presentToast } from '@/stores/active-toast';
 
 import { ReceiveLineCard } from './receive-line-card';
 import { ReceiveScanButton } from './receive-scan-button';
@@ -42,8 +42,11 @@ function ReceiveForm({ order }: { order: OrderResponse }) {
     receiveMutation.mutate(
       { lines: receiptLines },
       {
-        onSuccess: () => {
-          presentToast({ message: t(isComplete ? 'orders.receive.completed' : 'orders.receive.recorded') });
+        onSuccess: (updatedOrder) => {
+          presentReceiptToast(
+            updatedOrder,
+            t(isComplete ? 'orders.receive.completed' : 'orders.receive.recorded'),
+          );
           navigation.goBack();
         },
       },

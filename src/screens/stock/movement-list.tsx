@@ -1,7 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useStoreMovementsQuery } from '@/api/stock';
+import { useStoreMovementsQuery, useStoreOverviewQuery } from '@/api/stock';
 import { MovementCard } from '@/components/stock/movement-card';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { EmptyState, NoResultsState } from '@/components/ui/empty-state';
@@ -20,12 +20,14 @@ export function MovementList({ storeId, itemId, header }: MovementListProps) {
   const isApprover = useIsApprover();
   const [flagged, setFlagged] = useState(false);
   const query = useStoreMovementsQuery(storeId, { itemId, flagged });
+  const businessUnitId = useStoreOverviewQuery(storeId).data?.store.site.businessUnitId;
 
   return (
     <QueryList
       query={query}
       getKey={(movement) => movement.id}
-      renderItem={(movement) => <MovementCard movement={movement} />}
+      renderItem={(movement) => <MovementCard movement={movement} businessUnitId={businessUnitId} />}
+      extraData={businessUnitId}
       header={
         <>
           {header}

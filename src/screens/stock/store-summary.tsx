@@ -2,6 +2,8 @@ import { useStoreOverviewQuery } from '@/api/stock';
 import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
 
 import { QuickActions } from './quick-actions';
+import { ReplenishmentCard } from './replenishment-card';
+import { StoreShortcuts } from './store-shortcuts';
 
 /** The actions and notices above a store's lists. */
 export function StoreSummary({ storeId }: { storeId: string }) {
@@ -17,6 +19,8 @@ export function StoreSummary({ storeId }: { storeId: string }) {
   return (
     <>
       <QuickActions overview={overview} />
+      <ReplenishmentCard overview={overview} />
+      <StoreShortcuts overview={overview} />
     </>
   );
 }
