@@ -23,8 +23,8 @@ cli = typer.Typer(pretty_exceptions_enable=False)
 
 
 @cli.command("prepare")
-def prepare_database(reset: bool = False) -> None:
-    """Create, migrate and seed the dev database. With --reset, drop it first."""
+def prepare_database(reset: bool = False, seed: bool = True) -> None:
+    """Create, migrate and seed the dev database. --reset drops it first, and --no-seed leaves it empty."""
     try:
         redis.Redis.from_url(settings.REDIS_URL, socket_connect_timeout=5).ping()
     except redis.RedisError:
@@ -39,6 +39,8 @@ def prepare_database(reset: bool = False) -> None:
             f"PARTRUN_DATABASE_URL to a role with CREATEDB ({str(error).splitlines()[0]})."
         ) from None
     migrate_database(settings.DATABASE_URL)
+    if not seed:
+        return
     runtime = create_dev_runtime()
     seed_database_if_empty(runtime)
     with runtime.session_factory.begin() as db_session:

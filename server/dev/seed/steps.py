@@ -2,6 +2,7 @@ from collections.abc import Callable
 
 from sqlalchemy import select
 
+from dev.seed.administration import seed_access_requests
 from dev.seed.catalog import seed_catalogs
 from dev.seed.context import SeedContext
 from dev.seed.favorites import seed_favorites
@@ -20,6 +21,7 @@ from partrun.organization.models import BusinessUnit
 SEED_STEPS: list[Callable[[SeedContext], None]] = [
     seed_organization,
     seed_users,
+    seed_access_requests,
     seed_images,
     seed_catalogs,
     seed_stock,

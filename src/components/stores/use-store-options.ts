@@ -11,20 +11,18 @@ import { getEmptyMenuMessage } from '@/lib/option-queries';
 import { joinParts } from '@/lib/text';
 import { useCurrentUser } from '@/stores/session-store';
 
-/** SelectMenu props for choosing a store of the user's own business unit, or of their whole scope. */
+/** SelectMenu props for choosing a store of the user's business unit, their scope, or a given business unit. */
 export function useStoreOptions(
   selectedStoreId: string | null | undefined,
   onSelect: (store: StoreResponse) => void,
-  extent: 'businessUnit' | 'scope' = 'businessUnit',
+  extent: 'businessUnit' | 'scope' | { businessUnitId: string } = 'businessUnit',
 ): SelectMenuProps<string> {
   const { t } = useTranslation();
   const user = useCurrentUser();
   const [searchText, setSearchText] = useState('');
   const q = useDebouncedValue(searchText);
-  const query = useStoresQuery({
-    q,
-    businessUnitId: extent === 'businessUnit' ? user.businessUnitId : undefined,
-  });
+  const { businessUnitId } = typeof extent === 'object' ? extent : user;
+  const query = useStoresQuery({ q, businessUnitId: extent === 'scope' ? undefined : businessUnitId });
   const stores = flattenPages(query.data);
   const isSearchable = stores.length > MAX_OPTIONS_WITHOUT_SEARCH || searchText !== '' || q !== '';
 

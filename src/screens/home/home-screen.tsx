@@ -12,12 +12,13 @@ import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
 import { CardListSkeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { getFirstName } from '@/lib/text';
-import { useCurrentUser } from '@/stores/session-store';
+import { useCurrentUser, useIsAdmin } from '@/stores/session-store';
 
 import { CountCards } from './count-cards';
 import { HomeStoreCard } from './home-store-card';
 import { HomeTitleBar } from './home-title-bar';
 import { IncomingOrders } from './incoming-orders';
+import { SetupCard } from './setup-card';
 
 function SearchShortcut() {
   const { t } = useTranslation();
@@ -45,6 +46,7 @@ function SearchShortcut() {
 export function HomeScreen() {
   const { t } = useTranslation();
   const user = useCurrentUser();
+  const isAdmin = useIsAdmin();
   const dashboardQuery = useDashboardQuery();
   const dashboard = dashboardQuery.data;
 
@@ -55,6 +57,7 @@ export function HomeScreen() {
           {t('home.greeting', { name: getFirstName(user.fullName) })}
         </Text>
         <StaleDataBanner query={dashboardQuery} />
+        {isAdmin && <SetupCard />}
         <SearchShortcut />
         <HomeStoreCard lowStockCount={dashboard?.lowStockCount} />
         {dashboard ? (

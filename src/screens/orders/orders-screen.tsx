@@ -14,7 +14,7 @@ import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useOpenTab } from '@/hooks/use-open-tab';
 
 import { ApprovalsShortcut } from './approvals-shortcut';
-import { ANY_DATE, DateFilterButton, DateFilterChip } from './date-filter';
+import { ANY_DATE, DateFilterButton, DateFilterChip } from '@/components/ui/date-filter';
 import { STATUS_FILTERS, type StatusFilter } from './status-filters';
 
 export function OrdersScreen({ route }: StaticScreenProps<{ status?: StatusFilter } | undefined>) {

@@ -1,11 +1,11 @@
 import { subDays } from 'date-fns/subDays';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/button';
-import { Chip, ChipRow } from '@/components/ui/chip';
-import { DateField } from '@/components/ui/date-field';
-import { IconButton } from '@/components/ui/icon-button';
-import { Sheet } from '@/components/ui/sheet';
+import { Button } from './button';
+import { Chip, ChipRow } from './chip';
+import { DateField } from './date-field';
+import { IconButton } from './icon-button';
+import { Sheet } from './sheet';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { useLocaleFormat } from '@/hooks/use-locale-format';
 import { formatIsoDate } from '@/lib/dates';

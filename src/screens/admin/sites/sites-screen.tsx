@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useAdminSitesQuery } from '@/api/admin-sites';
+import type { AdminSiteResponse } from '@/api/generated';
+import { RecordCard } from '@/components/admin/record-card';
+import { BusinessUnitChip } from '@/components/business-units/business-unit-chip';
+import { StatusBadge } from '@/components/orders/status-badge';
+import { Button } from '@/components/ui/button';
+import { ChipRow } from '@/components/ui/chip';
+import { EmptyState, NoResultsState } from '@/components/ui/empty-state';
+import { IconTile } from '@/components/ui/icon-tile';
+import { QueryList } from '@/components/ui/query-list';
+import { Screen } from '@/components/ui/screen';
+import { SearchField } from '@/components/ui/search-field';
+import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import { joinParts } from '@/lib/text';
+
+function SiteCard({ site }: { site: AdminSiteResponse }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <RecordCard
+      leading={<IconTile icon="site" tint={site.active ? 'green' : 'grey'} />}
+      title={site.name}
+      description={joinParts(t('admin.stores.count', { count: site.storeCount }), site.businessUnitName)}
+      badge={!site.active && <StatusBadge status="cancelled" label={t('admin.inactive')} />}
+      onPress={() => navigation.navigate('Site', { siteId: site.id })}
+    />
+  );
+}
+
+export function SitesScreen() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [searchText, setSearchText] = useState('');
+  const [businessUnitId, setBusinessUnitId] = useState<string>();
+  const filters = { q: useDebouncedValue(searchText.trim()), businessUnitId };
+  const sitesQuery = useAdminSitesQuery(filters);
+
+  function clearFilters(): void {
+    setSearchText('');
+    setBusinessUnitId(undefined);
+  }
+
+  return (
+    <Screen
+      title={t('admin.sites.title')}
+      toolbar={
+        <>
+          <SearchField
+            placeholder={t('admin.sites.search')}
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+          <ChipRow>
+            <BusinessUnitChip businessUnitId={businessUnitId} onChange={setBusinessUnitId} />
+          </ChipRow>
+        </>
+      }
+      footer={
+        <Button icon="plus" label={t('admin.sites.add')} onPress={() => navigation.navigate('NewSite')} />
+      }
+    >
+      <QueryList
+        query={sitesQuery}
+        getKey={(site) => site.id}
+        renderItem={(site) => <SiteCard site={site} />}
+        scrollResetKey={JSON.stringify(filters)}
+        emptyState={
+          filters.q || businessUnitId ? (
+            <NoResultsState onClear={clearFilters} />
+          ) : (
+            <EmptyState icon="site" title={t('admin.sites.empty')} message={t('admin.sites.emptyHint')} />
+          )
+        }
+      />
+    </Screen>
+  );
+}
