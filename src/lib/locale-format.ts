@@ -12,7 +12,17 @@ export interface LocaleFormat {
   locale: string;
   /** Shows two decimals unless `amount` has more. `currency` defaults to the business unit's. */
   formatMoney: (amount: string, currency?: string) => string;
+  /** Rounds to whole units of `currency`: "$84,210". */
+  formatWholeMoney: (amount: string, currency: string) => string;
   formatNumber: (value: number) => string;
+  /** "950", "15.9k", "159k" or "1.6M". */
+  formatCompactNumber: (value: number) => string;
+  /** "6%" for 0.06. */
+  formatPercent: (ratio: number) => string;
+  /** "Jan". */
+  formatMonth: (date: string) => string;
+  /** "January 2027". */
+  formatMonthAndYear: (date: string) => string;
   /** "Jan 8", with the year when it is not the current one. */
   formatDate: (date: string) => string;
   /** "Today", "Yesterday" or the date. */
@@ -27,7 +37,11 @@ export function createLocaleFormat(t: TFunction, locale: string, defaultCurrency
   const monthDayFormat = new Intl.DateTimeFormat(locale, { month: 'short', day: 'numeric' });
   const fullDateFormat = new Intl.DateTimeFormat(locale, { year: 'numeric', month: 'short', day: 'numeric' });
   const timeFormat = new Intl.DateTimeFormat(locale, { hour: 'numeric', minute: '2-digit' });
+  const monthFormat = new Intl.DateTimeFormat(locale, { month: 'short' });
+  const monthYearFormat = new Intl.DateTimeFormat(locale, { year: 'numeric', month: 'long' });
+  const percentFormat = new Intl.NumberFormat(locale, { style: 'percent' });
   const moneyFormats: Record<string, Intl.NumberFormat> = {};
+  const wholeMoneyFormats: Record<string, Intl.NumberFormat> = {};
 
   function formatMoney(amount: string, currency = defaultCurrency): string {
     moneyFormats[currency] ??= new Intl.NumberFormat(locale, {
@@ -36,6 +50,25 @@ export function createLocaleFormat(t: TFunction, locale: string, defaultCurrency
       maximumFractionDigits: 4,
     });
     return moneyFormats[currency].format(Number(amount));
+  }
+
+  function formatWholeMoney(amount: string, currency: string): string {
+    wholeMoneyFormats[currency] ??= new Intl.NumberFormat(locale, {
+      style: 'currency',
+      currency,
+      minimumFractionDigits: 0,
+      maximumFractionDigits: 0,
+    });
+    return wholeMoneyFormats[currency].format(Number(amount));
+  }
+
+  // Hermes on iOS does not implement Intl's compact notation.
+  function formatCompactNumber(value: number): string {
+    const magnitude = Math.abs(value);
+    if (magnitude >= 1e6) return t('common.compact.millions', { value: numberFormat.format(value / 1e6) });
+    if (magnitude >= 1e5) return t('common.compact.thousands', { value: Math.round(value / 1e3) });
+    if (magnitude >= 1e3) return t('common.compact.thousands', { value: numberFormat.format(value / 1e3) });
+    return numberFormat.format(Math.round(value));
   }
 
   function formatDate(isoDate: string): string {
@@ -60,7 +93,12 @@ export function createLocaleFormat(t: TFunction, locale: string, defaultCurrency
   return {
     locale,
     formatMoney,
+    formatWholeMoney,
     formatNumber: (value) => numberFormat.format(value),
+    formatCompactNumber,
+    formatPercent: (ratio) => percentFormat.format(ratio),
+    formatMonth: (date) => monthFormat.format(parseISO(date)),
+    formatMonthAndYear: (date) => monthYearFormat.format(parseISO(date)),
     formatDate,
     formatDay,
     formatDayAndTime: (timestamp) => `${formatDay(timestamp)}, ${timeFormat.format(parseISO(timestamp))}`,

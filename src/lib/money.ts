@@ -16,3 +16,25 @@ export function calculateTotal(lines: readonly PricedLine[]): string {
     .reduce((total, line) => total.plus(calculateLineTotal(line)), Big(0))
     .toFixed(2, Big.roundHalfUp);
 }
+
+/** Rounds half-up to two decimals. */
+export function roundAmount(amount: string): string {
+  return Big(amount).toFixed(2, Big.roundHalfUp);
+}
+
+/** Returns `amount / base` rounded to a whole percent, or null when `base` is not positive. */
+export function calculateRatio(amount: string, base: string): number | null {
+  return Big(base).gt(0) ? Big(amount).div(base).round(2, Big.roundHalfUp).toNumber() : null;
+}
+
+interface CurrencyTotal {
+  currency: string;
+  total: string;
+}
+
+/** Returns one sum per currency, in order of first appearance. */
+export function sumTotalsByCurrency(totals: readonly CurrencyTotal[]): CurrencyTotal[] {
+  const sums = new Map<string, Big>();
+  for (const { currency, total } of totals) sums.set(currency, Big(total).plus(sums.get(currency) ?? 0));
+  return Array.from(sums, ([currency, sum]) => ({ currency, total: sum.toFixed(2) }));
+}

@@ -13,6 +13,7 @@ import { Text } from '@/components/ui/text';
 import { useLocaleFormat } from '@/hooks/use-locale-format';
 
 import { NoStockLevels } from './no-stock-levels';
+import { UsageSection } from './usage-section';
 
 /** The quantity on hand on a scale up to max, with marks at min and the reorder point. */
 function StockGauge({ level }: { level: StockLevelResponse }) {
@@ -46,44 +47,47 @@ export function InventoryDetailsTab({ levelsQuery }: { levelsQuery: PagedQuery<S
   if (!level) return <NoStockLevels query={levelsQuery} />;
 
   return (
-    <Card>
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1">
-          <SelectMenu
-            options={levels.map(({ store }) => ({
-              value: store.id,
-              label: store.name,
-              description: store.site.name,
-            }))}
-            value={level.storeId}
-            onChange={setSelectedStoreId}
-            onEndReached={() => loadNextPage(levelsQuery)}
-            renderTrigger={(openMenu) => (
-              <Pressable
-                role="button"
-                hitSlop={14}
-                onPress={openMenu}
-                className="flex-row items-center gap-1 active:opacity-60"
-              >
-                <Text variant="strong" className="shrink">
-                  {level.store.name}
-                </Text>
-                <Icon name="chevronDown" size={18} />
-              </Pressable>
-            )}
-          />
+    <>
+      <Card>
+        <View className="flex-row items-center gap-3">
+          <View className="flex-1">
+            <SelectMenu
+              options={levels.map(({ store }) => ({
+                value: store.id,
+                label: store.name,
+                description: store.site.name,
+              }))}
+              value={level.storeId}
+              onChange={setSelectedStoreId}
+              onEndReached={() => loadNextPage(levelsQuery)}
+              renderTrigger={(openMenu) => (
+                <Pressable
+                  role="button"
+                  hitSlop={14}
+                  onPress={openMenu}
+                  className="flex-row items-center gap-1 active:opacity-60"
+                >
+                  <Text variant="strong" className="shrink">
+                    {level.store.name}
+                  </Text>
+                  <Icon name="chevronDown" size={18} />
+                </Pressable>
+              )}
+            />
+          </View>
+          <Text variant="strong" tone={level.isLow ? 'warning' : 'success'}>
+            {formatNumber(level.onHand)} {t('item.onHand')}
+          </Text>
         </View>
-        <Text variant="strong" tone={level.isLow ? 'warning' : 'success'}>
-          {formatNumber(level.onHand)} {t('item.onHand')}
-        </Text>
-      </View>
-      <StockGauge level={level} />
-      <SplitRow>
-        <Statistic label={t('item.min')} value={formatNumber(level.min)} />
-        <Statistic label={t('item.reorderPoint')} value={formatNumber(level.reorderPoint)} />
-        <Statistic label={t('item.max')} value={formatNumber(level.max)} />
-        <Statistic label={t('item.leadTime')} value={t('common.dayCount', { count: level.leadTimeDays })} />
-      </SplitRow>
-    </Card>
+        <StockGauge level={level} />
+        <SplitRow>
+          <Statistic label={t('item.min')} value={formatNumber(level.min)} />
+          <Statistic label={t('item.reorderPoint')} value={formatNumber(level.reorderPoint)} />
+          <Statistic label={t('item.max')} value={formatNumber(level.max)} />
+          <Statistic label={t('item.leadTime')} value={t('common.dayCount', { count: level.leadTimeDays })} />
+        </SplitRow>
+      </Card>
+      <UsageSection level={level} />
+    </>
   );
 }
