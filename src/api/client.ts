@@ -12,7 +12,7 @@ const REQUEST_TIMEOUT_MS = 10_000;
 /** A failed download has its JSON body as bytes, because of its `responseType`. */
 function readErrorBody({ config, headers, data }: AxiosResponse): ErrorResponse | undefined {
   const isEncodedJson =
-    config.responseType === 'arraybuffer' && headers['content-type'] === 'application/json';
+    config.responseType === 'arraybuffer' && String(headers['content-type']).startsWith('application/json');
   return isEncodedJson ? JSON.parse(new TextDecoder().decode(data)) : data;
 }
 

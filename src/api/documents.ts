@@ -16,7 +16,7 @@ export interface DocumentJob {
   request: DocumentRequest;
 }
 
-async function downloadDocument(request: DocumentRequest): Promise<DocumentFile> {
+export async function downloadDocument(request: DocumentRequest): Promise<DocumentFile> {
   const { data, headers } = await request(DOWNLOAD_OPTIONS);
   const filename = /filename="([^"/]+)"/.exec(headers['content-disposition'])?.[1];
   if (!filename) throw new ApiError('unreachable', 'The Content-Disposition header has no filename');

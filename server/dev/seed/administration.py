@@ -6,7 +6,7 @@ from partrun.auth.models import AccessRequest
 # (full name, email, reason, age in hours)
 ACCESS_REQUESTS = [
     ("Renee Colburn", "renee.colburn@example.com", "New millwright on the night shift at North Plant.", 3),
-    ("Gabe Lindqvist", "gabe.lindqvist@example.com", "I cover HVAC this month and need filters.", 26),
+    ("Gabe Moreno", "gabe.moreno@example.com", "I cover HVAC this month and need filters.", 26),
 ]
 
 
