@@ -7,6 +7,7 @@ import { TextInput } from 'react-native';
 import { browserCamera } from './browser-camera';
 import { BrowserDatePicker } from './browser-date-picker';
 import { browserDocuments } from './browser-documents';
+import { browserFilePickers } from './browser-file-pickers';
 import { browserTokenStorage } from './browser-token-storage';
 
 // In a browser, single sign-on runs in a popup, which posts its redirect URL to the opener.
@@ -18,5 +19,6 @@ export const browserServices: Partial<Services> = {
   SheetTextInput: TextInput,
   camera: browserCamera,
   documents: browserDocuments,
+  filePickers: browserFilePickers,
   tokenStorage: browserTokenStorage,
 };

@@ -84,3 +84,5 @@ export const ICONS = {
 } as const satisfies Record<string, [SFSymbol, AndroidSymbol]>;
 
 export type IconName = keyof typeof ICONS;
+
+export const STORE_ICONS = { warehouse: 'store', crib: 'stock', van: 'truck' } as const;

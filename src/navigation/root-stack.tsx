@@ -8,6 +8,7 @@ import { useIsAdmin, useIsApprover, useIsSignedIn, useIsSignedOut } from '@/stor
 
 import { accountScreens, signedOutScreens } from './routes/account-screens';
 import { adminScreens } from './routes/admin-screens';
+import { catalogAdminScreens, exportScreens } from './routes/catalog-admin-screens';
 import { approvalScreens, orderingScreens } from './routes/ordering-screens';
 import { replenishmentScreens, stockSuggestionScreens } from './routes/replenishment-screens';
 import { Tabs } from './tabs';
@@ -42,6 +43,7 @@ export const RootStack = createNativeStackNavigator({
       if: useIsApprover,
       screens: {
         ...approvalScreens,
+        ...exportScreens,
         ...stockSuggestionScreens,
       },
     },
@@ -49,6 +51,7 @@ export const RootStack = createNativeStackNavigator({
       if: useIsAdmin,
       screens: {
         ...adminScreens,
+        ...catalogAdminScreens,
       },
     },
   },

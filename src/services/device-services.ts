@@ -3,6 +3,7 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { deviceCamera } from './camera';
 import { DeviceDatePicker } from './date-picker';
 import { deviceDocuments } from './documents';
+import { deviceFilePickers } from './file-pickers';
 import type { Services } from './services';
 import { secureTokenStorage } from './token-storage';
 
@@ -12,5 +13,6 @@ export const deviceServices: Services = {
   SheetTextInput: BottomSheetTextInput as Services['SheetTextInput'],
   camera: deviceCamera,
   documents: deviceDocuments,
+  filePickers: deviceFilePickers,
   tokenStorage: secureTokenStorage,
 };

@@ -4,6 +4,7 @@ import type { TextInput, TextInputProps } from 'react-native';
 import type { CameraService } from './camera';
 import type { DatePickerProps } from './date-picker';
 import type { DocumentService } from './documents';
+import type { FilePickers } from './file-pickers';
 import type { TokenStorage } from './token-storage';
 
 /** The device capabilities that an entry point hands to the app. */
@@ -13,5 +14,6 @@ export interface Services {
   SheetTextInput: ComponentType<TextInputProps & { ref?: Ref<TextInput> }>;
   camera: CameraService;
   documents: DocumentService;
+  filePickers: FilePickers;
   tokenStorage: TokenStorage;
 }

@@ -5,6 +5,7 @@ import cart from './cart.json';
 import catalog from './catalog.json';
 import common from './common.json';
 import corrections from './corrections.json';
+import dataExport from './data-export.json';
 import documents from './documents.json';
 import accountsErrors from './errors/accounts.json';
 import administrationErrors from './errors/administration.json';
@@ -16,6 +17,8 @@ import suppliersErrors from './errors/suppliers.json';
 import forms from './forms.json';
 import fulfillment from './fulfillment.json';
 import home from './home.json';
+import imports from './imports.json';
+import itemEditor from './item-editor.json';
 import item from './item.json';
 import labels from './labels.json';
 import orders from './orders.json';
@@ -34,11 +37,14 @@ export const es = {
   catalog,
   common,
   corrections,
+  dataExport,
   documents,
   forms,
   fulfillment,
   home,
+  imports,
   item,
+  itemEditor,
   labels,
   orders,
   profile,

@@ -2,7 +2,8 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useItemSearchQuery } from '@/api/items';
-import { EmptyState, NoResultsState } from '@/components/ui/empty-state';
+import { EmptyCatalog } from '@/components/catalog/empty-catalog';
+import { NoResultsState } from '@/components/ui/empty-state';
 import { QueryList } from '@/components/ui/query-list';
 import { CardListSkeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
@@ -57,7 +58,7 @@ export const CatalogResults = memo(function CatalogResults({
         isFiltered ? (
           <NoResultsState message={t('catalog.noResultsHint')} onClear={onClear} />
         ) : (
-          <EmptyState title={t('catalog.empty')} message={t('catalog.emptyHint')} />
+          <EmptyCatalog />
         )
       }
     />

@@ -8,14 +8,13 @@ import { Card, RowGroup } from '@/components/ui/card';
 import { DetailRow } from '@/components/ui/detail-row';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
+import { STORE_ICONS } from '@/constants/icons';
 import { useLocaleFormat } from '@/hooks/use-locale-format';
 import { joinParts } from '@/lib/text';
 import { describePriceUnit, translateUnit } from '@/lib/units';
 import { useCurrentUser } from '@/stores/session-store';
 
 import { NoStockLevels } from './no-stock-levels';
-
-const STORE_ICONS = { warehouse: 'store', crib: 'stock', van: 'truck' } as const;
 
 function StoreStockRow({ level }: { level: StockLevelResponse }) {
   const { t } = useTranslation();

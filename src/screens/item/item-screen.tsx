@@ -5,6 +5,7 @@ import { View } from 'react-native';
 
 import { useItemQuery, useItemStockLevelsQuery } from '@/api/items';
 import { CartButton } from '@/components/cart/cart-button';
+import { EditItemButton } from '@/components/catalog/edit-item-button';
 import { ItemImage } from '@/components/catalog/item-image';
 import { ItemPrice } from '@/components/catalog/item-price';
 import { SplitRow } from '@/components/ui/detail-row';
@@ -52,7 +53,12 @@ export function ItemScreen({ route }: StaticScreenProps<{ itemId: string }>) {
   return (
     <Screen
       title={t('item.title')}
-      actions={<CartButton />}
+      actions={
+        <>
+          <EditItemButton itemId={item.id} />
+          <CartButton />
+        </>
+      }
       footer={isOrderable && <AddToCartBar item={item} />}
     >
       <ScreenScrollView onRefresh={() => Promise.all([itemQuery.refetch(), levelsQuery.refetch()])}>

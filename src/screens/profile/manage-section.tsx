@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { useAdminOverviewQuery } from '@/api/admin';
+import { ExportsRow } from '@/components/documents/exports-row';
 import { RowGroup } from '@/components/ui/card';
 import { MenuRow } from '@/components/ui/menu-row';
 import { GroupTitle } from '@/components/ui/section-title';
@@ -31,7 +32,7 @@ export function ManageSection() {
   return (
     <>
       <GroupTitle title={t('admin.manage')} />
-      <RowGroup>{isAdmin && <AdminRow />}</RowGroup>
+      <RowGroup>{isAdmin ? <AdminRow /> : <ExportsRow />}</RowGroup>
     </>
   );
 }

@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import type { ImportFieldOption, ImportRowResponse } from '@/api/generated';
+import { Card, Divider } from '@/components/ui/card';
+import { DetailRow } from '@/components/ui/detail-row';
+import { InlineMessage } from '@/components/ui/notice';
+import { Text } from '@/components/ui/text';
+import { useLocaleFormat } from '@/hooks/use-locale-format';
+import { describeChange, listDisplayedChanges } from '@/lib/import-changes';
+
+export function PreviewRowCard({ row, fields }: { row: ImportRowResponse; fields: ImportFieldOption[] }) {
+  const { t } = useTranslation();
+  const { locale } = useLocaleFormat();
+  const changes = listDisplayedChanges(row);
+
+  return (
+    <Card className="gap-2">
+      <View className="flex-row items-start gap-3">
+        <View className="flex-1">
+          <Text variant="strong" numberOfLines={2}>
+            {row.name || row.key || t('imports.preview.unnamedRow')}
+          </Text>
+          {row.name && row.key ? <Text variant="caption">{row.key}</Text> : null}
+        </View>
+        <View className="rounded-full bg-fill px-2.5 py-1">
+          <Text variant="label">{t('imports.preview.rowNumber', { rowNumber: row.rowNumber })}</Text>
+        </View>
+      </View>
+      {changes.length > 0 && <Divider />}
+      {changes.map((change) => (
+        <DetailRow
+          key={change.field}
+          label={fields.find(({ field }) => field === change.field)?.label ?? ''}
+          value={describeChange(t, locale, change)}
+        />
+      ))}
+      {row.refusals.map(({ message }) => (
+        <InlineMessage key={message} tone="danger" message={message} />
+      ))}
+    </Card>
+  );
+}
