@@ -9,6 +9,7 @@ import { BrowserDatePicker } from './browser-date-picker';
 import { browserDocuments } from './browser-documents';
 import { browserFilePickers } from './browser-file-pickers';
 import { browserTokenStorage } from './browser-token-storage';
+import { BrowserWebView } from './browser-web-view';
 
 // In a browser, single sign-on runs in a popup, which posts its redirect URL to the opener.
 maybeCompleteAuthSession();
@@ -18,6 +19,7 @@ export const browserServices: Partial<Services> = {
   DatePicker: BrowserDatePicker,
   SheetTextInput: TextInput,
   camera: browserCamera,
+  WebView: BrowserWebView,
   documents: browserDocuments,
   filePickers: browserFilePickers,
   tokenStorage: browserTokenStorage,

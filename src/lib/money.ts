@@ -38,3 +38,15 @@ export function sumTotalsByCurrency(totals: readonly CurrencyTotal[]): CurrencyT
   for (const { currency, total } of totals) sums.set(currency, Big(total).plus(sums.get(currency) ?? 0));
   return Array.from(sums, ([currency, sum]) => ({ currency, total: sum.toFixed(2) }));
 }
+
+export function subtractAmounts(minuend: string, subtrahend: string): string {
+  return Big(minuend).minus(subtrahend).toFixed();
+}
+
+export function negateAmount(amount: string): string {
+  return Big(amount).neg().toFixed();
+}
+
+export function isPositiveAmount(amount: string): boolean {
+  return Big(amount).gt(0);
+}

@@ -10,7 +10,9 @@ import { accountScreens, signedOutScreens } from './routes/account-screens';
 import { adminScreens } from './routes/admin-screens';
 import { catalogAdminScreens, exportScreens } from './routes/catalog-admin-screens';
 import { approvalScreens, orderingScreens } from './routes/ordering-screens';
+import { punchoutScreens } from './routes/punchout-screens';
 import { replenishmentScreens, stockSuggestionScreens } from './routes/replenishment-screens';
+import { supplierAdminScreens } from './routes/supplier-admin-screens';
 import { Tabs } from './tabs';
 
 /** Sheets and toasts render above the screens and inside the navigation context. */
@@ -36,6 +38,7 @@ export const RootStack = createNativeStackNavigator({
         Tabs,
         ...accountScreens,
         ...orderingScreens,
+        ...punchoutScreens,
         ...replenishmentScreens,
       },
     },
@@ -51,6 +54,7 @@ export const RootStack = createNativeStackNavigator({
       if: useIsAdmin,
       screens: {
         ...adminScreens,
+        ...supplierAdminScreens,
         ...catalogAdminScreens,
       },
     },

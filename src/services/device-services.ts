@@ -6,12 +6,14 @@ import { deviceDocuments } from './documents';
 import { deviceFilePickers } from './file-pickers';
 import type { Services } from './services';
 import { secureTokenStorage } from './token-storage';
+import { DeviceWebView } from './web-view';
 
 export const deviceServices: Services = {
   DatePicker: DeviceDatePicker,
   // The library types its ref as the gesture-handler wrapper, which forwards to TextInput.
   SheetTextInput: BottomSheetTextInput as Services['SheetTextInput'],
   camera: deviceCamera,
+  WebView: DeviceWebView,
   documents: deviceDocuments,
   filePickers: deviceFilePickers,
   tokenStorage: secureTokenStorage,

@@ -6,6 +6,7 @@ import type { DatePickerProps } from './date-picker';
 import type { DocumentService } from './documents';
 import type { FilePickers } from './file-pickers';
 import type { TokenStorage } from './token-storage';
+import type { WebViewProps } from './web-view';
 
 /** The device capabilities that an entry point hands to the app. */
 export interface Services {
@@ -13,6 +14,7 @@ export interface Services {
   /** The text input that moves a bottom sheet above the keyboard. */
   SheetTextInput: ComponentType<TextInputProps & { ref?: Ref<TextInput> }>;
   camera: CameraService;
+  WebView: ComponentType<WebViewProps>;
   documents: DocumentService;
   filePickers: FilePickers;
   tokenStorage: TokenStorage;

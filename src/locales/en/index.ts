@@ -14,6 +14,7 @@ import importsErrors from './errors/imports.json';
 import orderingErrors from './errors/ordering.json';
 import storeroomErrors from './errors/storeroom.json';
 import suppliersErrors from './errors/suppliers.json';
+import favorites from './favorites.json';
 import forms from './forms.json';
 import fulfillment from './fulfillment.json';
 import home from './home.json';
@@ -23,10 +24,13 @@ import item from './item.json';
 import labels from './labels.json';
 import orders from './orders.json';
 import profile from './profile.json';
+import punchout from './punchout.json';
+import purchasing from './purchasing.json';
 import replenishment from './replenishment.json';
 import scanner from './scanner.json';
 import stock from './stock.json';
 import suggestions from './suggestions.json';
+import supplierAdmin from './supplierAdmin.json';
 import workOrder from './workOrder.json';
 
 export const en = {
@@ -39,6 +43,7 @@ export const en = {
   corrections,
   dataExport,
   documents,
+  favorites,
   forms,
   fulfillment,
   home,
@@ -48,10 +53,13 @@ export const en = {
   labels,
   orders,
   profile,
+  punchout,
+  purchasing,
   replenishment,
   scanner,
   stock,
   suggestions,
+  supplierAdmin,
   workOrder,
   errors: {
     ...accountsErrors,

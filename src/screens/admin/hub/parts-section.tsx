@@ -20,6 +20,12 @@ export function PartsSection() {
           onPress={() => navigation.navigate('AdminCatalog')}
         />
         <MenuRow
+          icon="supplier"
+          tint="purple"
+          label={t('punchout.suppliers')}
+          onPress={() => navigation.navigate('AdminSuppliers')}
+        />
+        <MenuRow
           icon="upload"
           tint="green"
           label={t('imports.title')}

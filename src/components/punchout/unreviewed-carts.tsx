@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { flattenPages } from '@/api/paged-query';
+import { useUnreviewedPunchoutsQuery } from '@/api/punchout';
+import { RowGroup } from '@/components/ui/card';
+import { MenuRow } from '@/components/ui/menu-row';
+import { useLocaleFormat } from '@/hooks/use-locale-format';
+import { joinParts } from '@/lib/text';
+
+/** The carts that suppliers returned and the user has not reviewed. It renders nothing without one. */
+export function UnreviewedCarts() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatMoney } = useLocaleFormat();
+  const punchouts = flattenPages(useUnreviewedPunchoutsQuery().data);
+  if (punchouts.length === 0) return null;
+
+  return (
+    <RowGroup>
+      {punchouts.map(({ id, supplier, lineCount, supplierTotal }) => (
+        <MenuRow
+          key={id}
+          icon="cart"
+          tint="orange"
+          label={t('punchout.cartToReview')}
+          description={joinParts(
+            supplier.name,
+            t('punchout.lineCount', { count: lineCount }),
+            formatMoney(supplierTotal),
+          )}
+          onPress={() => navigation.navigate('PunchoutReview', { punchoutId: id })}
+        />
+      ))}
+    </RowGroup>
+  );
+}
