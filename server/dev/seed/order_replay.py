@@ -16,6 +16,8 @@ from partrun.organization.models import User
 from partrun.work_orders.schemas import WorkOrderCheck, WorkOrderStatus
 
 REJECT_REASON = "This unit is under warranty. Call the installer first."
+# One delivery in six takes longer than most suppliers' lead times.
+DELIVERY_DAY_COUNTS = [2, 3, 3, 3, 3, 7]
 
 
 @dataclass(frozen=True)
@@ -65,7 +67,7 @@ def _advance_order(context: SeedContext, order: Order, final_status: OrderStatus
 
 def _choose_step_delay(context: SeedContext, order: Order) -> timedelta:
     if order.status == OrderStatus.ORDERED:
-        return timedelta(days=context.random.randint(2, 7))
+        return timedelta(days=context.random.choice(DELIVERY_DAY_COUNTS))
     return timedelta(minutes=context.random.randint(15, 240))
 
 

@@ -25,6 +25,9 @@ MIN_PAST_ORDER_AGE_DAYS = 10
 RECENT_DELIVERY_STORE = "North Plant Crib"
 # age in hours, requester, work order (None for replenishment), status, quantities by SKU
 RECENT_ORDERS = [
+    # The first two are older than their suppliers' lead times, so they are late.
+    (230, "Omar Haddad", "WO-48190", OrderStatus.ORDERED, {"MTR-12-CF": 1}),
+    (215, "Tessa Novak", "WO-48204", OrderStatus.ORDERED, {"CAP-10-440": 6}),
     (200, "Dana Ortiz", "WO-48230", OrderStatus.CANCELLED, {"SEL-34": 1}),
     (170, "Dana Ortiz", "WO-48190", OrderStatus.REJECTED, {"MTR-12-CF": 1, "CAP-10-440": 1}),
     (146, "Dana Ortiz", "WO-48011", OrderStatus.DELIVERED, {"BLT-A42": 2}),

@@ -44,7 +44,7 @@ def _add_replaced_quotes(context: SeedContext, order: Order, supplier: Supplier)
     session = PunchoutSession(
         user_id=order.user_id,
         supplier_id=supplier.id,
-        token_hash=order.id.hex,
+        token_hash=order.id.hex + supplier.id.hex,
         status=PunchoutStatus.CLOSED,
         created_at=order.created_at,
         expires_at=order.created_at,
@@ -85,7 +85,8 @@ def seed_suppliers(context: SeedContext) -> None:
     connect_mock_suppliers(context.db_session, context.settings)
     supplier = context.suppliers[CXML_SHOP.name]
     for order in context.orders:
-        _add_replaced_quotes(context, order, supplier)
+        for shop in (CXML_SHOP, OCI_SHOP):
+            _add_replaced_quotes(context, order, context.suppliers[shop.name])
         if order.status in (OrderStatus.ORDERED, OrderStatus.DELIVERED):
             _add_shipments(order, supplier)
         for purchase_order in order.purchase_orders:

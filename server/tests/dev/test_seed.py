@@ -20,6 +20,9 @@ from partrun.notifications.models import Notification
 from partrun.orders.models import Order, OrderEvent, OrderLine, OrderStatus
 from partrun.organization.models import User
 from partrun.organization.sessions import USER_PROFILE_QUERY
+from partrun.reports.overview import get_overview
+from partrun.reports.overview_schemas import OverviewFilters
+from partrun.reports.overview_scope import list_report_scopes
 from partrun.stock.models import StockLevel, StockMovement
 from partrun.stock.sourcing import attach_sources
 
@@ -137,3 +140,12 @@ def test_suggestions_both_prevent_stockouts_and_release_stock(db_session):
 
     assert any(suggestion.stockout_count < suggestion.current_stockout_count for suggestion in suggestions)
     assert any(suggestion.stock_value_change < 0 for suggestion in suggestions)
+
+
+@pytest.mark.parametrize("figure_name", ["savings", "late_orders", "stock_value", "idle_stock"])
+def test_report_figure_has_rows(db_session, figure_name):
+    scopes = list_report_scopes(db_session, OverviewFilters(), user=get_user(db_session, "Sam Keller"))
+
+    [overview] = get_overview(db_session, scopes).currencies
+
+    assert getattr(overview, figure_name).row_count > 0
