@@ -4,13 +4,21 @@ import { AppRoot } from '@/app-root';
 import { deviceServices } from '@/services/device-services';
 import { registerRootComponent } from 'expo';
 import Constants from 'expo-constants';
-import { Platform } from 'react-native';
+import { DevSettings, Platform } from 'react-native';
 
 import { PORT_OFFSETS } from './ports';
 import { browserServices } from './services/browser-services';
+import { createFakePushService } from './services/fake-push-service';
 
 const isBrowser = Platform.OS === 'web';
-const services = isBrowser ? { ...deviceServices, ...browserServices } : deviceServices;
+const push = createFakePushService(deviceServices.push);
+const services = { ...deviceServices, ...(isBrowser && browserServices), push };
+
+if (isBrowser) {
+  Object.assign(window, { fireTestPush: push.fireTestMessage });
+} else {
+  DevSettings.addMenuItem('Fire a test push', () => push.fireTestMessage());
+}
 
 // The API runs on the machine that serves this bundle.
 const bundlerUrl = new URL(isBrowser ? window.location.origin : `http://${Constants.expoConfig?.hostUri}`);

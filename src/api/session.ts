@@ -42,8 +42,9 @@ export async function endSession(
 ): Promise<void> {
   useSessionStore.setState({ token: null, endingError });
   dismissToast();
-  await tokenStorage.deleteToken();
+  // After an await, this would also remove the queries that the sign-in screen has started.
   queryClient.clear();
+  await tokenStorage.deleteToken();
   clearSyncedCatalog();
   await deleteCaches();
 }

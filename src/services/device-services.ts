@@ -4,6 +4,7 @@ import { deviceCamera } from './camera';
 import { DeviceDatePicker } from './date-picker';
 import { deviceDocuments } from './documents';
 import { deviceFilePickers } from './file-pickers';
+import { socketPushService } from './push-service';
 import type { Services } from './services';
 import { secureTokenStorage } from './token-storage';
 import { DeviceWebView } from './web-view';
@@ -16,5 +17,6 @@ export const deviceServices: Services = {
   WebView: DeviceWebView,
   documents: deviceDocuments,
   filePickers: deviceFilePickers,
+  push: socketPushService,
   tokenStorage: secureTokenStorage,
 };

@@ -5,6 +5,7 @@ import type { CameraService } from './camera';
 import type { DatePickerProps } from './date-picker';
 import type { DocumentService } from './documents';
 import type { FilePickers } from './file-pickers';
+import type { PushService } from './push-service';
 import type { TokenStorage } from './token-storage';
 import type { WebViewProps } from './web-view';
 
@@ -17,5 +18,6 @@ export interface Services {
   WebView: ComponentType<WebViewProps>;
   documents: DocumentService;
   filePickers: FilePickers;
+  push: PushService;
   tokenStorage: TokenStorage;
 }

@@ -35,6 +35,8 @@ jest.mock('@legendapp/list/react-native', () => ({ LegendList: require('./mock-l
 // On Android, each symbol loads its font and then sets state outside act().
 jest.mock('expo-symbols', () => ({ SymbolView: () => null }));
 
+globalThis.WebSocket = require('./mock-web-socket').MockWebSocket;
+
 // Dropdown renders its options only after the measureInWindow callback runs.
 require('react-native').View.prototype.measureInWindow.mockImplementation((callback) =>
   callback(0, 0, 390, 44),

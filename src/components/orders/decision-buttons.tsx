@@ -7,7 +7,6 @@ import { OfflineHint } from '@/components/ui/notice';
 import { ReasonSheet } from '@/components/ui/reason-sheet';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { useIsOnline } from '@/hooks/use-is-online';
-import { hasErrorCode } from '@/lib/api-error';
 import { getFirstName } from '@/lib/text';
 import { presentErrorToast, presentToast } from '@/stores/active-toast';
 
@@ -20,22 +19,18 @@ export function DecisionButtons({ order }: { order: OrderSummary }) {
   const { refOrderNo } = order;
   const isDisabled = !isOnline || approveMutation.isSuccess || rejectMutation.isSuccess;
 
+  // A live event can unmount these buttons before the response arrives, and `mutate` then drops its callbacks.
   function approveOrder(): void {
-    approveMutation.mutate(undefined, {
-      onSuccess: () => presentToast({ message: t('approvals.approved', { refOrderNo }) }),
-      onError: presentErrorToast,
-    });
+    approveMutation
+      .mutateAsync()
+      .then(() => presentToast({ message: t('approvals.approved', { refOrderNo }) }), presentErrorToast);
   }
 
   function rejectOrder(rejection: RejectionRequest): void {
-    rejectMutation.mutate(rejection, {
-      onSuccess: () => {
-        rejectionSheet.close();
-        presentToast({ message: t('approvals.rejected', { refOrderNo }) });
-      },
-      // After a conflict, the refetch unmounts the sheet together with its error message.
-      onError: (error) => hasErrorCode(error, 'order_status_conflict') && presentErrorToast(error),
-    });
+    rejectMutation.mutateAsync(rejection).then(() => {
+      rejectionSheet.close();
+      presentToast({ message: t('approvals.rejected', { refOrderNo }) });
+    }, presentErrorToast);
   }
 
   return (
@@ -66,7 +61,6 @@ export function DecisionButtons({ order }: { order: OrderSummary }) {
         cancelLabel={t('orders.keepOrder')}
         confirmLabel={t('approvals.reject')}
         isPending={rejectMutation.isPending}
-        error={rejectMutation.error}
         onSubmit={rejectOrder}
       />
     </>

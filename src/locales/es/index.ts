@@ -19,6 +19,7 @@ import forms from './forms.json';
 import fulfillment from './fulfillment.json';
 import home from './home.json';
 import imports from './imports.json';
+import inbox from './inbox.json';
 import itemEditor from './item-editor.json';
 import item from './item.json';
 import labels from './labels.json';
@@ -48,6 +49,7 @@ export const es = {
   fulfillment,
   home,
   imports,
+  inbox,
   item,
   itemEditor,
   labels,

@@ -4,6 +4,7 @@ import { ForgotPasswordScreen } from '@/screens/auth/forgot-password-screen';
 import { RequestAccessScreen } from '@/screens/auth/request-access-screen';
 import { SetPasswordScreen } from '@/screens/auth/set-password-screen';
 import { SignInScreen } from '@/screens/auth/sign-in-screen';
+import { InboxScreen } from '@/screens/inbox/inbox-screen';
 
 export const signedOutScreens = {
   SignIn: { screen: SignInScreen, linking: 'sign-in' },
@@ -13,6 +14,7 @@ export const signedOutScreens = {
 };
 
 export const accountScreens = {
+  Inbox: { screen: InboxScreen, linking: 'inbox' },
   ChangePassword: { screen: ChangePasswordScreen, linking: 'change-password' },
   AlreadySignedIn: { screen: AlreadySignedInScreen, linking: 'already-signed-in' },
 };

@@ -6,8 +6,10 @@ import { flattenPages, loadNextPage } from '@/api/paged-query';
 import { LinkButton } from '@/components/ui/link-button';
 import { findOptionLabel } from '@/components/ui/option-row';
 import { SelectField } from '@/components/ui/select-field';
+import { MAX_OPTIONS_WITHOUT_SEARCH } from '@/constants/limits';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { translateError } from '@/lib/api-error';
+import { getEmptyMenuMessage } from '@/lib/option-queries';
 
 interface PublicBusinessUnitFieldProps {
   value: string;
@@ -19,13 +21,10 @@ export function PublicBusinessUnitField({ value, onChange, error }: PublicBusine
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const [selectedName, setSelectedName] = useState<string>();
-  const query = usePublicBusinessUnitsQuery(useDebouncedValue(searchText));
+  const q = useDebouncedValue(searchText);
+  const query = usePublicBusinessUnitsQuery(q);
   const options = flattenPages(query.data).map(({ id, name }) => ({ value: id, label: name }));
-  const emptyMessages = {
-    paused: t('common.offlineMessage'),
-    fetching: t('common.loading'),
-    idle: undefined,
-  };
+  const isSearchable = options.length > MAX_OPTIONS_WITHOUT_SEARCH || searchText !== '' || q !== '';
 
   function selectBusinessUnit(businessUnitId: string): void {
     setSelectedName(findOptionLabel(options, businessUnitId));
@@ -42,9 +41,9 @@ export function PublicBusinessUnitField({ value, onChange, error }: PublicBusine
       value={value}
       valueLabel={selectedName}
       onChange={selectBusinessUnit}
-      search={{ text: searchText, onChangeText: setSearchText }}
+      search={isSearchable ? { text: searchText, onChangeText: setSearchText } : undefined}
       onEndReached={() => loadNextPage(query)}
-      emptyMessage={emptyMessages[query.fetchStatus]}
+      emptyMessage={getEmptyMenuMessage(t, query)}
     />
   );
 }

@@ -5,6 +5,7 @@ import { Logo } from '@/components/artwork/logo';
 import { CartButton } from '@/components/cart/cart-button';
 import { InitialsBadge } from '@/components/ui/initials-badge';
 import { useOpenTab } from '@/hooks/use-open-tab';
+import { InboxButton } from '@/screens/inbox/inbox-button';
 import { useCurrentUser } from '@/stores/session-store';
 
 export function HomeTitleBar() {
@@ -27,6 +28,7 @@ export function HomeTitleBar() {
       </View>
       <Logo size={28} />
       <View className="flex-1 flex-row justify-end gap-2.5">
+        <InboxButton />
         <CartButton />
       </View>
     </View>

@@ -22,19 +22,18 @@ export function OrderActions({ order }: { order: OrderResponse }) {
   const markOrderedMutation = useMarkOrderedMutation(order.id);
   const { canApprove, canCancel, canMarkOrdered, canReceive } = order.permissions;
 
+  // A live event can unmount these actions before the response arrives, and `mutate` then drops its callbacks.
   function cancelOrder(): void {
-    cancelMutation.mutate(undefined, {
-      onSuccess: () => presentToast({ message: t('orders.cancelled') }),
-      onError: presentErrorToast,
-      onSettled: cancelSheet.close,
-    });
+    cancelMutation
+      .mutateAsync()
+      .then(() => presentToast({ message: t('orders.cancelled') }), presentErrorToast)
+      .finally(cancelSheet.close);
   }
 
   function markAsOrdered(): void {
-    markOrderedMutation.mutate(undefined, {
-      onSuccess: () => presentToast({ message: t('orders.markedOrdered') }),
-      onError: presentErrorToast,
-    });
+    markOrderedMutation
+      .mutateAsync()
+      .then(() => presentToast({ message: t('orders.markedOrdered') }), presentErrorToast);
   }
 
   return (

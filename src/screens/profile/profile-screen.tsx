@@ -6,6 +6,7 @@ import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
 import { AccountSection } from './account-section';
 import { IdentityCard } from './identity-card';
 import { ManageSection } from './manage-section';
+import { NotificationsSection } from './notifications-section';
 import { PreferencesSection } from './preferences-section';
 
 export function ProfileScreen() {
@@ -15,6 +16,7 @@ export function ProfileScreen() {
       <ScreenScrollView>
         <IdentityCard />
         <PreferencesSection />
+        <NotificationsSection />
         <ManageSection />
         <AccountSection />
       </ScreenScrollView>
