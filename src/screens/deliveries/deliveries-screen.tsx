@@ -1,11 +1,17 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePendingDeliveriesQuery } from '@/api/fulfillment';
+import type { SourcedItem } from '@/api/generated';
+import { flattenPages } from '@/api/paged-query';
 import { OrderCard } from '@/components/orders/order-card';
+import { ScanButton } from '@/components/scanner/scan-button';
 import { StoreScreen } from '@/components/stores/store-screen';
-import { EmptyState } from '@/components/ui/empty-state';
+import { Chip, ChipRow } from '@/components/ui/chip';
+import { EmptyState, NoResultsState } from '@/components/ui/empty-state';
 import { QueryList } from '@/components/ui/query-list';
+import { Text } from '@/components/ui/text';
 import { useOpenTab } from '@/hooks/use-open-tab';
 
 export function DeliveriesScreen({ route }: StaticScreenProps<{ storeId: string }>) {
@@ -13,27 +19,52 @@ export function DeliveriesScreen({ route }: StaticScreenProps<{ storeId: string 
   const navigation = useNavigation();
   const openTab = useOpenTab();
   const { storeId } = route.params;
-  const query = usePendingDeliveriesQuery(storeId);
+  const [scannedItem, setScannedItem] = useState<SourcedItem | null>(null);
+  const query = usePendingDeliveriesQuery(storeId, scannedItem?.id);
+  const clearFilter = () => setScannedItem(null);
 
   return (
-    <StoreScreen storeId={storeId} title={t('fulfillment.deliveries.title')}>
+    <StoreScreen
+      storeId={storeId}
+      title={t('fulfillment.deliveries.title')}
+      actions={<ScanButton variant="accent" storeId={storeId} onItem={setScannedItem} />}
+      toolbar={
+        scannedItem && (
+          <ChipRow>
+            <Chip isSelected label={scannedItem.name} trailingIcon="close" onPress={clearFilter} />
+          </ChipRow>
+        )
+      }
+    >
       <QueryList
         query={query}
         getKey={(order) => order.id}
         renderItem={(order) => (
           <OrderCard order={order} onPress={() => navigation.navigate('Receive', { orderId: order.id })} />
         )}
+        header={
+          flattenPages(query.data).length > 0 && (
+            <Text variant="caption">{t('fulfillment.deliveries.introduction')}</Text>
+          )
+        }
         emptyState={
-          <EmptyState
-            icon="truck"
-            title={t('fulfillment.deliveries.empty')}
-            message={t('fulfillment.deliveries.emptyHint')}
-            action={{
-              label: t('fulfillment.seeOrders'),
-              variant: 'secondary',
-              onPress: () => openTab('Orders'),
-            }}
-          />
+          scannedItem ? (
+            <NoResultsState
+              message={t('fulfillment.deliveries.noMatch', { name: scannedItem.name })}
+              onClear={clearFilter}
+            />
+          ) : (
+            <EmptyState
+              icon="truck"
+              title={t('fulfillment.deliveries.empty')}
+              message={t('fulfillment.deliveries.emptyHint')}
+              action={{
+                label: t('fulfillment.seeOrders'),
+                variant: 'secondary',
+                onPress: () => openTab('Orders'),
+              }}
+            />
+          )
         }
       />
     </StoreScreen>

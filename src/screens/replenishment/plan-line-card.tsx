@@ -12,7 +12,7 @@ import { calculateTotal } from '@/lib/money';
 import { calculateProjectedQty, type PlanEdit, type PlanLine } from '@/lib/replenishment-plan';
 import { describeBin, describeCommitments } from '@/lib/stock-level-text';
 import { joinParts } from '@/lib/text';
-import { describePacks, describePriceUnit } from '@/lib/units';
+import { describePacks } from '@/lib/units';
 
 import { ProjectedStock } from './projected-stock';
 
@@ -39,6 +39,7 @@ export const PlanLineCard = memo(function PlanLineCard({ canOrder, onEdit, ...li
   const { isSkipped, transferQty, packQty } = line;
   const { stock, transfer } = line.suggestion;
   const { item } = stock;
+  const packPrice = formatMoney(item.packPrice, item.currency);
   const purchaseTotal = calculateTotal([{ qty: packQty, poUnitPrice: item.packPrice }]);
 
   return (
@@ -56,8 +57,11 @@ export const PlanLineCard = memo(function PlanLineCard({ canOrder, onEdit, ...li
       {!isSkipped && <ProjectedStock stock={stock} projectedQty={calculateProjectedQty(line)} />}
       {!isSkipped && transfer && (
         <SourceRow
-          title={t('replenishment.transferFrom', { storeName: transfer.fromStore.name })}
-          caption={t('replenishment.surplus', { qty: transfer.surplusQty })}
+          title={t('replenishment.transfer', { qty: transferQty })}
+          caption={t('replenishment.surplus', {
+            storeName: transfer.fromStore.name,
+            qty: transfer.surplusQty,
+          })}
         >
           <QuantityStepper
             name={t('replenishment.transferName', { name: item.name })}
@@ -72,9 +76,8 @@ export const PlanLineCard = memo(function PlanLineCard({ canOrder, onEdit, ...li
         <SourceRow
           title={t('replenishment.purchase', {
             qty: describePacks(t, { qty: packQty, packSize: item.packSize }) ?? packQty,
-            amount: formatMoney(purchaseTotal, item.currency),
           })}
-          caption={`${formatMoney(item.packPrice, item.currency)} / ${describePriceUnit(t, item)}`}
+          caption={`${packQty} × ${packPrice} = ${formatMoney(purchaseTotal, item.currency)}`}
         >
           <QuantityStepper
             name={t('replenishment.purchaseName', { name: item.name })}

@@ -20,10 +20,8 @@ export function OrderLineRow({ line, currency }: { line: WorkOrderLine; currency
   const { formatMoney, formatDate } = useLocaleFormat();
   const qty = line.qty - line.qtyClosed;
   const cost = calculateTotal([{ qty, poUnitPrice: line.poUnitPrice }]);
-  const progress = joinParts(
-    t('orders.receivedOf', { delivered: line.qtyDelivered, qty }),
-    line.qtyOutstanding > 0 && line.expectedDate && t('orders.due', { date: formatDate(line.expectedDate) }),
-  );
+  const dueDate =
+    line.qtyOutstanding > 0 && line.expectedDate && t('orders.due', { date: formatDate(line.expectedDate) });
 
   return (
     <Pressable
@@ -34,13 +32,11 @@ export function OrderLineRow({ line, currency }: { line: WorkOrderLine; currency
       <ItemHeading
         name={line.description}
         thumbnailUrl={line.thumbnailUrl}
-        caption={line.refOrderNo}
+        caption={joinParts(t('orders.receivedOf', { delivered: line.qtyDelivered, qty }), dueDate)}
         trailing={<Text variant="strong">{formatMoney(cost, currency)}</Text>}
       />
       <SplitRow>
-        <Text variant="label" tone={line.isLate ? 'danger' : 'muted'}>
-          {progress}
-        </Text>
+        <Text variant="label">{line.refOrderNo}</Text>
         <StatusBadge status={line.status} />
       </SplitRow>
       {line.qtyShort > 0 && (

@@ -1,0 +1,121 @@
+import { expect, type Page, test } from '@playwright/test';
+
+import { APPROVER, createApiClient, signIn, TECHNICIAN } from './support/accounts';
+import { OPEN_WORK_ORDER_NO } from './support/ordering';
+import {
+  countStock,
+  createInventoryOrder,
+  createStockedItem,
+  getStock,
+  postJson,
+  stockItemAtNewStore,
+} from './support/replenishment';
+
+async function openPath(page: Page, account: string, path: string) {
+  await signIn(page, account);
+  await page.goto(path);
+}
+
+async function pressButton(page: Page, name: string | RegExp) {
+  await page.getByRole('button', { name, exact: true }).last().click();
+}
+
+test('a part that runs low is restocked, approved, received and back at max', async ({ page, browser }) => {
+  const stockedItem = await createStockedItem(12);
+  const { item, store } = stockedItem;
+  await postJson(await createApiClient(TECHNICIAN), '/stock/issues', {
+    storeId: store.id,
+    itemId: item.id,
+    qty: 8,
+    workOrderNo: OPEN_WORK_ORDER_NO,
+  });
+
+  await openPath(page, TECHNICIAN, '/stock');
+  await pressButton(page, /^Choose a store/);
+  await page.getByRole('radio', { name: store.name }).click();
+  await expect(page.getByText('$1,200.00 refills it to max')).toBeVisible();
+  await pressButton(page, 'Review');
+  await expect(page.getByText('Buy 2 packs of 4')).toBeVisible();
+  const submission = page.waitForResponse(
+    (response) => response.url().endsWith('/replenishment') && response.status() === 201,
+  );
+  await pressButton(page, 'Submit order');
+  const { order } = await (await submission).json();
+  await expect(page.getByText('The order for 1 part is waiting for approval.')).toBeVisible();
+
+  const approverPage = await browser.newPage();
+  await openPath(approverPage, APPROVER, `/orders/${order.id}`);
+  await pressButton(approverPage, 'Approve');
+  await expect(approverPage.getByRole('button', { name: 'Receive delivery' })).toBeVisible();
+  await approverPage.close();
+
+  await pressButton(page, 'Done');
+  await pressButton(page, /^Receive/);
+  await page.getByRole('button', { name: order.refOrderNo }).click();
+  await pressButton(page, 'Receive everything');
+  await expect(page.getByText('No deliveries expected')).toBeVisible();
+
+  expect(await getStock(stockedItem)).toMatchObject({ onHand: 12, max: 12, onOrderQty: 0 });
+});
+
+test("one review transfers another store's surplus and orders the rest", async ({ page }) => {
+  const stockedItem = await createStockedItem(2);
+  await stockItemAtNewStore(stockedItem.item, { openingQty: 18, max: 12 });
+  await openPath(page, APPROVER, '/replenishment');
+
+  await page.getByRole('button', { name: stockedItem.store.name }).click();
+  await pressButton(page, 'Transfer and submit order');
+
+  await expect(page.getByText('1 part was transferred from surplus.')).toBeVisible();
+  expect(await getStock(stockedItem)).toMatchObject({ onHand: 8, onOrderQty: 4 });
+});
+
+test('a receipt is reversed from its toast', async ({ page }) => {
+  const stockedItem = await createStockedItem(12);
+  const order = await createInventoryOrder(stockedItem);
+  await openPath(page, TECHNICIAN, `/orders/${order.id}`);
+  await pressButton(page, 'Receive delivery');
+  await pressButton(page, 'Receive everything');
+
+  await page.getByRole('status').getByRole('button', { name: 'Undo' }).click();
+
+  await expect(page.getByText('Receipt of 5 undone by Dana Ortiz')).toBeVisible();
+  expect(await getStock(stockedItem)).toMatchObject({ onHand: 12, reserved: 5 });
+});
+
+test('a partly picked line stays on the pick list with its remainder', async ({ page }) => {
+  const stockedItem = await createStockedItem(12);
+  await createInventoryOrder(stockedItem);
+  await openPath(page, APPROVER, `/stores/${stockedItem.store.id}/pick-list`);
+
+  await page.getByLabel(`Quantity of ${stockedItem.item.name}`).fill('3');
+  await pressButton(page, 'Picked');
+
+  await expect(page.getByLabel(`Quantity of ${stockedItem.item.name}`)).toHaveValue('2');
+  expect(await getStock(stockedItem)).toMatchObject({ onHand: 9, reserved: 2 });
+});
+
+test('a shortfall moves to the cart from another source, on the same work order', async ({ page }) => {
+  const stockedItem = await createStockedItem(12);
+  const otherSource = await stockItemAtNewStore(stockedItem.item, { openingQty: 12 });
+  const order = await createInventoryOrder(stockedItem);
+  await countStock(stockedItem, 3);
+  await openPath(page, TECHNICIAN, `/orders/${order.id}`);
+
+  await pressButton(page, 'Get 2 from another source');
+
+  await expect(page.getByLabel(`Quantity of ${stockedItem.item.name}`)).toHaveValue('2');
+  await expect(page.getByText(otherSource.store.name)).toBeVisible();
+  await expect(page.getByLabel('Work order', { exact: true })).toHaveValue(OPEN_WORK_ORDER_NO);
+});
+
+test('bin labels download as a PDF', async ({ page }) => {
+  await openPath(page, TECHNICIAN, '/stock');
+  await pressButton(page, 'Bin labels');
+  await page.getByLabel('To bin').fill('A-01');
+
+  const download = page.waitForEvent('download');
+  await pressButton(page, 'Share PDF');
+
+  expect((await download).suggestedFilename()).toMatch(/^North.Plant.Crib\.pdf$/);
+});
