@@ -2,6 +2,7 @@ import { useMutation, type UseMutationResult, useQuery } from '@tanstack/react-q
 
 import { presentErrorToast } from '@/stores/active-toast';
 import { usePreferencesStore } from '@/stores/preferences-store';
+import { recordServerTime } from '@/stores/server-clock';
 import { useSessionStore } from '@/stores/session-store';
 
 import { readBody } from './client';
@@ -20,7 +21,8 @@ export function useProfileRefresh(): void {
   useQuery({
     queryKey: ['profile'],
     queryFn: async ({ signal }) => {
-      const user = await readBody(getProfile({ signal }));
+      const { data: user, headers } = await getProfile({ signal });
+      recordServerTime(headers.date);
       storeProfile(user);
       return user;
     },

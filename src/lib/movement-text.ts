@@ -27,3 +27,9 @@ export function describeMovementFlag(
   const isFlagged = workOrderStatus === 'closed' || workOrderStatus === 'pending';
   return isFlagged ? t(`stock.flags.${workOrderStatus}`) : undefined;
 }
+
+/** The tone of a count's difference from the record. */
+export function getDifferenceTone(qtyDelta: number): 'success' | 'warning' | 'danger' {
+  if (qtyDelta === 0) return 'success';
+  return qtyDelta > 0 ? 'warning' : 'danger';
+}

@@ -13,6 +13,7 @@ import { approvalScreens, orderingScreens } from './routes/ordering-screens';
 import { punchoutScreens } from './routes/punchout-screens';
 import { replenishmentScreens, stockSuggestionScreens } from './routes/replenishment-screens';
 import { supplierAdminScreens } from './routes/supplier-admin-screens';
+import { stockScreens } from './routes/stock-screens';
 import { Tabs } from './tabs';
 
 /** Sheets and toasts render above the screens and inside the navigation context. */
@@ -38,6 +39,7 @@ export const RootStack = createNativeStackNavigator({
         Tabs,
         ...accountScreens,
         ...orderingScreens,
+        ...stockScreens,
         ...punchoutScreens,
         ...replenishmentScreens,
       },

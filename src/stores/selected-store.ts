@@ -1,7 +1,7 @@
 import type { StoreResponse } from '@/api/generated';
 
 import { createPerUserStore } from './per-user-stores';
-import { useCurrentUser } from './session-store';
+import { useCurrentUser, useIsApprover } from './session-store';
 
 const useSelectionStore = createPerUserStore<{ store: StoreResponse | null }>('selected-store', () => ({
   store: null,
@@ -16,4 +16,9 @@ export function useSelectedStore(): StoreResponse | null {
 /** A `store` of null selects the home store. */
 export function selectStore(store: StoreResponse | null): void {
   useSelectionStore.setState({ store });
+}
+
+/** Whether the user may use, transfer from and count `store`. It needs no request, so it also holds offline. */
+export function useCanOperateStore(store: StoreResponse): boolean {
+  return useIsApprover() || store.selfService;
 }

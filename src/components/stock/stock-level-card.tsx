@@ -7,8 +7,21 @@ import { Card } from '@/components/ui/card';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { useLocaleFormat } from '@/hooks/use-locale-format';
-import { describeBin, describeCommitments, describeDaysLeft, getStockTone } from '@/lib/stock-level-text';
+import { describeBin, describeCommitments, describeTimeLeft, getStockTone } from '@/lib/stock-level-text';
 import { joinParts } from '@/lib/text';
+
+/** On hand as a share of max. */
+export function StockLevelBar({ stock, className }: { stock: StoreStockResponse; className?: string }) {
+  const tone = getStockTone(stock);
+  return (
+    <ProgressBar
+      value={stock.onHand}
+      max={stock.max || stock.onHand}
+      color={tone === 'content' ? 'accent-strong' : tone}
+      className={className}
+    />
+  );
+}
 
 export function StockLevelCard({ stock, onPress }: { stock: StoreStockResponse; onPress: () => void }) {
   const { t } = useTranslation();
@@ -16,7 +29,7 @@ export function StockLevelCard({ stock, onPress }: { stock: StoreStockResponse; 
   const tone = getStockTone(stock);
   const bin = describeBin(t, stock.bin);
   const commitments = describeCommitments(t, stock);
-  const timeLeft = stock.availableQty > 0 && stock.daysLeft !== null && describeDaysLeft(t, stock.daysLeft);
+  const timeLeft = describeTimeLeft(t, stock);
   const [firstDetail, secondDetail] = [timeLeft, commitments].filter(Boolean);
   const onHand = t('stock.onHandQty', { qty: stock.onHand });
 
@@ -36,12 +49,7 @@ export function StockLevelCard({ stock, onPress }: { stock: StoreStockResponse; 
             {formatNumber(stock.onHand)}
           </Text>
         </View>
-        <ProgressBar
-          value={stock.onHand}
-          max={stock.max || stock.onHand}
-          color={tone === 'content' ? 'accent-strong' : tone}
-          className="my-1.5"
-        />
+        <StockLevelBar stock={stock} className="my-1.5" />
         <View className="flex-row flex-wrap justify-between gap-x-3">
           <Text variant="caption">{bin}</Text>
           {firstDetail ? <Text variant="caption">{firstDetail}</Text> : null}

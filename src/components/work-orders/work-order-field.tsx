@@ -3,7 +3,7 @@ import type { Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type TextInput, View } from 'react-native';
 
-import type { WorkOrderCheck } from '@/api/generated';
+import type { RecentWorkOrder, WorkOrderCheck } from '@/api/generated';
 import { useRecentWorkOrdersQuery, useWorkOrderCheckQuery } from '@/api/work-orders';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { InlineMessage } from '@/components/ui/notice';
@@ -32,21 +32,40 @@ function CheckResult({ query }: { query: UseQueryResult<WorkOrderCheck> }) {
   );
 }
 
+function useWorkOrderSuggestions(firstWorkOrderNo: string | null | undefined): RecentWorkOrder[] {
+  const { data: workOrders = [] } = useRecentWorkOrdersQuery();
+  if (!firstWorkOrderNo) return workOrders;
+  const match = workOrders.find(({ workOrderNo }) => workOrderNo === firstWorkOrderNo);
+  return [
+    match ?? { workOrderNo: firstWorkOrderNo, description: null },
+    ...workOrders.filter((workOrder) => workOrder !== match),
+  ];
+}
+
 interface WorkOrderFieldProps {
   value: string;
   onChangeText: (workOrderNo: string) => void;
   /** The store whose site qualifies the number. */
   storeId: string | undefined;
+  /** Offered before the recent work orders. */
+  suggestedWorkOrderNo?: string | null;
   error?: string;
   ref?: Ref<TextInput>;
 }
 
 /** Checks the number as it is typed, and offers the user's recent work orders while it is empty. */
-export function WorkOrderField({ value, onChangeText, storeId, error, ref }: WorkOrderFieldProps) {
+export function WorkOrderField({
+  value,
+  onChangeText,
+  storeId,
+  suggestedWorkOrderNo,
+  error,
+  ref,
+}: WorkOrderFieldProps) {
   const { t } = useTranslation();
   const workOrderNo = useDebouncedValue(value, CHECK_DELAY_MS);
   const checkQuery = useWorkOrderCheckQuery({ workOrderNo, deliveryStoreId: storeId });
-  const { data: recentWorkOrders = [] } = useRecentWorkOrdersQuery();
+  const recentWorkOrders = useWorkOrderSuggestions(suggestedWorkOrderNo);
 
   return (
     <View className="gap-2">

@@ -4,6 +4,7 @@ import { Pressable, View } from 'react-native';
 
 import { useDashboardQuery } from '@/api/dashboard';
 import { SearchScanButton } from '@/components/scanner/scan-button';
+import { OutboxBanner } from '@/components/stock/outbox-banner';
 import { FIELD_BOX_CLASSES } from '@/components/ui/field';
 import { Icon } from '@/components/ui/icon';
 import { QueryPlaceholder, StaleDataBanner } from '@/components/ui/query-states';
@@ -59,6 +60,7 @@ export function HomeScreen() {
         <StaleDataBanner query={dashboardQuery} />
         {isAdmin && <SetupCard />}
         <SearchShortcut />
+        <OutboxBanner />
         <HomeStoreCard lowStockCount={dashboard?.lowStockCount} />
         {dashboard ? (
           <>

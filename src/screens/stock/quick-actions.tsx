@@ -2,24 +2,49 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { StoreOverview } from '@/api/generated';
+import type { StoreResponse } from '@/api/generated';
+import { InlineMessage } from '@/components/ui/notice';
+import { useCanOperateStore } from '@/stores/selected-store';
 
 import { QuickAction } from './quick-action';
+import { ScanAction } from './scan-action';
 
-export function QuickActions({ overview }: { overview: StoreOverview }) {
+export function QuickActions({
+  store,
+  deliveryCount,
+}: {
+  store: StoreResponse;
+  deliveryCount: number | undefined;
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const storeId = overview.store.id;
+  const canOperate = useCanOperateStore(store);
+  const storeId = store.id;
 
   return (
-    <View className="flex-row gap-2">
-      <QuickAction
-        icon="package"
-        tint="green"
-        label={t('fulfillment.receive')}
-        badgeCount={overview.pendingDeliveryCount}
-        onPress={() => navigation.navigate('Deliveries', { storeId })}
-      />
-    </View>
+    <>
+      <View className="flex-row gap-2">
+        <ScanAction action={canOperate ? 'issue' : 'return'} storeId={storeId} />
+        <QuickAction
+          icon="package"
+          tint="green"
+          label={t('fulfillment.receive')}
+          badgeCount={deliveryCount}
+          onPress={() => navigation.navigate('Deliveries', { storeId })}
+        />
+        {canOperate && (
+          <>
+            <ScanAction action="transfer" storeId={storeId} />
+            <QuickAction
+              icon="count"
+              tint="orange"
+              label={t('stock.actions.count')}
+              onPress={() => navigation.navigate('StockCounts')}
+            />
+          </>
+        )}
+      </View>
+      {!canOperate && <InlineMessage tone="muted" message={t('stock.notSelfService')} />}
+    </>
   );
 }

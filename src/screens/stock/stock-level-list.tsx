@@ -30,7 +30,10 @@ export function StockLevelList({ storeId, view, header }: StockLevelListProps) {
       query={query}
       getKey={(stock) => stock.itemId}
       renderItem={(stock) => (
-        <StockLevelCard stock={stock} onPress={() => navigation.navigate('Item', { itemId: stock.itemId })} />
+        <StockLevelCard
+          stock={stock}
+          onPress={() => navigation.navigate('StockItem', { itemId: stock.itemId })}
+        />
       )}
       header={
         <>

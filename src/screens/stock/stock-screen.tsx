@@ -1,33 +1,18 @@
 import { CommonActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/button';
-import { EmptyState } from '@/components/ui/empty-state';
+import { ScanButton } from '@/components/scanner/scan-button';
 import { Screen } from '@/components/ui/screen';
-import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { useSelectedStore } from '@/stores/selected-store';
 
 import { MovementList } from './movement-list';
+import { NoStoreScreen } from './no-store-screen';
 import { StockLevelList } from './stock-level-list';
-import { StoreChooser, StoreMenu } from './store-chooser';
+import { StoreChooser } from './store-chooser';
 import { StoreSummary } from './store-summary';
 
 const VIEWS = ['low', 'all', 'history'] as const;
-
-function NoStoreScreen() {
-  const { t } = useTranslation();
-  return (
-    <Screen title={t('common.tabs.stock')}>
-      <ScreenScrollView>
-        <EmptyState title={t('stock.empty.store')} message={t('stock.empty.storeHint')} />
-        <StoreMenu
-          renderTrigger={(openMenu) => <Button label={t('stock.chooseStore')} onPress={openMenu} />}
-        />
-      </ScreenScrollView>
-    </Screen>
-  );
-}
 
 export function StockScreen({ route }: StaticScreenProps<{ view?: (typeof VIEWS)[number] } | undefined>) {
   const { t } = useTranslation();
@@ -38,7 +23,7 @@ export function StockScreen({ route }: StaticScreenProps<{ view?: (typeof VIEWS)
 
   const header = (
     <>
-      <StoreSummary storeId={store.id} />
+      <StoreSummary store={store} />
       <SegmentedControl
         options={VIEWS.map((value) => ({ value, label: t(`stock.views.${value}`) }))}
         value={view}
@@ -48,7 +33,17 @@ export function StockScreen({ route }: StaticScreenProps<{ view?: (typeof VIEWS)
   );
 
   return (
-    <Screen title={t('common.tabs.stock')} subtitle={<StoreChooser storeName={store.name} />}>
+    <Screen
+      title={t('common.tabs.stock')}
+      subtitle={<StoreChooser storeName={store.name} />}
+      actions={
+        <ScanButton
+          variant="accent"
+          storeId={store.id}
+          onItem={(item) => navigation.navigate('StockItem', { itemId: item.id })}
+        />
+      }
+    >
       {view === 'history' ? (
         <MovementList key={store.id} storeId={store.id} header={header} />
       ) : (

@@ -1,26 +1,20 @@
+import type { StoreResponse } from '@/api/generated';
 import { useStoreOverviewQuery } from '@/api/stock';
-import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
+import { OutboxBanner } from '@/components/stock/outbox-banner';
 
 import { QuickActions } from './quick-actions';
 import { ReplenishmentCard } from './replenishment-card';
 import { StoreShortcuts } from './store-shortcuts';
 
-/** The actions and notices above a store's lists. */
-export function StoreSummary({ storeId }: { storeId: string }) {
-  const { data: overview, isFetching } = useStoreOverviewQuery(storeId);
-
-  if (!overview) {
-    return isFetching ? (
-      <Skeleton>
-        <SkeletonBlock className="h-[92px] rounded-card" />
-      </Skeleton>
-    ) : null;
-  }
+/** The actions and notices above a store's lists. The quick actions need no response, so they work offline. */
+export function StoreSummary({ store }: { store: StoreResponse }) {
+  const { data: overview } = useStoreOverviewQuery(store.id);
   return (
     <>
-      <QuickActions overview={overview} />
-      <ReplenishmentCard overview={overview} />
-      <StoreShortcuts overview={overview} />
+      <QuickActions store={store} deliveryCount={overview?.pendingDeliveryCount} />
+      <OutboxBanner />
+      {overview && <ReplenishmentCard overview={overview} />}
+      {overview && <StoreShortcuts overview={overview} />}
     </>
   );
 }
