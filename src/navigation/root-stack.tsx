@@ -12,8 +12,9 @@ import { catalogAdminScreens, exportScreens } from './routes/catalog-admin-scree
 import { approvalScreens, orderingScreens } from './routes/ordering-screens';
 import { punchoutScreens } from './routes/punchout-screens';
 import { replenishmentScreens, stockSuggestionScreens } from './routes/replenishment-screens';
-import { supplierAdminScreens } from './routes/supplier-admin-screens';
+import { reportScreens } from './routes/report-screens';
 import { stockScreens } from './routes/stock-screens';
+import { supplierAdminScreens } from './routes/supplier-admin-screens';
 import { Tabs } from './tabs';
 
 /** Sheets and toasts render above the screens and inside the navigation context. */
@@ -48,6 +49,7 @@ export const RootStack = createNativeStackNavigator({
       if: useIsApprover,
       screens: {
         ...approvalScreens,
+        ...reportScreens,
         ...exportScreens,
         ...stockSuggestionScreens,
       },

@@ -28,6 +28,7 @@ import profile from './profile.json';
 import punchout from './punchout.json';
 import purchasing from './purchasing.json';
 import replenishment from './replenishment.json';
+import reports from './reports.json';
 import scanner from './scanner.json';
 import stock from './stock.json';
 import suggestions from './suggestions.json';
@@ -58,6 +59,7 @@ export const frCA = {
   punchout,
   purchasing,
   replenishment,
+  reports,
   scanner,
   stock,
   suggestions,

@@ -25,6 +25,7 @@ function AdminRow() {
 
 export function ManageSection() {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const isApprover = useIsApprover();
   const isAdmin = useIsAdmin();
   if (!isApprover) return null;
@@ -32,7 +33,15 @@ export function ManageSection() {
   return (
     <>
       <GroupTitle title={t('admin.manage')} />
-      <RowGroup>{isAdmin ? <AdminRow /> : <ExportsRow />}</RowGroup>
+      <RowGroup>
+        <MenuRow
+          icon="chart"
+          tint="cyan"
+          label={t('reports.title')}
+          onPress={() => navigation.navigate('Reports')}
+        />
+        {isAdmin ? <AdminRow /> : <ExportsRow />}
+      </RowGroup>
     </>
   );
 }

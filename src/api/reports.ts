@@ -1,0 +1,113 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+
+import type { BreakdownDimension, FigureSelection, ReportScope } from '@/lib/report-figures';
+
+import { readBody } from './client';
+import type { DocumentRequest } from './documents';
+import {
+  type EmployeeReportPage,
+  type EmployeeRow,
+  exportConsolidatedReport,
+  exportFigureCsv,
+  exportFigurePdf,
+  exportOverviewCsv,
+  exportOverviewPdf,
+  exportSiteReport,
+  type ExportSiteReportData,
+  type FigureRow,
+  getReportOverview,
+  type GetReportOverviewData,
+  listConsolidatedReportRows,
+  listFigureRows,
+  listOverviewSites,
+  listSiteReportRows,
+  listSpendGroups,
+  type OverviewResponse,
+  type SiteSummary,
+  type SpendGroup,
+} from './generated';
+import { type PagedQuery, usePagedQuery } from './paged-query';
+
+const EMPLOYEE_REPORTS = {
+  site: { listRows: listSiteReportRows, exportPdf: exportSiteReport },
+  consolidated: { listRows: listConsolidatedReportRows, exportPdf: exportConsolidatedReport },
+};
+
+export type EmployeeReportKind = keyof typeof EMPLOYEE_REPORTS;
+type EmployeeReportFilters = ExportSiteReportData['query'];
+type OverviewFilters = GetReportOverviewData['query'];
+type FigureExportRequests = Record<'pdf' | 'csv', DocumentRequest>;
+
+function createScopeParameters({ siteId, dateFrom, dateTo, currency }: ReportScope) {
+  return { siteId, dateFrom, dateTo, currency };
+}
+
+function createFigureParameters({ figure, category, supplier, workOrder, ...scope }: FigureSelection) {
+  return { path: { figure }, query: { ...createScopeParameters(scope), category, supplier, workOrder } };
+}
+
+export function useReportSitesQuery(): PagedQuery<SiteSummary> {
+  return usePagedQuery({
+    queryKey: ['reports', 'sites'],
+    fetchPage: (cursor, signal) => listOverviewSites({ query: { cursor }, signal }),
+  });
+}
+
+export function useOverviewQuery(filters: OverviewFilters): UseQueryResult<OverviewResponse> {
+  return useQuery({
+    queryKey: ['reports', 'overview', filters],
+    queryFn: ({ signal }) => readBody(getReportOverview({ query: filters, signal })),
+  });
+}
+
+export function createOverviewExportRequests(query: OverviewFilters): FigureExportRequests {
+  return {
+    pdf: (options) => exportOverviewPdf({ ...options, query }),
+    csv: (options) => exportOverviewCsv({ ...options, query }),
+  };
+}
+
+export function useSpendGroupsQuery(
+  dimension: BreakdownDimension,
+  scope: ReportScope,
+): PagedQuery<SpendGroup> {
+  const filters = createScopeParameters(scope);
+  return usePagedQuery({
+    queryKey: ['reports', 'spend', dimension, filters],
+    fetchPage: (cursor, signal) =>
+      listSpendGroups({ path: { dimension }, query: { ...filters, cursor }, signal }),
+  });
+}
+
+export function useFigureRowsQuery(selection: FigureSelection): PagedQuery<FigureRow> {
+  const { path, query } = createFigureParameters(selection);
+  return usePagedQuery({
+    queryKey: ['reports', 'figure', path.figure, query],
+    fetchPage: (cursor, signal) => listFigureRows({ path, query: { ...query, cursor }, signal }),
+  });
+}
+
+export function createFigureExportRequests(selection: FigureSelection): FigureExportRequests {
+  const parameters = createFigureParameters(selection);
+  return {
+    pdf: (options) => exportFigurePdf({ ...options, ...parameters }),
+    csv: (options) => exportFigureCsv({ ...options, ...parameters }),
+  };
+}
+
+export function useEmployeeReportQuery(
+  kind: EmployeeReportKind,
+  filters: EmployeeReportFilters,
+): PagedQuery<EmployeeRow, EmployeeReportPage> {
+  return usePagedQuery({
+    queryKey: ['reports', 'employees', kind, filters],
+    fetchPage: (cursor, signal) => EMPLOYEE_REPORTS[kind].listRows({ query: { ...filters, cursor }, signal }),
+  });
+}
+
+export function createEmployeeReportRequest(
+  kind: EmployeeReportKind,
+  query: EmployeeReportFilters,
+): DocumentRequest {
+  return (options) => EMPLOYEE_REPORTS[kind].exportPdf({ ...options, query });
+}
