@@ -3,6 +3,7 @@ import { useLiveUpdates } from '@/api/live-updates';
 import { useProfileRefresh } from '@/api/profile';
 import { usePushRegistration } from '@/api/push-registration';
 import { useQueryPersistence } from '@/api/query-persistence';
+import { useStockOutboxDelivery } from '@/api/stock-outbox';
 import { usePushToasts } from '@/hooks/use-push-toasts';
 
 /** Runs the background work of a signed-in session. It is mounted from sign-in to sign-out. */
@@ -10,6 +11,7 @@ export function SessionEffects(): null {
   useProfileRefresh();
   useQueryPersistence();
   useCatalogSync();
+  useStockOutboxDelivery();
   useLiveUpdates();
   usePushRegistration();
   usePushToasts();
