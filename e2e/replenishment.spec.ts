@@ -7,7 +7,7 @@ import {
   createInventoryOrder,
   createStockedItem,
   getStock,
-  postJson,
+  issueStock,
   stockItemAtNewStore,
 } from './support/replenishment';
 
@@ -20,19 +20,17 @@ async function pressButton(page: Page, name: string | RegExp) {
   await page.getByRole('button', { name, exact: true }).last().click();
 }
 
+async function selectStore(page: Page, name: string) {
+  await pressButton(page, /^Choose a store/);
+  await page.getByRole('radio', { name }).click();
+}
+
 test('a part that runs low is restocked, approved, received and back at max', async ({ page, browser }) => {
   const stockedItem = await createStockedItem(12);
-  const { item, store } = stockedItem;
-  await postJson(await createApiClient(TECHNICIAN), '/stock/issues', {
-    storeId: store.id,
-    itemId: item.id,
-    qty: 8,
-    workOrderNo: OPEN_WORK_ORDER_NO,
-  });
+  await issueStock(stockedItem, 8);
 
   await openPath(page, TECHNICIAN, '/stock');
-  await pressButton(page, /^Choose a store/);
-  await page.getByRole('radio', { name: store.name }).click();
+  await selectStore(page, stockedItem.store.name);
   await expect(page.getByText('$1,200.00 refills it to max')).toBeVisible();
   await pressButton(page, 'Review');
   await expect(page.getByText('Buy 2 packs of 4')).toBeVisible();
@@ -107,6 +105,18 @@ test('a shortfall moves to the cart from another source, on the same work order'
   await expect(page.getByLabel(`Quantity of ${stockedItem.item.name}`)).toHaveValue('2');
   await expect(page.getByText(otherSource.store.name)).toBeVisible();
   await expect(page.getByLabel('Work order', { exact: true })).toHaveValue(OPEN_WORK_ORDER_NO);
+});
+
+test('a work order opens from the stock history and shows its cost', async ({ page }) => {
+  const { item, store } = await createStockedItem(12);
+  await issueStock({ item, store }, 2);
+  await openPath(page, TECHNICIAN, '/stock?view=history');
+  await selectStore(page, store.name);
+  await expect(page.getByText(item.name).first()).toBeVisible();
+
+  await pressButton(page, OPEN_WORK_ORDER_NO);
+
+  await expect(page.getByRole('button', { name: `${item.name} 2 used $300.00` })).toBeVisible();
 });
 
 test('bin labels download as a PDF', async ({ page }) => {

@@ -92,6 +92,12 @@ defineScenes('replenishment', [
     prepare: (page, t) => page.getByRole('button', { name: t('suggestions.selectAll') }).click(),
   },
   { name: 'work-order', account: APPROVER, path: arrangeWorkOrder, states: ['loading', 'error'] },
+  {
+    name: 'work-order-return',
+    account: APPROVER,
+    path: arrangeWorkOrder,
+    prepare: (page, t) => page.getByRole('button', { name: t('workOrder.return.open') }).click(),
+  },
   { name: 'work-order-without-parts', account: TECHNICIAN, path: '/work-orders/WO-00001' },
   { name: 'shortfall', account: TECHNICIAN, path: arrangeShortfall },
   {

@@ -56,6 +56,15 @@ export async function getStock({ item, store }: StockedItem) {
   return getJson(await createApiClient(APPROVER), `/stores/${store.id}/stock/${item.id}`);
 }
 
+export async function issueStock({ item, store }: StockedItem, qty: number) {
+  await postJson(await createApiClient(TECHNICIAN), '/stock/issues', {
+    storeId: store.id,
+    itemId: item.id,
+    qty,
+    workOrderNo: OPEN_WORK_ORDER_NO,
+  });
+}
+
 export async function countStock({ item, store }: StockedItem, countedQty: number) {
   await postJson(await createApiClient(APPROVER), '/stock/spot-counts', {
     storeId: store.id,

@@ -7,7 +7,6 @@ import type { AdminItemResponse, StockLevelResponse, StockSettingsRequest } from
 import { MAX_LEAD_TIME_DAYS } from './item-form';
 import { allowBlank, createIntegerSchema, createPriceSchema } from './number-input';
 
-export const MAX_BIN_LENGTH = 100;
 const MAX_STOCK_QTY = 9_999_999;
 
 export type StockSettingsFormValues = Record<keyof StockSettingsRequest, string>;

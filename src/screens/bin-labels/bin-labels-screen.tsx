@@ -7,26 +7,24 @@ import { View } from 'react-native';
 import type { DocumentRequest } from '@/api/documents';
 import { getBinLabels } from '@/api/generated';
 import { ExportActions } from '@/components/documents/export-sheet';
+import { BinRangeFields } from '@/components/stock/bin-range-fields';
 import { StoreScreen } from '@/components/stores/store-screen';
 import { Card } from '@/components/ui/card';
-import { FormTextField } from '@/components/ui/form-text-field';
 import { InlineMessage } from '@/components/ui/notice';
 import { QuantityStepper } from '@/components/ui/quantity-stepper';
 import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
 import { SelectField } from '@/components/ui/select-field';
 import { Text } from '@/components/ui/text';
 import { LABEL_SHEETS } from '@/constants/label-sheets';
-import { MAX_BIN_LENGTH } from '@/constants/limits';
 import { joinParts } from '@/lib/text';
 import { useLabelPreferencesStore } from '@/stores/label-preferences-store';
 
 import { SheetPreview } from './sheet-preview';
 
-const BIN_FIELD_NAMES = ['binFrom', 'binTo'] as const;
-
-export function BinLabelsScreen({ route }: StaticScreenProps<{ storeId: string }>) {
+/** Labels for a range of the store's bins, or with `itemId` for one item. */
+export function BinLabelsScreen({ route }: StaticScreenProps<{ storeId: string; itemId?: string }>) {
   const { t } = useTranslation();
-  const { storeId } = route.params;
+  const { storeId, itemId } = route.params;
   const { control, getValues } = useForm({ defaultValues: { binFrom: '', binTo: '' } });
   const sheetFormat = useLabelPreferencesStore((preferences) => preferences.sheetFormat);
   const [enteredSkipCount, setEnteredSkipCount] = useState(0);
@@ -43,37 +41,25 @@ export function BinLabelsScreen({ route }: StaticScreenProps<{ storeId: string }
     getBinLabels({
       ...options,
       path: { store_id: storeId },
-      query: { ...getValues(), sheetFormat, skipCount },
+      query: { ...getValues(), sheetFormat, skipCount, itemId: itemId ? [itemId] : undefined },
     });
 
   return (
     <StoreScreen
       storeId={storeId}
-      title={t('labels.title')}
+      title={t(itemId ? 'labels.printOne' : 'labels.title')}
       footer={<ExportActions requests={{ pdf: requestLabels }} />}
     >
       <ScreenScrollView>
-        <View className="gap-1.5">
-          <View className="flex-row gap-3">
-            {BIN_FIELD_NAMES.map((name) => (
-              <View key={name} className="flex-1">
-                <FormTextField
-                  control={control}
-                  name={name}
-                  label={t(`labels.${name}`)}
-                  placeholder={t(`labels.placeholders.${name}`)}
-                  autoCapitalize="characters"
-                  autoCorrect={false}
-                  returnKeyType="done"
-                  maxLength={MAX_BIN_LENGTH}
-                />
-              </View>
-            ))}
+        {itemId === undefined && (
+          <View className="gap-1.5">
+            <BinRangeFields control={control} />
+            <Text variant="caption">{t('labels.rangeHint')}</Text>
           </View>
-          <Text variant="caption">{t('labels.rangeHint')}</Text>
-        </View>
+        )}
         <SelectField
           label={t('labels.sheetFormat')}
+          hint={formatOptions.find(({ value }) => value === sheetFormat)?.description}
           options={formatOptions}
           value={sheetFormat}
           onChange={(format) => useLabelPreferencesStore.setState({ sheetFormat: format })}

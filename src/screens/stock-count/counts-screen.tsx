@@ -2,15 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { randomUUID } from 'expo-crypto';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { StoreResponse } from '@/api/generated';
 import { flattenPages, loadNextPage } from '@/api/paged-query';
 import { useOpenCountsQuery } from '@/api/stock-counts';
 import { useSubmitEntryMutation } from '@/api/stock-outbox';
+import { BinRangeFields } from '@/components/stock/bin-range-fields';
 import { Button } from '@/components/ui/button';
 import { Card, RowGroup } from '@/components/ui/card';
-import { FormTextField } from '@/components/ui/form-text-field';
 import { LinkButton } from '@/components/ui/link-button';
 import { MenuRow } from '@/components/ui/menu-row';
 import { ErrorNotice } from '@/components/ui/notice';
@@ -28,8 +27,6 @@ import { getServerTimestamp } from '@/stores/server-clock';
 import { useOutboxEntries } from '@/stores/stock-outbox-store';
 
 import { CountSheets, useCountSheets } from './count-sheets';
-
-const MAX_BIN_LENGTH = 120;
 
 /** The store's open counts, including those whose start is still in the outbox. */
 function OpenCounts({ storeId }: { storeId: string }) {
@@ -117,22 +114,7 @@ function StoreCountsScreen({ store }: { store: StoreResponse }) {
         <OpenCounts storeId={store.id} />
         <GroupTitle title={t('stock.count.new')} />
         <Card>
-          <View className="flex-row gap-3">
-            {(['binFrom', 'binTo'] as const).map((name) => (
-              <View key={name} className="flex-1">
-                <FormTextField
-                  control={control}
-                  name={name}
-                  label={t(`stock.count.${name}`)}
-                  placeholder={t(`stock.count.${name}Placeholder`)}
-                  autoCapitalize="characters"
-                  autoCorrect={false}
-                  returnKeyType="done"
-                  maxLength={MAX_BIN_LENGTH}
-                />
-              </View>
-            ))}
-          </View>
+          <BinRangeFields control={control} />
           <Text variant="caption">{t('stock.count.newHint')}</Text>
         </Card>
       </ScreenScrollView>

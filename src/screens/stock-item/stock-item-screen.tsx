@@ -85,6 +85,12 @@ function ItemActions({ store, item, isNotStocked }: StockItem) {
           label={t('stock.openInCatalog')}
           onPress={() => navigation.navigate('Item', params)}
         />
+        <MenuRow
+          icon="label"
+          tint="grey"
+          label={t('labels.printOne')}
+          onPress={() => navigation.navigate('BinLabels', { storeId: store.id, itemId: item.id })}
+        />
       </RowGroup>
       <CountEntrySheet
         isOpen={countSheet.isOpen}

@@ -12,6 +12,7 @@ import { SectionTitle } from '@/components/ui/section-title';
 import { useOpenTab } from '@/hooks/use-open-tab';
 
 import { OrderLineRow, StockItemRow } from './part-rows';
+import { ReturnPartButton } from './return-part-button';
 import { WorkOrderSummary } from './work-order-summary';
 
 function OrderLineSection({
@@ -79,9 +80,12 @@ export function WorkOrderScreen({
   const { t } = useTranslation();
   const { workOrderNo, businessUnitId } = route.params;
   const query = useWorkOrderPartsQuery(workOrderNo, businessUnitId);
+  const footer = query.data && query.data.returnableItems.length > 0 && (
+    <ReturnPartButton workOrder={query.data} />
+  );
 
   return (
-    <Screen title={workOrderNo} subtitle={t('cart.workOrder.label')}>
+    <Screen title={workOrderNo} subtitle={t('cart.workOrder.label')} footer={footer}>
       <ScreenScrollView onRefresh={query.refetch}>
         <QueryContent query={query}>{(workOrder) => <WorkOrderParts workOrder={workOrder} />}</QueryContent>
       </ScreenScrollView>

@@ -15,13 +15,10 @@ import { FormTextField } from '@/components/ui/form-text-field';
 import { PlaceholderScreen } from '@/components/ui/placeholder-screen';
 import { SectionTitle } from '@/components/ui/section-title';
 import { Text } from '@/components/ui/text';
+import { MAX_BIN_LENGTH } from '@/constants/limits';
 import { useLocaleFormat } from '@/hooks/use-locale-format';
 import { formatPriceInput } from '@/lib/number-input';
-import {
-  createStockSettingsFormValues,
-  createStockSettingsSchema,
-  MAX_BIN_LENGTH,
-} from '@/lib/stock-settings-form';
+import { createStockSettingsFormValues, createStockSettingsSchema } from '@/lib/stock-settings-form';
 
 import { FieldPair } from './field-pair';
 
