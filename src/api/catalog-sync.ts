@@ -20,7 +20,7 @@ async function fetchCatalogChanges(userId: string, signal: AbortSignal): Promise
 
   const catalog = applyCatalogChanges(previousCatalog, changes, Date.now());
   setSyncedCatalog(catalog);
-  await storeCatalog(userId, catalog);
+  await storeCatalog(userId, catalog, { isFirstSync: previousCatalog === null });
   return catalog.syncedAt;
 }
 

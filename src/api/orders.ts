@@ -1,7 +1,15 @@
-import { useMutation, type UseMutationResult, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import {
+  queryOptions,
+  useMutation,
+  type UseMutationResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 
+import { hasErrorCode } from '@/lib/api-error';
 import { createOrderRequest, type Draft } from '@/lib/drafts';
 import { clearCart, useCartStore } from '@/stores/cart-store';
+import { removeDraft, saveCartAsDraft } from '@/stores/drafts-store';
 import { flushStore } from '@/stores/per-user-stores';
 
 import { readBody } from './client';
@@ -14,6 +22,7 @@ import {
   type OrderSummary,
   type ReceiptRequest,
   receiveOrder,
+  type StoreSummary,
   submitOrder,
 } from './generated';
 import { sendIdempotentRequest } from './idempotency';
@@ -38,11 +47,15 @@ export function useOrdersQuery(filters: ListOrdersData['query']): PagedQuery<Ord
   });
 }
 
-export function useOrderQuery(orderId: string): UseQueryResult<OrderResponse> {
-  return useQuery({
+export function createOrderQueryOptions(orderId: string) {
+  return queryOptions({
     queryKey: getOrderQueryKey(orderId),
     queryFn: ({ signal }) => readBody(getOrder({ path: { order_id: orderId }, signal })),
   });
+}
+
+export function useOrderQuery(orderId: string): UseQueryResult<OrderResponse> {
+  return useQuery(createOrderQueryOptions(orderId));
 }
 
 /** A mutation that returns the changed order. A refusal also refreshes, since another user may have acted. */
@@ -65,13 +78,22 @@ export function submitDraft(draft: Draft, deliveryStoreId: string): Promise<Orde
   );
 }
 
-export function useSubmitCartMutation(): OrderMutation<{ deliveryStoreId: string }> {
-  return useOrderMutation(async ({ deliveryStoreId }) => {
+/** When the work order cannot be checked, the cart becomes a held draft and the mutation still fails. */
+export function useSubmitCartMutation(): OrderMutation<StoreSummary> {
+  return useOrderMutation(async ({ id, name }) => {
     await flushStore(useCartStore);
-    const draft = useCartStore.getState();
-    const order = await submitDraft(draft, deliveryStoreId);
-    if (useCartStore.getState().id === draft.id) clearCart();
-    return order;
+    const draft = { ...useCartStore.getState(), deliveryStore: { id, name } };
+    const isInCart = () => useCartStore.getState().id === draft.id;
+    try {
+      const order = await submitDraft(draft, id);
+      if (isInCart()) clearCart();
+      // An interrupted move between the cart and the saved drafts leaves a copy in both.
+      removeDraft(draft.id);
+      return order;
+    } catch (error) {
+      if (hasErrorCode(error, 'work_order_check_pending') && isInCart()) await saveCartAsDraft(draft, error);
+      throw error;
+    }
   });
 }
 

@@ -5,6 +5,13 @@ import type { IconName } from './icons';
 const BLACK = '#000000';
 const WHITE = '#ffffff';
 
+export const OPEN_STATUSES: OrderStatus[] = [
+  'pending_approval',
+  'approved',
+  'ordered',
+  'partially_delivered',
+];
+
 /** Badge colors, which are the same in both color schemes. */
 export const STATUS_STYLES: Record<OrderStatus, { backgroundColor: string; color: string; icon: IconName }> =
   {

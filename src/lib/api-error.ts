@@ -2,8 +2,10 @@ import type { TFunction } from 'i18next';
 
 import type { ErrorCode } from '@/api/generated';
 
+type StorageFailureCode = 'storage_write_failed' | 'draft_limit_reached';
+
 /** `unreachable` covers a timeout, a network failure and a response that is not from the API. */
-export type FailureCode = ErrorCode | 'unreachable';
+export type FailureCode = ErrorCode | StorageFailureCode | 'unreachable';
 
 export class ApiError extends Error {
   constructor(

@@ -1,7 +1,8 @@
 import { randomUUID } from 'expo-crypto';
+import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
-import type { OrderRequest, StoreSummary } from '@/api/generated';
+import type { OrderRequest, OrderSummary, StoreSummary } from '@/api/generated';
 
 import { type ApiError, hasErrorCode } from './api-error';
 import { type CartLine, createLineRequest } from './cart-lines';
@@ -47,6 +48,10 @@ export function isForOtherWorkOrder(draft: Draft, workOrderNo: string | null): b
 export function createOrderRequest(draft: Draft, deliveryStoreId: string): OrderRequest {
   const { workOrderNo, neededBy, urgent, note, lines } = draft;
   return { workOrderNo, deliveryStoreId, neededBy, urgent, note, lines: lines.map(createLineRequest) };
+}
+
+export function describeSubmission(t: TFunction, { refOrderNo, status }: OrderSummary): string {
+  return t(status === 'pending_approval' ? 'cart.submitted' : 'cart.autoApproved', { refOrderNo });
 }
 
 /** Returns the current prices that a `price_changed` error lists, or none for another error. */

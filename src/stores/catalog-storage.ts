@@ -23,6 +23,7 @@ function getShardDigest(partitions: CatalogPartition[], shardIndex: number): str
     .join(',');
 }
 
+/** Returns null unless the manifest and all shards are readable. */
 export async function readStoredCatalog(userId: string): Promise<SyncedCatalog | null> {
   const manifest = await readCache<CatalogManifest>(userId, MANIFEST_NAME);
   if (!manifest) return null;
@@ -30,7 +31,9 @@ export async function readStoredCatalog(userId: string): Promise<SyncedCatalog |
   // Shards are read one at a time, so that parsing never occupies the JavaScript thread for long.
   const partitions: CatalogPartition[] = [];
   for (const shardIndex of SHARD_INDEXES) {
-    partitions.push(...((await readCache<CatalogPartition[]>(userId, getShardName(shardIndex))) ?? []));
+    const shard = await readCache<CatalogPartition[]>(userId, getShardName(shardIndex));
+    if (!shard) return null;
+    partitions.push(...shard);
   }
   const { currency, stores, syncedAt } = manifest;
   return { currency, stores, syncedAt, partitions };
@@ -40,8 +43,9 @@ export async function readStoredCatalog(userId: string): Promise<SyncedCatalog |
 export async function storeCatalog(
   userId: string,
   { partitions, ...metadata }: SyncedCatalog,
+  { isFirstSync }: { isFirstSync: boolean },
 ): Promise<void> {
-  const storedManifest = await readCache<CatalogManifest>(userId, MANIFEST_NAME);
+  const storedManifest = isFirstSync ? null : await readCache<CatalogManifest>(userId, MANIFEST_NAME);
   const shardDigests = SHARD_INDEXES.map((shardIndex) => getShardDigest(partitions, shardIndex));
   const manifest: CatalogManifest = { ...metadata, shardDigests };
   const entries: [string, string][] = [[MANIFEST_NAME, JSON.stringify(manifest)]];

@@ -3,6 +3,7 @@ import { create, type StoreApi, type UseBoundStore } from 'zustand';
 import { persist } from 'zustand/middleware';
 
 import { createPersistOptions } from './device-storage';
+import { unsentWorkStorage } from './unsent-work-storage';
 
 const storeLoaders: ((userId: string) => Promise<void>)[] = [];
 
@@ -10,14 +11,14 @@ export function createPerUserStore<State extends object>(
   name: string,
   createInitialState: () => State,
 ): UseBoundStore<StoreApi<State>> {
-  const signedOutOptions = createPersistOptions<State>(`user:none:${name}`);
+  const signedOutOptions = createPersistOptions<State>(`user:none:${name}`, unsentWorkStorage);
   const store = create<State>()(persist(createInitialState, signedOutOptions));
 
   storeLoaders.push(async (userId) => {
     // setState writes to storage, so the previous user's state is reset under the signed-out key.
     store.persist.setOptions(signedOutOptions);
     store.setState(createInitialState(), true);
-    store.persist.setOptions(createPersistOptions(`user:${userId}:${name}`));
+    store.persist.setOptions(createPersistOptions(`user:${userId}:${name}`, unsentWorkStorage));
     await store.persist.rehydrate();
   });
   return store;
@@ -29,5 +30,6 @@ export async function loadPerUserStores(userId: string): Promise<void> {
 
 /** Resolves when the store's current state is on disk: a persisted store's setState returns its write. */
 export async function flushStore<State>(store: StoreApi<State>): Promise<void> {
-  await store.setState({});
+  const writeError: unknown = await store.setState({});
+  if (writeError) throw writeError;
 }

@@ -23,7 +23,7 @@ export const useSyncedCatalogStore = create(createInitialState);
 /** Replaces the catalog, and queues an update of the index behind any that is running. */
 export function setSyncedCatalog(catalog: SyncedCatalog): void {
   const indexing = useSyncedCatalogStore.getState().indexing.then(async (index) => {
-    await runInSlices(index.update(catalog.partitions));
+    await runInSlices(index.updatePartitions(catalog.partitions));
     return index;
   });
   useSyncedCatalogStore.setState({ catalog, indexing });

@@ -11,6 +11,7 @@ import { useLocaleFormat } from '@/hooks/use-locale-format';
 import { joinParts } from '@/lib/text';
 import { useCurrentUser } from '@/stores/session-store';
 
+import { LinesSummary } from './lines-summary';
 import { StatusBadge } from './status-badge';
 
 /** Without `onPress`, the card opens the order. */
@@ -37,14 +38,7 @@ export function OrderCard({ order, onPress }: { order: OrderSummary; onPress?: (
         <Text variant="strong">{order.refOrderNo}</Text>
         <StatusBadge status={order.status} />
       </SplitRow>
-      <View className="flex-row gap-1">
-        <Text numberOfLines={1} className="shrink text-[14px]">
-          {order.firstLineDescription}
-        </Text>
-        {order.lineCount > 1 && (
-          <Text className="text-[14px]">{t('orders.otherLines', { count: order.lineCount - 1 })}</Text>
-        )}
-      </View>
+      <LinesSummary firstDescription={order.firstLineDescription} lineCount={order.lineCount} />
       {isPartlyDelivered && <ProgressBar value={order.qtyDelivered} max={order.qty} />}
       <View className="flex-row items-center gap-3">
         <Text variant="caption" className="flex-1">

@@ -1,28 +1,21 @@
-import MiniSearch, { type Query } from 'minisearch';
-
 import type { CatalogPartition, SyncedItem } from '@/api/generated';
 
 import { ITEM_FIELD } from './catalog';
-import { extractTerms, foldText, normalizePartNumber, splitCompounds } from './tokenizer';
-import { listEdits, listInflections } from './word-forms';
+import { TermIndex } from './term-index';
+import { foldText, normalizePartNumber, splitCompounds } from './tokenizer';
+import { hasOtherForms, listInflections } from './word-forms';
 
-const MIN_PARTIAL_PART_NUMBER_LENGTH = 3;
-const NAME_BOOST = 4;
+const MIN_PARTIAL_MATCH_LENGTH = 3;
 const STOP_WORDS = new Set('and for of the with avec de du et pour del para'.split(' '));
-
-interface SearchDocument {
-  id: string;
-  name: string;
-  otherFields: string;
-}
 
 interface IndexEntry {
   item: SyncedItem;
-  document: SearchDocument;
   /** The normalized part numbers, each between spaces. */
   partNumbers: string;
   sortKey: string;
 }
+
+type WordLookup = (word: string) => IndexEntry[][];
 
 function listPartNumbers(item: SyncedItem): string[] {
   const { sku, manufacturerPartNo, supplierPartNo, barcode } = ITEM_FIELD;
@@ -31,110 +24,133 @@ function listPartNumbers(item: SyncedItem): string[] {
   );
 }
 
-function createDocument(item: SyncedItem): SearchDocument {
-  const { id, name, manufacturer, category, itemType } = ITEM_FIELD;
-  const otherFields = [item[manufacturer], item[category], item[itemType], ...listPartNumbers(item)];
-  return { id: item[id], name: item[name], otherFields: otherFields.join('; ') };
-}
-
-function createWordQuery(word: string): Query {
-  return { combineWith: 'OR', queries: [{ queries: [word], prefix: true }, ...listInflections(word)] };
-}
-
-/** A compound matches as separate words or as one. */
-function createCompoundQuery(words: string[]): Query {
-  const joinedQuery = createWordQuery(words.join(''));
-  if (words.length === 1) return joinedQuery;
+function createEntry(item: SyncedItem): IndexEntry {
   return {
-    combineWith: 'OR',
-    queries: [{ combineWith: 'AND', queries: words.map(createWordQuery) }, joinedQuery],
+    item,
+    partNumbers: ` ${listPartNumbers(item).map(normalizePartNumber).join(' ')} `,
+    sortKey: `${foldText(item[ITEM_FIELD.name])} ${item[ITEM_FIELD.id]}`,
   };
 }
 
-/** An in-memory text index of the synced catalog. */
+function findInsertionIndex(sortedEntries: IndexEntry[], { sortKey }: IndexEntry): number {
+  let [lowIndex, highIndex] = [0, sortedEntries.length];
+  while (lowIndex < highIndex) {
+    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
+    if ((sortedEntries[middleIndex]?.sortKey ?? '') < sortKey) lowIndex = middleIndex + 1;
+    else highIndex = middleIndex;
+  }
+  return lowIndex;
+}
+
+function intersectSets(first: Set<IndexEntry>, second: Set<IndexEntry>): Set<IndexEntry> {
+  return new Set([...first].filter((entry) => second.has(entry)));
+}
+
+/** Returns the entries that have every compound, as separate words or as one. */
+function matchCompounds(compounds: string[][], lookUpWord: WordLookup): Set<IndexEntry> {
+  const matchWord = (word: string) => new Set(lookUpWord(word).flat());
+  return compounds
+    .map((words) => {
+      const matches = matchWord(words.join(''));
+      return words.length === 1
+        ? matches
+        : new Set([...matches, ...words.map(matchWord).reduce(intersectSets)]);
+    })
+    .reduce(intersectSets);
+}
+
+/** An in-memory text index of the synced catalog, which matches and ranks as docs/search.md describes. */
 export class CatalogIndex {
-  private readonly entriesById = new Map<string, IndexEntry>();
-  private sortedEntries: IndexEntry[] = [];
-  private indexedPartitions = new Map<number, CatalogPartition>();
-  private readonly termFrequencies = new Map<string, number>();
-  private readonly miniSearch = new MiniSearch<SearchDocument>({
-    fields: ['name', 'otherFields'],
-    tokenize: extractTerms,
-    processTerm: (term) => term,
-    searchOptions: { tokenize: (word) => [word], boost: { name: NAME_BOOST } },
-  });
+  private readonly sortedEntries: IndexEntry[] = [];
+  private readonly indexedPartitions = new Map<CatalogPartition, IndexEntry[]>();
+  private readonly names = new TermIndex<IndexEntry>(({ item }) => item[ITEM_FIELD.name]);
+  private readonly manufacturers = new TermIndex<IndexEntry>(
+    ({ item }) => item[ITEM_FIELD.manufacturer] ?? '',
+  );
+  private readonly otherFields = new TermIndex<IndexEntry>(({ item }) =>
+    [item[ITEM_FIELD.category], item[ITEM_FIELD.itemType], ...listPartNumbers(item)].join('; '),
+  );
+  private readonly termIndexes = [this.names, this.manufacturers, this.otherFields];
 
-  /** Brings the index up to date with `partitions`, in steps between which the caller can pause. */
-  *update(partitions: CatalogPartition[]): Generator<void> {
-    const currentPartitions = new Map(partitions.map((partition) => [partition.index, partition]));
-    for (const index of new Set([...this.indexedPartitions.keys(), ...currentPartitions.keys()])) {
-      const previousItems = this.indexedPartitions.get(index)?.items ?? [];
-      const items = currentPartitions.get(index)?.items ?? [];
-      if (items === previousItems) continue;
-      for (const item of previousItems) yield this.removeItem(item);
-      for (const item of items) yield this.addItem(item);
+  /** Indexes the partitions that are new and removes those that are gone. Each step handles one item. */
+  *updatePartitions(partitions: CatalogPartition[]): Generator<void> {
+    for (const [partition, entries] of this.indexedPartitions) {
+      if (partitions.includes(partition)) continue;
+      this.indexedPartitions.delete(partition);
+      for (const entry of entries) yield this.removeEntry(entry);
     }
-    this.indexedPartitions = currentPartitions;
-    this.sortedEntries = [...this.entriesById.values()].sort((first, second) =>
-      first.sortKey < second.sortKey ? -1 : 1,
-    );
+    for (const partition of partitions) {
+      if (this.indexedPartitions.has(partition)) continue;
+      const entries = partition.items.map(createEntry);
+      this.indexedPartitions.set(partition, entries);
+      for (const entry of entries) yield this.addEntry(entry);
+    }
   }
 
-  /** Returns the items that match every word of `text`, best first, or all items by name without a word. */
-  findItems(text: string): SyncedItem[] {
-    const compounds = splitCompounds(text);
-    if (compounds.length === 0) return text === '' ? this.sortedEntries.map(({ item }) => item) : [];
-
-    const partNumber = normalizePartNumber(text);
-    const partialMatches =
-      partNumber.length < MIN_PARTIAL_PART_NUMBER_LENGTH
-        ? []
-        : this.sortedEntries.filter(({ partNumbers }) => partNumbers.includes(partNumber));
-    const exactMatches = partialMatches.filter(({ partNumbers }) => partNumbers.includes(` ${partNumber} `));
-    const keywords = compounds.filter((words) => !STOP_WORDS.has(words.join('')));
-    const wordMatches = this.miniSearch
-      .search({
-        combineWith: 'AND',
-        queries: (keywords.length > 0 ? keywords : compounds).map(createCompoundQuery),
-      })
-      .flatMap(({ id }) => this.entriesById.get(id) ?? []);
-
-    return [...new Set([...exactMatches, ...wordMatches, ...partialMatches])].map(({ item }) => item);
+  /** Yields the items that match `text`, by tier and then by name. A tier is searched only when it is reached. */
+  *findItems(text: string): Generator<SyncedItem> {
+    const yieldedEntries = new Set<IndexEntry>();
+    for (const tier of text === '' ? [this.sortedEntries] : this.findTiers(text)) {
+      for (const entry of tier) {
+        if (!yieldedEntries.has(entry)) yield entry.item;
+        yieldedEntries.add(entry);
+      }
+    }
   }
 
-  /** Replaces each unknown word with the most frequent name word one edit away. Null if nothing changes. */
+  /** Replaces each unknown word with a name word one edit away. Returns null if nothing changes. */
   correctSpelling(text: string): string | null {
-    const getFrequency = (term: string) => this.termFrequencies.get(term) ?? 0;
     const foldedText = foldText(text);
-    const correctedText = foldedText.replace(/[a-z\d]+/g, (word) => {
-      const candidates = listEdits(word).filter(getFrequency);
-      if (candidates.length === 0 || STOP_WORDS.has(word) || getFrequency(word) > 0) return word;
-      if (this.miniSearch.search(createWordQuery(word)).length > 0) return word;
-      return candidates.reduce((best, term) => (getFrequency(term) > getFrequency(best) ? term : best));
-    });
+    const correctedText = foldedText.replace(/[a-z\d]+/g, (word) => this.correctWord(word));
     return correctedText === foldedText ? null : correctedText;
   }
 
-  private addItem(item: SyncedItem): void {
-    const document = createDocument(item);
-    const partNumbers = ` ${listPartNumbers(item).map(normalizePartNumber).join(' ')} `;
-    const sortKey = foldText(document.name);
-    this.entriesById.set(document.id, { item, document, partNumbers, sortKey });
-    this.miniSearch.add(document);
-    this.countTerms(sortKey, 1);
+  private correctWord(word: string): string {
+    const isKnown = STOP_WORDS.has(word) || this.lookUpAnyField(word).some((entries) => entries.length > 0);
+    if (isKnown || !hasOtherForms(word)) return word;
+    const singularForms = listInflections(word).filter((form) => form.length < word.length);
+    return [word, ...singularForms].map((form) => this.names.findSimilarTerm(form)).find(Boolean) ?? word;
   }
 
-  private removeItem(item: SyncedItem): void {
-    const entry = this.entriesById.get(item[ITEM_FIELD.id]);
-    if (!entry) return;
-    this.entriesById.delete(entry.document.id);
-    this.miniSearch.remove(entry.document);
-    this.countTerms(entry.sortKey, -1);
+  private *findTiers(text: string): Generator<IndexEntry[]> {
+    const compounds = splitCompounds(text);
+    if (compounds.length === 0) return;
+    const keywords = compounds.filter((words) => !STOP_WORDS.has(words.join('')));
+    const partNumber = normalizePartNumber(text);
+    const exactPartNumber = ` ${partNumber} `;
+    const substring = partNumber.length < MIN_PARTIAL_MATCH_LENGTH ? exactPartNumber : partNumber;
+    const partNumberMatches = this.sortedEntries.filter(({ partNumbers }) => partNumbers.includes(substring));
+
+    yield partNumberMatches.filter(({ partNumbers }) => partNumbers.includes(exactPartNumber));
+    yield this.findEntries(compounds, (word) => this.names.findByWord(word));
+    yield partNumberMatches;
+    yield this.findEntries(compounds, (word) => [
+      ...this.names.findByWord(word),
+      ...this.names.findByPrefix(word),
+    ]);
+    yield this.findEntries(keywords.length > 0 ? keywords : compounds, (word) => this.lookUpAnyField(word));
   }
 
-  private countTerms(foldedName: string, increment: number): void {
-    for (const term of foldedName.match(/[a-z]+/g) ?? []) {
-      this.termFrequencies.set(term, (this.termFrequencies.get(term) ?? 0) + increment);
-    }
+  private lookUpAnyField(word: string): IndexEntry[][] {
+    return [
+      ...this.termIndexes.flatMap((termIndex) => termIndex.findByWord(word)),
+      ...this.names.findByPrefix(word),
+      ...(word.length < MIN_PARTIAL_MATCH_LENGTH ? [] : this.manufacturers.findByPrefix(word)),
+    ];
+  }
+
+  private findEntries(compounds: string[][], lookUpWord: WordLookup): IndexEntry[] {
+    const matches = matchCompounds(compounds, lookUpWord);
+    return matches.size === 0 ? [] : this.sortedEntries.filter((entry) => matches.has(entry));
+  }
+
+  private addEntry(entry: IndexEntry): void {
+    this.sortedEntries.splice(findInsertionIndex(this.sortedEntries, entry), 0, entry);
+    for (const termIndex of this.termIndexes) termIndex.addDocument(entry);
+  }
+
+  private removeEntry(entry: IndexEntry): void {
+    this.sortedEntries.splice(this.sortedEntries.indexOf(entry), 1);
+    for (const termIndex of this.termIndexes) termIndex.removeDocument(entry);
   }
 }

@@ -6,13 +6,17 @@ import { useDisclosure } from '@/hooks/use-disclosure';
 import { useOpenTab } from '@/hooks/use-open-tab';
 import { clearCart } from '@/stores/cart-store';
 
+import { useSaveDraft } from './use-save-draft';
+
 export function CartMenu() {
   const { t } = useTranslation();
   const openTab = useOpenTab();
+  const saveDraft = useSaveDraft();
   const clearSheet = useDisclosure();
 
   const actions: MenuAction[] = [
     { label: t('cart.addMore'), icon: 'search', tint: 'blue', onPress: () => openTab('Catalog') },
+    { label: t('orders.drafts.save'), icon: 'draft', tint: 'grey', onPress: saveDraft },
     { label: t('cart.clear'), icon: 'delete', tint: 'rose', onPress: clearSheet.open },
   ];
 

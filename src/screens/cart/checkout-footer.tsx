@@ -1,19 +1,19 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { Button } from '@/components/ui/button';
+import { Button, ButtonRow } from '@/components/ui/button';
 import { ErrorNotice, Notice, OfflineHint } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { MAX_LINE_COUNT } from '@/constants/limits';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useLocaleFormat } from '@/hooks/use-locale-format';
-import { hasErrorCode } from '@/lib/api-error';
 import { predictApproval } from '@/lib/approval-rules';
 import { calculateTotal } from '@/lib/money';
 import { useCartStore } from '@/stores/cart-store';
 import { useCurrentUser } from '@/stores/session-store';
 
 import type { Checkout } from './use-checkout';
+import { useSaveDraft } from './use-save-draft';
 
 export function CheckoutFooter({ checkout }: { checkout: Checkout }) {
   const { t } = useTranslation();
@@ -23,7 +23,7 @@ export function CheckoutFooter({ checkout }: { checkout: Checkout }) {
   const lines = useCartStore((cart) => cart.lines);
   const total = calculateTotal(lines);
   const hasTooManyLines = lines.length > MAX_LINE_COUNT;
-  const isCheckPending = hasErrorCode(checkout.error, 'work_order_check_pending');
+  const saveDraft = useSaveDraft();
 
   return (
     <>
@@ -31,11 +31,7 @@ export function CheckoutFooter({ checkout }: { checkout: Checkout }) {
       {hasTooManyLines && (
         <Notice tone="danger" message={t('cart.tooManyLines', { maxCount: MAX_LINE_COUNT })} />
       )}
-      {isCheckPending ? (
-        <Notice tone="warning" message={t('errors.work_order_check_pending')} />
-      ) : (
-        <ErrorNotice error={checkout.error} />
-      )}
+      <ErrorNotice error={checkout.error} />
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
           <Text variant="strong">{t('common.total')}</Text>
@@ -49,12 +45,18 @@ export function CheckoutFooter({ checkout }: { checkout: Checkout }) {
           {formatMoney(total)}
         </Text>
       </View>
-      <Button
-        label={t(isCheckPending ? 'common.retry' : 'cart.submit')}
-        disabled={!isOnline || hasTooManyLines}
-        isPending={checkout.isPending}
-        onPress={checkout.submitCart}
-      />
+      <ButtonRow>
+        {!isOnline && (
+          <Button variant="secondary" label={t('orders.drafts.save')} onPress={saveDraft} className="grow" />
+        )}
+        <Button
+          label={t('cart.submit')}
+          disabled={!isOnline || hasTooManyLines}
+          isPending={checkout.isPending}
+          onPress={checkout.submitCart}
+          className="grow"
+        />
+      </ButtonRow>
     </>
   );
 }

@@ -1,16 +1,16 @@
-import { useNavigation } from '@react-navigation/native';
 import { type RefObject, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
-import type { OrderResponse, StoreSummary } from '@/api/generated';
+import type { StoreSummary } from '@/api/generated';
 import { useSubmitCartMutation } from '@/api/orders';
 import { WORK_ORDER_PATTERN } from '@/constants/limits';
-import { hasErrorCode } from '@/lib/api-error';
-import { findShortLine } from '@/lib/drafts';
-import { presentToast } from '@/stores/active-toast';
+import { type ApiError, hasErrorCode } from '@/lib/api-error';
+import { describeSubmission, findShortLine } from '@/lib/drafts';
 import { updateCartLine, useCartStore } from '@/stores/cart-store';
 import { useCurrentUser } from '@/stores/session-store';
+
+import { useShowInOrders } from './use-show-in-orders';
 
 export interface Checkout {
   deliveryStore: StoreSummary | null;
@@ -27,7 +27,7 @@ export interface Checkout {
 /** Validates and submits the cart. When stock has run out, it opens the other sources of that line. */
 export function useCheckout(workOrderInputRef: RefObject<TextInput | null>): Checkout {
   const { t } = useTranslation();
-  const navigation = useNavigation();
+  const showInOrders = useShowInOrders();
   const { homeStore } = useCurrentUser();
   const deliveryStore = useCartStore((cart) => cart.deliveryStore) ?? homeStore;
   const isWorkOrderValid = useCartStore((cart) => WORK_ORDER_PATTERN.test(cart.workOrderNo));
@@ -35,19 +35,18 @@ export function useCheckout(workOrderInputRef: RefObject<TextInput | null>): Che
   const [isValidated, setIsValidated] = useState(false);
   const [sourceLineId, setSourceLineId] = useState<string | null>(null);
 
-  function showSubmittedOrder({ refOrderNo, status }: OrderResponse): void {
-    presentToast({
-      message: t(status === 'pending_approval' ? 'cart.submitted' : 'cart.autoApproved', { refOrderNo }),
-    });
-    navigation.navigate('Tabs', { screen: 'Orders', params: { status: 'all' } }, { pop: true });
-  }
-
-  function offerOtherSources(submissionError: Error): void {
-    if (!hasErrorCode(submissionError, 'insufficient_stock')) return;
+  function offerOtherSources(submissionError: ApiError): void {
     const shortLine = findShortLine(useCartStore.getState().lines, submissionError);
     if (!shortLine) return;
     updateCartLine(shortLine.id, shortLine);
     setSourceLineId(shortLine.id);
+  }
+
+  function handleRefusal(submissionError: Error): void {
+    if (hasErrorCode(submissionError, 'insufficient_stock')) offerOtherSources(submissionError);
+    if (hasErrorCode(submissionError, 'work_order_check_pending')) {
+      showInOrders({ message: t('orders.drafts.held'), tone: 'info' });
+    }
   }
 
   function submitCart(): void {
@@ -55,10 +54,10 @@ export function useCheckout(workOrderInputRef: RefObject<TextInput | null>): Che
     if (!isWorkOrderValid) {
       workOrderInputRef.current?.focus();
     } else if (deliveryStore) {
-      mutate(
-        { deliveryStoreId: deliveryStore.id },
-        { onSuccess: showSubmittedOrder, onError: offerOtherSources },
-      );
+      mutate(deliveryStore, {
+        onSuccess: (order) => showInOrders({ message: describeSubmission(t, order) }),
+        onError: handleRefusal,
+      });
     }
   }
 

@@ -61,9 +61,12 @@ export function ItemCard({ item, stockStoreId }: { item: SourcedItem; stockStore
             <Text variant="strong" numberOfLines={2}>
               {item.name}
             </Text>
-            <Text variant="caption" numberOfLines={1}>
-              {item.sku}
-            </Text>
+            <View className="flex-row flex-wrap justify-between gap-x-2">
+              <Text variant="caption" numberOfLines={1} className="shrink">
+                {item.sku}
+              </Text>
+              {stock.bin ? <Text variant="caption">{t('item.bin', { bin: stock.bin })}</Text> : null}
+            </View>
           </Pressable>
           <View className="flex-row flex-wrap items-end justify-end gap-x-2 gap-y-1">
             <View className="min-w-28 flex-1 self-start">

@@ -14,7 +14,7 @@ import { joinParts } from '@/lib/text';
 import { describePriceUnit, translateUnit } from '@/lib/units';
 import { useCurrentUser } from '@/stores/session-store';
 
-import { NoStockLevels } from './no-stock-levels';
+import { SiteStock } from './site-stock';
 
 function StoreStockRow({ level }: { level: StockLevelResponse }) {
   const { t } = useTranslation();
@@ -64,7 +64,7 @@ export function ItemDetailsTab({
         <DetailRow label={t('item.barcode')} value={item.barcode} />
       </Card>
       {levels.length === 0 ? (
-        <NoStockLevels query={levelsQuery} />
+        <SiteStock item={item} levelsQuery={levelsQuery} />
       ) : (
         <RowGroup>
           {levels.map((level) => (

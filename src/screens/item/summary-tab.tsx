@@ -22,6 +22,7 @@ export function SummaryTab({ item }: { item: ItemResponse }) {
         </>
       )}
       <DetailRow label={t('item.availability')} value={stock.text} tone={stock.tone} />
+      <DetailRow label={t('item.binLabel')} value={stock.bin} />
       <DetailRow label={t('catalog.category')} value={item.category} />
       <DetailRow label={t('catalog.itemType')} value={item.itemType} />
       <DetailRow

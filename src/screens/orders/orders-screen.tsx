@@ -6,6 +6,7 @@ import { useDashboardQuery } from '@/api/dashboard';
 import { useOrdersQuery } from '@/api/orders';
 import { OrderCard } from '@/components/orders/order-card';
 import { Chip, ChipRow } from '@/components/ui/chip';
+import { ANY_DATE, DateFilterButton, DateFilterChip } from '@/components/ui/date-filter';
 import { EmptyState, NoResultsState } from '@/components/ui/empty-state';
 import { QueryList } from '@/components/ui/query-list';
 import { Screen } from '@/components/ui/screen';
@@ -14,7 +15,7 @@ import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useOpenTab } from '@/hooks/use-open-tab';
 
 import { ApprovalsShortcut } from './approvals-shortcut';
-import { ANY_DATE, DateFilterButton, DateFilterChip } from '@/components/ui/date-filter';
+import { DraftList } from './draft-list';
 import { STATUS_FILTERS, type StatusFilter } from './status-filters';
 
 export function OrdersScreen({ route }: StaticScreenProps<{ status?: StatusFilter } | undefined>) {
@@ -29,7 +30,9 @@ export function OrdersScreen({ route }: StaticScreenProps<{ status?: StatusFilte
   const filters = { q, status: statusFilter.statuses, ...dateRange };
   const ordersQuery = useOrdersQuery(filters);
   const openOrderCount = useDashboardQuery().data?.openOrderCount;
-  const isFiltered = Boolean(q || dateRange.dateFrom || dateRange.dateTo) || statusFilter.name !== 'all';
+  const hasStatusOrDateFilter =
+    statusFilter.name !== 'all' || Boolean(dateRange.dateFrom || dateRange.dateTo);
+  const isFiltered = hasStatusOrDateFilter || q !== '';
   const selectStatus = (status: StatusFilter) => navigation.dispatch(CommonActions.setParams({ status }));
 
   function clearFilters(): void {
@@ -70,7 +73,12 @@ export function OrdersScreen({ route }: StaticScreenProps<{ status?: StatusFilte
         getKey={(order) => order.id}
         renderItem={(order) => <OrderCard order={order} />}
         scrollResetKey={JSON.stringify(filters)}
-        header={!isFiltered && <ApprovalsShortcut />}
+        header={
+          <>
+            {!isFiltered && <ApprovalsShortcut />}
+            {!hasStatusOrDateFilter && <DraftList searchText={q} />}
+          </>
+        }
         emptyState={
           isFiltered ? (
             <NoResultsState onClear={clearFilters} />

@@ -1,9 +1,10 @@
 import type { OrderStatus } from '@/api/generated';
+import { OPEN_STATUSES } from '@/constants/order-statuses';
 
 /** The chips of the Orders screen. An empty list selects every status. */
 export const STATUS_FILTERS = [
   { name: 'all', statuses: [] },
-  { name: 'open', statuses: ['pending_approval', 'approved', 'ordered', 'partially_delivered'] },
+  { name: 'open', statuses: OPEN_STATUSES },
   { name: 'pending', statuses: ['pending_approval'] },
   { name: 'approved', statuses: ['approved'] },
   { name: 'ordered', statuses: ['ordered'] },
