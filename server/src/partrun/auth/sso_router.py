@@ -38,7 +38,7 @@ async def get_sign_in_options(runtime: CurrentRuntime, client: CurrentOpenIdClie
     return SignInOptions(sso_start_url=start_url if client.is_configured else None)
 
 
-@router.get("/auth/sso/start", status_code=HTTPStatus.FOUND)
+@router.get("/auth/sso/start", status_code=HTTPStatus.FOUND, response_class=RedirectResponse)
 async def start_sso(
     parameters: Annotated[SsoStartParameters, Query()],
     request: Request,
@@ -55,7 +55,7 @@ async def start_sso(
         return _report_failure(parameters, error)
 
 
-@router.get("/auth/sso/callback", status_code=HTTPStatus.FOUND)
+@router.get("/auth/sso/callback", status_code=HTTPStatus.FOUND, response_class=RedirectResponse)
 async def complete_sso(
     request: Request, runtime: CurrentRuntime, client: CurrentOpenIdClient
 ) -> RedirectResponse:
