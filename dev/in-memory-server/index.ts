@@ -6,10 +6,11 @@ import express, { type Request, Router } from 'express';
 
 import { createCatalogRoutes } from './catalog-routes';
 import { createOrderRoutes } from './order-routes';
+import { createPunchoutRoutes } from './punchout-routes';
 import { createSessionRoutes } from './session-routes';
 import { createSeededState, sendError, type ServerState } from './state';
 
-const ROUTE_FACTORIES = [createSessionRoutes, createCatalogRoutes, createOrderRoutes];
+const ROUTE_FACTORIES = [createSessionRoutes, createCatalogRoutes, createPunchoutRoutes, createOrderRoutes];
 
 export interface InMemoryServer {
   url: string;

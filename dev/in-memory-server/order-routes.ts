@@ -1,4 +1,10 @@
-import type { DashboardResponse, OrderRequest, OrderStatus, WorkOrderCheck } from '@/api/generated';
+import type {
+  DashboardResponse,
+  OrderRequest,
+  OrderStatus,
+  PendingOrder,
+  WorkOrderCheck,
+} from '@/api/generated';
 import { Router } from 'express';
 
 import { buildOrder, buildOrderLine, NO_PERMISSIONS } from './records';
@@ -40,7 +46,14 @@ export function createOrderRoutes(state: ServerState): Router {
         description: null,
       } satisfies WorkOrderCheck);
     })
-    .get('/approvals', (_request, response) => response.json(buildPage(listPendingOrders())))
+    .get('/approvals', (_request, response) => {
+      const approvals = listPendingOrders().map((order) => ({
+        ...order,
+        stockHints: [],
+        workOrderSpend: null,
+      }));
+      response.json(buildPage<PendingOrder>(approvals));
+    })
     .get('/orders', (_request, response) => response.json(buildPage(state.orders)))
     .post('/orders', (request, response) => {
       if (state.workOrderStatus === 'pending') return sendError(response, 409, 'work_order_check_pending');

@@ -2,27 +2,51 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { Approval } from '@/api/approvals';
+import { InlineMessage } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { useLocaleFormat } from '@/hooks/use-locale-format';
-import { describePacks } from '@/lib/units';
+import { joinParts } from '@/lib/text';
+import { describePacks, translateUnit } from '@/lib/units';
 
 export function ApprovalLine({ order, line }: { order: Approval; line: Approval['lines'][number] }) {
   const { t } = useTranslation();
-  const { formatMoney } = useLocaleFormat();
+  const { formatMoney, formatDate } = useLocaleFormat();
+  const stockHint = order.stockHints.find((hint) => hint.orderLineId === line.id);
+
   return (
-    <View className="flex-row items-center gap-3">
-      <View className="flex-1">
-        <Text className="text-[14px]">{line.description}</Text>
-        <Text variant="caption">
-          {t('approvals.poUnitPrice', {
-            qty: describePacks(t, line) ?? line.qty,
-            price: formatMoney(line.poUnitPrice, order.currency),
-          })}
+    <View className="gap-1.5">
+      {' '}
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1">
+          <Text className="text-[14px]">{line.description}</Text>
+          <Text variant="caption">
+            {t('approvals.poUnitPrice', {
+              qty: describePacks(t, line) ?? line.qty,
+              price: formatMoney(line.poUnitPrice, order.currency),
+            })}
+          </Text>
+          {line.quotedAt ? (
+            <Text variant="caption">
+              {joinParts(line.supplier?.name, t('cart.quotedOn', { date: formatDate(line.quotedAt) }))}
+            </Text>
+          ) : null}
+        </View>
+        <Text variant="amount" className="text-base">
+          {formatMoney(line.lineTotal, order.currency)}
         </Text>
       </View>
-      <Text variant="amount" className="text-base">
-        {formatMoney(line.lineTotal, order.currency)}
-      </Text>
+      {stockHint && (
+        <InlineMessage
+          tone="warning"
+          icon="hint"
+          message={t('purchasing.stockHint', {
+            qty: stockHint.stock.availableQty,
+            store: stockHint.stock.store.name,
+            price: formatMoney(stockHint.unitCost, order.currency),
+            unit: translateUnit(t, line.unitOfMeasure),
+          })}
+        />
+      )}
     </View>
   );
 }

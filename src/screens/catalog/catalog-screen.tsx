@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
 import { CartButton } from '@/components/cart/cart-button';
+import { SuppliersButton } from '@/components/punchout/suppliers-button';
 import { SearchScanButton } from '@/components/scanner/scan-button';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
@@ -39,7 +40,12 @@ export function CatalogScreen({ route }: StaticScreenProps<{ focusSearch?: boole
     <Screen
       title={t('common.tabs.catalog')}
       subtitle={store && t('catalog.stockAt', { store: store.name })}
-      actions={<CartButton />}
+      actions={
+        <>
+          <SuppliersButton />
+          <CartButton />
+        </>
+      }
       toolbar={
         <>
           <SearchField

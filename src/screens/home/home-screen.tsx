@@ -3,6 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { useDashboardQuery } from '@/api/dashboard';
+import { invalidateResources } from '@/api/query-client';
+import { UnreviewedCarts } from '@/components/punchout/unreviewed-carts';
 import { SearchScanButton } from '@/components/scanner/scan-button';
 import { OutboxBanner } from '@/components/stock/outbox-banner';
 import { FIELD_BOX_CLASSES } from '@/components/ui/field';
@@ -16,6 +18,7 @@ import { getFirstName } from '@/lib/text';
 import { useCurrentUser, useIsAdmin } from '@/stores/session-store';
 
 import { CountCards } from './count-cards';
+import { FavoritesStrip } from './favorites-strip';
 import { HomeStoreCard } from './home-store-card';
 import { HomeTitleBar } from './home-title-bar';
 import { IncomingOrders } from './incoming-orders';
@@ -51,20 +54,27 @@ export function HomeScreen() {
   const dashboardQuery = useDashboardQuery();
   const dashboard = dashboardQuery.data;
 
+  function refreshHome(): Promise<unknown> {
+    invalidateResources('favorites', 'punchout');
+    return dashboardQuery.refetch();
+  }
+
   return (
     <Screen titleBar={<HomeTitleBar />}>
-      <ScreenScrollView onRefresh={dashboardQuery.refetch}>
+      <ScreenScrollView onRefresh={refreshHome}>
         <Text role="heading" variant="title">
           {t('home.greeting', { name: getFirstName(user.fullName) })}
         </Text>
         <StaleDataBanner query={dashboardQuery} />
         {isAdmin && <SetupCard />}
         <SearchShortcut />
+        <UnreviewedCarts />
         <OutboxBanner />
         <HomeStoreCard lowStockCount={dashboard?.lowStockCount} />
         {dashboard ? (
           <>
             <CountCards dashboard={dashboard} />
+            <FavoritesStrip />
             <IncomingOrders orders={dashboard.incomingOrders} />
           </>
         ) : (

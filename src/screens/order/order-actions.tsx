@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useMarkOrderedMutation } from '@/api/approvals';
 import type { OrderResponse } from '@/api/generated';
 import { useCancelOrderMutation } from '@/api/orders';
+import { ReorderButton } from '@/components/favorites/reorder-button';
 import { DecisionButtons } from '@/components/orders/decision-buttons';
 import { Button, ButtonRow } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
@@ -13,7 +14,7 @@ import { useIsOnline } from '@/hooks/use-is-online';
 import { presentErrorToast, presentToast } from '@/stores/active-toast';
 
 /** The actions that the server permits on the order. */
-export function OrderActions({ order }: { order: OrderResponse }) {
+export function OrderActions({ order, canReorder }: { order: OrderResponse; canReorder: boolean }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
@@ -21,6 +22,8 @@ export function OrderActions({ order }: { order: OrderResponse }) {
   const cancelMutation = useCancelOrderMutation(order.id);
   const markOrderedMutation = useMarkOrderedMutation(order.id);
   const { canApprove, canCancel, canMarkOrdered, canReceive } = order.permissions;
+  // An approver's actions fill the footer. The order's menu still offers Reorder.
+  const showsReorder = canReorder && !canApprove && !canMarkOrdered;
 
   // A live event can unmount these actions before the response arrives, and `mutate` then drops its callbacks.
   function cancelOrder(): void {
@@ -39,16 +42,24 @@ export function OrderActions({ order }: { order: OrderResponse }) {
   return (
     <>
       {canApprove ? <DecisionButtons order={order} /> : <OfflineHint />}
-      {canCancel && (
-        <Button
-          variant="dangerSecondary"
-          label={t('orders.cancel')}
-          disabled={!isOnline}
-          onPress={cancelSheet.open}
-        />
-      )}
-      {canReceive && (
+      {(canCancel || canReceive || showsReorder) && (
         <ButtonRow>
+          {showsReorder && (
+            <ReorderButton
+              source={{ orderId: order.id }}
+              variant={canCancel || canReceive ? 'secondary' : 'primary'}
+              className="grow"
+            />
+          )}
+          {canCancel && (
+            <Button
+              variant="dangerSecondary"
+              label={t('orders.cancel')}
+              disabled={!isOnline}
+              onPress={cancelSheet.open}
+              className="grow"
+            />
+          )}
           {canMarkOrdered && (
             <Button
               variant="secondary"
@@ -59,12 +70,14 @@ export function OrderActions({ order }: { order: OrderResponse }) {
               className="grow"
             />
           )}
-          <Button
-            label={t('orders.receive.title')}
-            disabled={!isOnline}
-            onPress={() => navigation.navigate('Receive', { orderId: order.id })}
-            className="grow"
-          />
+          {canReceive && (
+            <Button
+              label={t('orders.receive.title')}
+              disabled={!isOnline}
+              onPress={() => navigation.navigate('Receive', { orderId: order.id })}
+              className="grow"
+            />
+          )}
         </ButtonRow>
       )}
       <ConfirmSheet

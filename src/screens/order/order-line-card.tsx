@@ -13,6 +13,7 @@ import { joinParts } from '@/lib/text';
 import { describePriceUnit } from '@/lib/units';
 
 import { CloseRemainderButton } from './close-remainder-button';
+import { LineSupplierUpdates } from './line-supplier-updates';
 
 export function OrderLineCard({ order, line }: { order: OrderResponse; line: OrderLineResponse }) {
   const { t } = useTranslation();
@@ -20,7 +21,10 @@ export function OrderLineCard({ order, line }: { order: OrderResponse; line: Ord
   const origin = joinParts(
     line.sourceStore?.name ?? line.supplier?.name ?? t(`cart.sources.${line.source}`),
     `${formatMoney(line.poUnitPrice, order.currency)} / ${describePriceUnit(t, line)}`,
-    line.qtyOutstanding > 0 && line.expectedDate && t('orders.due', { date: formatDate(line.expectedDate) }),
+    line.qtyOutstanding > 0 &&
+      !line.isLate &&
+      line.expectedDate &&
+      t('orders.due', { date: formatDate(line.expectedDate) }),
   );
 
   return (
@@ -39,7 +43,13 @@ export function OrderLineCard({ order, line }: { order: OrderResponse; line: Ord
           <StatusBadge status={line.status} />
         </SplitRow>
         <Text variant="caption">{origin}</Text>
+        {line.replacedUnitPrice ? (
+          <Text variant="caption">
+            {t('purchasing.replacedPrice', { price: formatMoney(line.replacedUnitPrice, order.currency) })}
+          </Text>
+        ) : null}
       </View>
+      <LineSupplierUpdates line={line} />
       <CloseRemainderButton order={order} line={line} />
     </Card>
   );

@@ -10,8 +10,10 @@ import { SectionTitle } from '@/components/ui/section-title';
 
 import { OrderActions } from './order-actions';
 import { OrderLineCard } from './order-line-card';
+import { OrderMenu } from './order-menu';
 import { OrderOverview } from './order-overview';
 import { OrderTimeline } from './order-timeline';
+import { PurchaseOrders } from './purchase-orders';
 import { ShortfallCards } from './shortfall-cards';
 
 export function OrderScreen({ route }: StaticScreenProps<{ orderId: string }>) {
@@ -19,10 +21,18 @@ export function OrderScreen({ route }: StaticScreenProps<{ orderId: string }>) {
   const orderQuery = useOrderQuery(route.params.orderId);
   const order = orderQuery.data;
   if (!order) return <PlaceholderScreen title={t('orders.order')} query={orderQuery} />;
-  const hasActions = Object.values(order.permissions).some(Boolean);
+  // A replenishment order has no work order, so it cannot return to the cart.
+  const canReorder = order.kind !== 'replenishment';
+  const hasActions = canReorder || Object.values(order.permissions).some(Boolean);
+  const hasFailedPurchaseOrder = order.purchaseOrders.some(({ needsAttention }) => needsAttention);
+  const purchaseOrders = <PurchaseOrders purchaseOrders={order.purchaseOrders} />;
 
   return (
-    <Screen title={order.refOrderNo} footer={hasActions && <OrderActions order={order} />}>
+    <Screen
+      title={order.refOrderNo}
+      actions={canReorder && <OrderMenu order={order} />}
+      footer={hasActions && <OrderActions order={order} canReorder={canReorder} />}
+    >
       <ScreenList
         items={order.lines}
         getKey={(line) => line.id}
@@ -33,10 +43,16 @@ export function OrderScreen({ route }: StaticScreenProps<{ orderId: string }>) {
             <StaleDataBanner query={orderQuery} />
             <ShortfallCards order={order} />
             <OrderOverview order={order} />
+            {hasFailedPurchaseOrder && purchaseOrders}
             <SectionTitle title={t('orders.lines')} />
           </>
         }
-        footer={<OrderTimeline order={order} />}
+        footer={
+          <>
+            {!hasFailedPurchaseOrder && purchaseOrders}
+            <OrderTimeline order={order} />
+          </>
+        }
         onRefresh={orderQuery.refetch}
       />
     </Screen>
