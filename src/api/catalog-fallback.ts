@@ -34,10 +34,10 @@ function useFallback(serverQuery: Fallback['staleState']): Fallback {
   const error = serverQuery.error ?? unreachableError;
   const isServerUnavailable = !isOnline || (error !== null && !isRefusal(error));
 
+  const isUsable = ({ partitions, syncedAt }: SyncedCatalog) =>
+    isServerUnavailable && partitions.length > 0 && syncedAt > serverQuery.dataUpdatedAt;
   const catalog = useSyncedCatalogStore((state) =>
-    isServerUnavailable && state.catalog && state.catalog.syncedAt > serverQuery.dataUpdatedAt
-      ? state.catalog
-      : null,
+    state.catalog && isUsable(state.catalog) ? state.catalog : null,
   );
   return { catalog, staleState: { error, dataUpdatedAt: catalog?.syncedAt ?? 0 } };
 }

@@ -15,10 +15,13 @@ import { takeWithinByteLimit } from '@/lib/byte-limit';
 import { readCache, writeCache } from '@/stores/cache-storage';
 import { useCurrentUser } from '@/stores/session-store';
 
+import type { Page } from './paged-query';
 import { queryClient } from './query-client';
 
 const WRITE_DELAY_MS = 500;
 const MAX_WRITE_DELAY_MS = 3_000;
+/** The part of a resource's bytes that one page may take. */
+const MAX_PAGE_SHARE = 0.8;
 
 /** Each resource has its own share of the size limit, so that browsing the catalog never evicts an order. */
 const BYTE_SHARES_BY_RESOURCE = new Map([
@@ -43,14 +46,25 @@ function getCacheName(resource: string): string {
   return `queries:${resource}`;
 }
 
-function isPagedData(data: unknown): data is InfiniteData<unknown> {
+function isPagedData(data: unknown): data is InfiniteData<Page<unknown>> {
   return typeof data === 'object' && data !== null && 'pageParams' in data;
 }
 
-function keepFirstPage(data: unknown): unknown {
-  return isPagedData(data)
-    ? { pages: data.pages.slice(0, 1), pageParams: data.pageParams.slice(0, 1) }
-    : data;
+/** A restored list is refetched before it is continued, so a shortened page skips no row. */
+function keepFirstPage(data: unknown, maxBytes: number): unknown {
+  if (!isPagedData(data)) return data;
+  return {
+    pages: data.pages
+      .slice(0, 1)
+      .map((page) => ({ ...page, items: takeWithinByteLimit(page.items, maxBytes) })),
+    pageParams: data.pageParams.slice(0, 1),
+  };
+}
+
+/** Results that are in use come first, then the most recent. */
+function getPriority({ queryHash, state }: StoredQuery): number {
+  const isInUse = queryClient.getQueryCache().get(queryHash)?.isActive();
+  return isInUse ? Number.MAX_SAFE_INTEGER : state.dataUpdatedAt;
 }
 
 /** A query whose refetch failed or is paused is stored as its last successful result. */
@@ -69,16 +83,17 @@ function clearFetchState({ state, ...query }: StoredQuery): StoredQuery {
   };
 }
 
-/** Writes the most recent results of `resource` that fit its share, and evicts the other unused ones. */
+/** Writes the results of `resource` that fit its share, and evicts the other unused ones. */
 async function storeResource(userId: string, resource: string, byteShare: number): Promise<void> {
+  const maxBytes = MAX_QUERY_CACHE_BYTES * byteShare;
   const isStorable = ({ queryKey, state, gcTime }: Query) =>
     queryKey[0] === resource && state.data !== undefined && gcTime > 0;
   const { queries } = dehydrate(queryClient, {
     shouldDehydrateQuery: isStorable,
-    serializeData: keepFirstPage,
+    serializeData: (data) => keepFirstPage(data, maxBytes * MAX_PAGE_SHARE),
   });
-  queries.sort((first, second) => second.state.dataUpdatedAt - first.state.dataUpdatedAt);
-  const storedQueries = takeWithinByteLimit(queries.map(clearFetchState), MAX_QUERY_CACHE_BYTES * byteShare);
+  queries.sort((first, second) => getPriority(second) - getPriority(first));
+  const storedQueries = takeWithinByteLimit(queries.map(clearFetchState), maxBytes);
 
   const storedHashes = new Set(storedQueries.map(({ queryHash }) => queryHash));
   queryClient.removeQueries({

@@ -1,5 +1,7 @@
 import { useCatalogSync } from '@/api/catalog-sync';
 import { useLiveUpdates } from '@/api/live-updates';
+import { useAutomaticDraftRecheck } from '@/api/drafts';
+import { useOfflinePrefetch } from '@/api/offline-prefetch';
 import { useProfileRefresh } from '@/api/profile';
 import { usePushRegistration } from '@/api/push-registration';
 import { useQueryPersistence } from '@/api/query-persistence';
@@ -10,7 +12,9 @@ import { usePushToasts } from '@/hooks/use-push-toasts';
 export function SessionEffects(): null {
   useProfileRefresh();
   useQueryPersistence();
+  useOfflinePrefetch();
   useCatalogSync();
+  useAutomaticDraftRecheck();
   useStockOutboxDelivery();
   useLiveUpdates();
   usePushRegistration();

@@ -7,6 +7,7 @@ import { NoResultsState } from '@/components/ui/empty-state';
 import { QueryList } from '@/components/ui/query-list';
 import { CardListSkeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
+import { useIsServerReachable } from '@/stores/connection-store';
 
 import type { CatalogFilters } from './catalog-filter-chips';
 import { ItemCard } from './item-card';
@@ -28,6 +29,7 @@ export const CatalogResults = memo(function CatalogResults({
   onClear,
 }: CatalogResultsProps) {
   const { t } = useTranslation();
+  const isServerReachable = useIsServerReachable();
   const searchParameters = { ...filters, q, store: filters.store?.id };
   const searchQuery = useItemSearchQuery(searchParameters);
   const isFiltered = Object.values(searchParameters).some(Boolean);
@@ -56,7 +58,10 @@ export const CatalogResults = memo(function CatalogResults({
       }
       emptyState={
         isFiltered ? (
-          <NoResultsState message={t('catalog.noResultsHint')} onClear={onClear} />
+          <NoResultsState
+            message={t(isServerReachable ? 'catalog.noResultsHint' : 'catalog.noOfflineResultsHint')}
+            onClear={onClear}
+          />
         ) : (
           <EmptyCatalog />
         )
