@@ -119,6 +119,13 @@ def test_expired_token_is_refused(technician_client, post_cart, punchout_path):
         assert technician_client.get(punchout_path).json()["status"] == "expired"
 
 
+def test_punchout_expires_after_a_refused_cart(technician_client, post_cart, punchout_path):
+    post_cart("<cXML>")
+
+    with time_machine.travel(datetime.now(UTC) + timedelta(hours=3)):
+        assert technician_client.get(punchout_path).json()["status"] == "expired"
+
+
 def test_unknown_token_is_refused(anonymous_client):
     assert (
         anonymous_client.post("/punchout/return/unknown", data={"cxml-urlencoded": VALID_CART}).status_code

@@ -11,6 +11,7 @@ import { useLocaleFormat } from '@/hooks/use-locale-format';
 import { joinParts } from '@/lib/text';
 import { useCurrentUser } from '@/stores/session-store';
 
+import { LateFlag } from './late-flag';
 import { LinesSummary } from './lines-summary';
 import { StatusBadge } from './status-badge';
 
@@ -29,7 +30,7 @@ export function OrderCard({ order, onPress }: { order: OrderSummary; onPress?: (
     isPartlyDelivered
       ? t('orders.receivedOf', { delivered: order.qtyDelivered, qty: order.qty })
       : formatDay(order.createdAt),
-    order.expectedDate && t('orders.due', { date: formatDate(order.expectedDate) }),
+    !order.isLate && order.expectedDate && t('orders.due', { date: formatDate(order.expectedDate) }),
   );
 
   return (
@@ -40,6 +41,7 @@ export function OrderCard({ order, onPress }: { order: OrderSummary; onPress?: (
       </SplitRow>
       <LinesSummary firstDescription={order.firstLineDescription} lineCount={order.lineCount} />
       {isPartlyDelivered && <ProgressBar value={order.qtyDelivered} max={order.qty} />}
+      <LateFlag {...order} />
       <View className="flex-row items-center gap-3">
         <Text variant="caption" className="flex-1">
           {caption}

@@ -1,10 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
+import { SaveFavoriteSheet } from '@/components/favorites/favorite-name-sheets';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { type MenuAction, OverflowMenu } from '@/components/ui/overflow-menu';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { useOpenTab } from '@/hooks/use-open-tab';
-import { clearCart } from '@/stores/cart-store';
+import { createLineRequest } from '@/lib/cart-lines';
+import { clearCart, useCartStore } from '@/stores/cart-store';
 
 import { useSaveDraft } from './use-save-draft';
 
@@ -13,9 +15,12 @@ export function CartMenu() {
   const openTab = useOpenTab();
   const saveDraft = useSaveDraft();
   const clearSheet = useDisclosure();
+  const favoriteSheet = useDisclosure();
+  const lines = useCartStore((cart) => cart.lines);
 
   const actions: MenuAction[] = [
     { label: t('cart.addMore'), icon: 'search', tint: 'blue', onPress: () => openTab('Catalog') },
+    { label: t('favorites.saveAs'), icon: 'favorite', tint: 'orange', onPress: favoriteSheet.open },
     { label: t('orders.drafts.save'), icon: 'draft', tint: 'grey', onPress: saveDraft },
     { label: t('cart.clear'), icon: 'delete', tint: 'rose', onPress: clearSheet.open },
   ];
@@ -23,6 +28,7 @@ export function CartMenu() {
   return (
     <>
       <OverflowMenu title={t('cart.title')} actions={actions} />
+      <SaveFavoriteSheet sheet={favoriteSheet} lines={lines.map(createLineRequest)} />
       <ConfirmSheet
         isOpen={clearSheet.isOpen}
         onClose={clearSheet.close}

@@ -67,7 +67,8 @@ class PunchoutSession(Base):
 
     @property
     def current_status(self) -> PunchoutStatus:
-        if self.status == PunchoutStatus.OPEN and self.expires_at <= get_current_time():
+        awaits_cart = self.status in (PunchoutStatus.OPEN, PunchoutStatus.REFUSED)
+        if awaits_cart and self.expires_at <= get_current_time():
             return PunchoutStatus.EXPIRED
         return self.status
 
