@@ -1,8 +1,15 @@
 import type { SetupChecklist } from '@/api/generated';
 
-export const SETUP_STEPS = ['hasSite', 'hasStore', 'hasOtherUser'] as const;
+export type SetupStep = keyof SetupChecklist;
 
-export type SetupStep = (typeof SETUP_STEPS)[number];
+export const SETUP_STEPS: SetupStep[] = [
+  'hasSite',
+  'hasStore',
+  'hasSupplier',
+  'hasItem',
+  'hasStock',
+  'hasOtherUser',
+];
 
 export function listRemainingSteps(checklist: SetupChecklist): SetupStep[] {
   return SETUP_STEPS.filter((step) => !checklist[step]);

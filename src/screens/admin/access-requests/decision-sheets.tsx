@@ -19,7 +19,7 @@ interface DecisionSheetProps {
   sheet: Disclosure;
 }
 
-/** A decided request leaves the list together with its sheet, so that outcome is a toast. The sheet shows other errors. */
+/** A decided request unmounts with its sheet, so a toast reports it. The sheet shows any other error. */
 async function reportDecision(decision: Promise<unknown>, sheet: Disclosure, message: string): Promise<void> {
   try {
     await decision;

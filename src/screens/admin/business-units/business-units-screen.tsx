@@ -22,7 +22,7 @@ function BusinessUnitRow({ node }: { node: BusinessUnitNode }) {
   return (
     <View className="flex-row">
       {Array.from({ length: Math.min(node.depth, MAX_INDENT_COUNT) }, (_, index) => (
-        <View key={index} className="-mt-3 me-2.5 ms-2 w-0.5 bg-muted/25" />
+        <View key={index} className="-mb-3 me-2.5 ms-2 w-0.5 bg-muted/25" />
       ))}
       <View className="flex-1">
         <RecordCard

@@ -38,6 +38,17 @@ export function SetupSection({ checklist }: { checklist: SetupChecklist }) {
   const stepActions: Record<SetupStep, Omit<MenuAction, 'label'>> = {
     hasSite: { icon: 'site', tint: 'green', onPress: () => navigation.navigate('NewSite') },
     hasStore: { icon: 'store', tint: 'blue', onPress: () => navigation.navigate('Sites') },
+    hasSupplier: { icon: 'supplier', tint: 'purple', onPress: () => navigation.navigate('AdminSuppliers') },
+    hasItem: {
+      icon: 'package',
+      tint: 'blue',
+      onPress: () => navigation.navigate('Imports', { kind: 'items' }),
+    },
+    hasStock: {
+      icon: 'stock',
+      tint: 'cyan',
+      onPress: () => navigation.navigate('Imports', { kind: 'stock' }),
+    },
     hasOtherUser: { icon: 'userAdd', tint: 'rose', onPress: () => navigation.navigate('InviteUser') },
   };
 

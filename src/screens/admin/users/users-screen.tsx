@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/button';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { NoResultsState } from '@/components/ui/empty-state';
 import { FilterChip } from '@/components/ui/filter-chip';
+import { IconButton } from '@/components/ui/icon-button';
 import { QueryList } from '@/components/ui/query-list';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
@@ -70,6 +71,13 @@ export function UsersScreen() {
   return (
     <Screen
       title={t('admin.users.title')}
+      actions={
+        <IconButton
+          icon="upload"
+          label={t('admin.users.import')}
+          onPress={() => navigation.navigate('Imports', { kind: 'users' })}
+        />
+      }
       toolbar={
         <>
           <SearchField
