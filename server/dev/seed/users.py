@@ -1,3 +1,5 @@
+import secrets
+
 from pydantic import TypeAdapter
 
 from dev.seed.context import SeedContext
@@ -56,6 +58,8 @@ def _seed_accounts(context: SeedContext) -> None:
 
 
 def _seed_employees(context: SeedContext) -> None:
+    # Without a password, a user would be listed as invited. This one is random and discarded.
+    password_hash = hash_password(context.settings, secrets.token_urlsafe())
     for store_name, full_names in EMPLOYEE_NAMES.items():
         store = context.stores[store_name]
         business_unit = context.get_business_unit(store)
@@ -64,6 +68,7 @@ def _seed_employees(context: SeedContext) -> None:
                 email=f"{full_name.lower().replace(' ', '.')}@example.com",
                 role=Role.APPROVER if full_name in APPROVER_NAMES else Role.TECHNICIAN,
                 full_name=full_name,
+                password_hash=password_hash,
                 employee_id=str(FIRST_EMPLOYEE_ID + len(context.users)),
                 language=LANGUAGE_BY_COUNTRY[business_unit.country],
                 business_unit=business_unit,
