@@ -1,6 +1,6 @@
 import { useCatalogSync } from '@/api/catalog-sync';
-import { useLiveUpdates } from '@/api/live-updates';
 import { useAutomaticDraftRecheck } from '@/api/drafts';
+import { useLiveUpdates } from '@/api/live-updates';
 import { useOfflinePrefetch } from '@/api/offline-prefetch';
 import { useProfileRefresh } from '@/api/profile';
 import { usePushRegistration } from '@/api/push-registration';
