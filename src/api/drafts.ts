@@ -41,27 +41,30 @@ function listHeldDrafts(): Draft[] {
     .map(({ draft }) => draft);
 }
 
-/** Submits each held draft again, which makes the server check its work order and its prices. */
+/**
+ * Submits each held draft again, which makes the server check its work order and its prices. When the session
+ * ends meanwhile, it returns null and leaves the remaining drafts held for their user's next sign-in.
+ */
 async function recheckHeldDrafts(): Promise<RecheckResult | null> {
   const userId = getSignedInUserId();
+  const hasSessionEnded = () => getSignedInUserId() !== userId;
   const result: RecheckResult = { orders: [], refusals: [], transientErrors: {} };
 
   for (const draft of listHeldDrafts()) {
     if (!draft.deliveryStore || !listHeldDrafts().includes(draft)) continue;
     try {
       result.orders.push(await submitDraft(draft, draft.deliveryStore.id));
+      if (hasSessionEnded()) return null;
       removeDraft(draft.id);
     } catch (error) {
-      // A refused session has ended by now, and is no verdict on the draft.
-      if (isFinalRefusal(error) && getSignedInUserId() === userId) {
+      if (hasSessionEnded()) return null;
+      if (isFinalRefusal(error)) {
         recordRefusal(draft.id, error);
         result.refusals.push(error);
       } else {
         result.transientErrors[draft.id] = error;
       }
     }
-    // The remaining drafts and the result must not reach another user's session.
-    if (getSignedInUserId() !== userId) return null;
   }
   return result;
 }

@@ -11,6 +11,7 @@ import { createOrderRequest, type Draft } from '@/lib/drafts';
 import { clearCart, useCartStore } from '@/stores/cart-store';
 import { removeDraft, saveCartAsDraft } from '@/stores/drafts-store';
 import { flushStore } from '@/stores/per-user-stores';
+import { getSignedInUserId } from '@/stores/session-store';
 
 import { readBody } from './client';
 import {
@@ -81,13 +82,15 @@ export function submitDraft(draft: Draft, deliveryStoreId: string): Promise<Orde
 /** When the work order cannot be checked, the cart becomes a held draft and the mutation still fails. */
 export function useSubmitCartMutation(): OrderMutation<StoreSummary> {
   return useOrderMutation(async ({ id, name }) => {
+    const userId = getSignedInUserId();
     await flushStore(useCartStore);
     const draft = { ...useCartStore.getState(), deliveryStore: { id, name } };
     const isInCart = () => useCartStore.getState().id === draft.id;
     try {
       const order = await submitDraft(draft, id);
+      if (getSignedInUserId() !== userId) return order;
       if (isInCart()) clearCart();
-      // An interrupted move between the cart and the saved drafts leaves a copy in both.
+      // The cart may have been saved as a draft while the request was in flight.
       removeDraft(draft.id);
       return order;
     } catch (error) {
