@@ -30,7 +30,7 @@ import { createUploadOptions } from './uploads';
 
 const POLL_INTERVAL_MS = 1000;
 
-type ImportMutation<Variables = void> = UseMutationResult<ImportResponse, Error, Variables>;
+export type ImportMutation<Variables = void> = UseMutationResult<ImportResponse, Error, Variables>;
 
 interface ImportUpload {
   kind: ImportKind;

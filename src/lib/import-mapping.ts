@@ -54,3 +54,8 @@ export function isStoreRequired({ kind, fields }: ImportFormat, mapping: ColumnM
   if (kind === 'stock') return !isMapped(mapping, 'store');
   return fields.some(({ field, requiresStore }) => requiresStore && isMapped(mapping, field));
 }
+
+/** Many parts lists hold the name in a column headed Description. Returns that column's index. */
+export function findNameCandidateIndex(mapping: ColumnMapping): number | undefined {
+  return isMapped(mapping, 'name') ? undefined : mapping.description;
+}

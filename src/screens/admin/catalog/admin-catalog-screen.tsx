@@ -7,12 +7,13 @@ import { useAdminItemsQuery } from '@/api/admin-items';
 import type { AdminItemResponse } from '@/api/generated';
 import { createItemExportRequests } from '@/api/spreadsheets';
 import { CatalogCurrencyChip } from '@/components/catalog/catalog-currency';
-import { ItemHeading } from '@/components/catalog/item-heading';
+import { ItemImage } from '@/components/catalog/item-image';
 import { ExportButton } from '@/components/documents/export-sheet';
 import { Button, ButtonRow } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { EmptyState, NoResultsState } from '@/components/ui/empty-state';
+import { Icon } from '@/components/ui/icon';
 import { QueryList } from '@/components/ui/query-list';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
@@ -29,20 +30,24 @@ function AdminItemCard({ item }: { item: AdminItemResponse }) {
   const navigation = useNavigation();
   const { formatMoney } = useLocaleFormat();
   return (
-    <Card className="p-3" onPress={() => navigation.navigate('EditItem', { itemId: item.id })}>
-      <ItemHeading
-        name={item.name}
-        thumbnailUrl={item.thumbnailUrl}
-        caption={joinParts(item.sku, item.category)}
-        trailing={
-          <View className="max-w-[35%] items-end pe-1">
-            <Text variant="amount">{formatMoney(item.packPrice, item.currency)}</Text>
-            <Text variant="caption" className="text-right">
-              {describePriceUnit(t, item)}
-            </Text>
-          </View>
-        }
-      />
+    <Card
+      className="flex-row items-center p-3"
+      onPress={() => navigation.navigate('EditItem', { itemId: item.id })}
+    >
+      <ItemImage url={item.thumbnailUrl} size={60} />
+      <View className="flex-1">
+        <Text variant="strong" numberOfLines={2}>
+          {item.name}
+        </Text>
+        <Text variant="caption" numberOfLines={1}>
+          {joinParts(item.sku, item.category)}
+        </Text>
+        <Text variant="amount">
+          {formatMoney(item.packPrice, item.currency)}{' '}
+          <Text variant="caption">/&nbsp;{describePriceUnit(t, item)}</Text>
+        </Text>
+      </View>
+      <Icon name="chevronRight" size={18} color="muted" />
     </Card>
   );
 }

@@ -16,7 +16,6 @@ import {
   MAX_PART_NUMBER_LENGTH,
 } from '@/lib/item-form';
 
-import { FieldPair } from './field-pair';
 import { SuggestionField } from './suggestion-field';
 import { SupplierField } from './supplier-field';
 
@@ -81,20 +80,19 @@ export function PriceFields({
     <>
       <SectionTitle title={t('itemEditor.sections.price')} />
       {canChangeCurrency && <CatalogCurrencyField value={currencyField.value} onChange={changeCurrency} />}
-      <FieldPair>
-        <FormPriceField
-          control={control}
-          name="price"
-          label={t(isPack ? 'itemEditor.fields.packPrice' : 'itemEditor.fields.unitPrice')}
-          currency={currencyField.value}
-        />
-        <FormIntegerField
-          control={control}
-          name="packSize"
-          label={t('itemEditor.fields.packSize')}
-          selectTextOnFocus
-        />
-      </FieldPair>
+      <FormIntegerField
+        control={control}
+        name="packSize"
+        label={t('itemEditor.fields.packSize')}
+        hint={t('itemEditor.fields.packSizeHint')}
+        selectTextOnFocus
+      />
+      <FormPriceField
+        control={control}
+        name="price"
+        label={t(isPack ? 'itemEditor.fields.packPrice' : 'itemEditor.fields.unitPrice')}
+        currency={currencyField.value}
+      />
       <SuggestionField
         control={control}
         name="unitOfMeasure"
@@ -127,7 +125,7 @@ export function SupplierFields({ control }: FieldGroupProps) {
   );
 }
 
-export function ManufacturerFields({ control }: FieldGroupProps) {
+export function DetailFields({ control }: FieldGroupProps) {
   const { t } = useTranslation();
   return (
     <>

@@ -11,7 +11,7 @@ import { useLocaleFormat } from '@/hooks/use-locale-format';
 import { hasErrorCode, translateError } from '@/lib/api-error';
 import { createItemFormValues, createItemSchema, type ItemChanges } from '@/lib/item-form';
 
-import { IdentityFields, ManufacturerFields, PriceFields, SupplierFields } from './item-fields';
+import { DetailFields, IdentityFields, PriceFields, SupplierFields } from './item-fields';
 import { PhotoField } from './photo-field';
 
 interface ItemFormProps {
@@ -59,7 +59,7 @@ export function ItemForm({ item, children, ...screenProps }: PropsWithChildren<I
       <IdentityFields control={control} />
       <PriceFields control={control} canChangeCurrency={itemId === undefined} />
       <SupplierFields control={control} />
-      <ManufacturerFields control={control} />
+      <DetailFields control={control} />
     </FormScreen>
   );
 }

@@ -36,7 +36,6 @@ function LevelFigures({ level }: { level: StockLevelResponse }) {
 function StoreCard({ itemId, settings: { store, level } }: { itemId: string; settings: StoreStockSettings }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const location = level ? level.bin && t('item.bin', { bin: level.bin }) : t('itemEditor.stock.notStocked');
 
   return (
     <Card onPress={() => navigation.navigate('StockSettings', { itemId, storeId: store.id })}>
@@ -44,7 +43,10 @@ function StoreCard({ itemId, settings: { store, level } }: { itemId: string; set
         <IconTile icon={STORE_ICONS[store.kind]} tint={level ? 'blue' : 'grey'} />
         <View className="flex-1">
           <Text variant="strong">{store.name}</Text>
-          <Text variant="caption">{joinParts(store.site.name, location)}</Text>
+          <Text variant="caption">
+            {joinParts(store.site.name, level?.bin && t('item.bin', { bin: level.bin }))}
+          </Text>
+          {!level && <Text variant="label">{t('itemEditor.stock.notStocked')}</Text>}
         </View>
         <Icon name={level ? 'chevronRight' : 'plus'} size={20} color="muted" />
       </View>

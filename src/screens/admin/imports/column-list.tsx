@@ -82,14 +82,14 @@ function ColumnRow({ column, field, onPress }: ColumnRowProps) {
   );
 }
 
-interface ColumnListProps {
+export interface MappingEditorProps {
   job: ImportResponse;
   mapping: ColumnMapping;
   onChange: (mapping: ColumnMapping) => void;
 }
 
 /** The file's columns with their sample values. Pressing one opens the choice of its field. */
-export function ColumnList({ job, mapping, onChange }: ColumnListProps) {
+export function ColumnList({ job, mapping, onChange }: MappingEditorProps) {
   const { t } = useTranslation();
   const { columns } = job.layout;
   const sheet = useDisclosure();

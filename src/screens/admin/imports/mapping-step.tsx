@@ -1,38 +1,40 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { ImportResponse, StoreSummary } from '@/api/generated';
-import { usePreviewImportMutation, useSelectSheetMutation } from '@/api/imports';
+import type { ImportLayout, ImportResponse, ImportSheetRequest, StoreSummary } from '@/api/generated';
+import { type ImportMutation, usePreviewImportMutation, useSelectSheetMutation } from '@/api/imports';
 import { CatalogCurrencyField } from '@/components/catalog/catalog-currency';
 import { useStoreOptions } from '@/components/stores/use-store-options';
 import { Button } from '@/components/ui/button';
-import { ErrorNotice, InlineMessage, Notice, OfflineHint } from '@/components/ui/notice';
+import { ErrorNotice, InlineMessage, OfflineHint } from '@/components/ui/notice';
 import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
 import { SelectField } from '@/components/ui/select-field';
 import { UnsavedChangesPrompt } from '@/components/ui/unsaved-changes-prompt';
 import { useIsOnline } from '@/hooks/use-is-online';
-import {
-  type ColumnMapping,
-  findMissingKeyField,
-  isStoreRequired,
-  listMissingCreationFields,
-} from '@/lib/import-mapping';
+import { type ColumnMapping, findMissingKeyField, isStoreRequired } from '@/lib/import-mapping';
 import { getImportError } from '@/lib/import-status';
 import { useCurrentUser } from '@/stores/session-store';
 
 import { ColumnList } from './column-list';
+import { MissingFieldsNotice } from './missing-fields-notice';
 import { StepScreen } from './step-screen';
 
-function SheetField({ job }: { job: ImportResponse }) {
+function SheetField({
+  layout,
+  mutation,
+}: {
+  layout: ImportLayout;
+  mutation: ImportMutation<ImportSheetRequest>;
+}) {
   const { t } = useTranslation();
-  const { mutate: selectSheet, isPending, error } = useSelectSheetMutation(job.id);
+  const { mutate: selectSheet, isPending, error } = mutation;
   return (
     <>
       <SelectField
         icon="spreadsheet"
         label={t('imports.mapping.sheet')}
-        options={job.layout.sheetNames.map((name) => ({ value: name, label: name }))}
-        value={job.layout.sheetName}
+        options={layout.sheetNames.map((name) => ({ value: name, label: name }))}
+        value={layout.sheetName}
         valueLabel={isPending ? t('imports.reading') : undefined}
         onChange={(sheetName) => selectSheet({ sheetName })}
       />
@@ -72,6 +74,7 @@ export function MappingStep({
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { homeStore } = useCurrentUser();
+  const sheetMutation = useSelectSheetMutation(job.id);
   const previewMutation = usePreviewImportMutation(job.id);
   const [editedMapping, setEditedMapping] = useState<ColumnMapping | null>(null);
   const [store, setStore] = useState<StoreSummary | null>(job.store ?? homeStore);
@@ -79,7 +82,6 @@ export function MappingStep({
 
   const mapping = editedMapping ?? job.mapping;
   const needsStore = isStoreRequired(job, mapping);
-  const missingLabels = listMissingCreationFields(job, mapping).map(({ label }) => label);
 
   function getBlockingMessage(): string | null {
     const missingKeyField = findMissingKeyField(job, mapping);
@@ -101,7 +103,7 @@ export function MappingStep({
       <Button
         label={t('imports.mapping.submit')}
         isPending={previewMutation.isPending}
-        disabled={!isOnline || blockingMessage !== null}
+        disabled={!isOnline || sheetMutation.isPending || blockingMessage !== null}
         onPress={startPreview}
       />
     </>
@@ -111,17 +113,12 @@ export function MappingStep({
     <StepScreen job={job} step="mapping" footer={footer}>
       <ScreenScrollView>
         <ErrorNotice error={getImportError(job)} />
-        {job.layout.sheetNames.length > 1 && <SheetField job={job} />}
+        {job.layout.sheetNames.length > 1 && <SheetField layout={job.layout} mutation={sheetMutation} />}
         {needsStore && <StoreField store={store} onChange={setStore} />}
         {!needsStore && job.kind === 'items' && (
           <CatalogCurrencyField value={currency} onChange={setCurrency} />
         )}
-        {missingLabels.length > 0 && (
-          <Notice
-            tone="warning"
-            message={t('imports.mapping.updatesOnly', { fields: missingLabels.join(', ') })}
-          />
-        )}
+        <MissingFieldsNotice job={job} mapping={mapping} onChange={setEditedMapping} />
         <ColumnList job={job} mapping={mapping} onChange={setEditedMapping} />
       </ScreenScrollView>
       <UnsavedChangesPrompt hasUnsavedChanges={editedMapping !== null} />

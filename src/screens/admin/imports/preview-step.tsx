@@ -32,8 +32,11 @@ export function PreviewStep({ job, counts, onRemap }: PreviewStepProps) {
   const header = (
     <>
       <SplitRow>
-        <Text variant="caption" className="shrink">
-          {joinParts(job.layout.sheetName, job.store?.name, job.kind === 'items' && job.currency)}
+        <Text variant="caption" className="flex-1">
+          {joinParts(
+            job.store?.name,
+            job.kind === 'items' && t('itemEditor.catalogName', { currency: job.currency }),
+          )}
         </Text>
         <LinkButton label={t('imports.preview.remap')} onPress={onRemap} />
       </SplitRow>
