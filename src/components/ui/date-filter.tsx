@@ -1,14 +1,15 @@
 import { subDays } from 'date-fns/subDays';
 import { useTranslation } from 'react-i18next';
 
+import { useDisclosure } from '@/hooks/use-disclosure';
+import { useLocaleFormat } from '@/hooks/use-locale-format';
+import { formatIsoDate } from '@/lib/dates';
+
 import { Button } from './button';
 import { Chip, ChipRow } from './chip';
 import { DateField } from './date-field';
 import { IconButton } from './icon-button';
 import { Sheet } from './sheet';
-import { useDisclosure } from '@/hooks/use-disclosure';
-import { useLocaleFormat } from '@/hooks/use-locale-format';
-import { formatIsoDate } from '@/lib/dates';
 
 const PRESET_DAY_COUNTS = [7, 30, 90];
 
@@ -24,11 +25,33 @@ interface DateFilterProps {
   onChange: (range: DateRange) => void;
 }
 
+export function isRangeReversed({ dateFrom, dateTo }: DateRange): boolean {
+  return dateFrom !== null && dateTo !== null && dateTo < dateFrom;
+}
+
+export function DateRangeFields({ range, onChange }: DateFilterProps) {
+  const { t } = useTranslation();
+  const { dateFrom, dateTo } = range;
+  return (
+    <>
+      <DateField
+        label={t('orders.dates.from')}
+        value={dateFrom}
+        onChange={(date) => onChange({ dateFrom: date, dateTo })}
+      />
+      <DateField
+        label={t('orders.dates.to')}
+        value={dateTo}
+        error={isRangeReversed(range) ? t('orders.dates.reversed') : undefined}
+        onChange={(date) => onChange({ dateFrom, dateTo: date })}
+      />
+    </>
+  );
+}
+
 export function DateFilterButton({ range, onChange }: DateFilterProps) {
   const { t } = useTranslation();
   const sheet = useDisclosure();
-  const { dateFrom, dateTo } = range;
-  const isReversed = dateFrom !== null && dateTo !== null && dateTo < dateFrom;
 
   function selectPreset(dayCount: number): void {
     onChange({ dateFrom: formatIsoDate(subDays(new Date(), dayCount - 1)), dateTo: null });
@@ -40,7 +63,7 @@ export function DateFilterButton({ range, onChange }: DateFilterProps) {
       <IconButton
         icon="calendar"
         label={t('orders.dates.title')}
-        variant={dateFrom || dateTo ? 'accent' : 'surface'}
+        variant={range.dateFrom || range.dateTo ? 'accent' : 'surface'}
         onPress={sheet.open}
       />
       <Sheet isOpen={sheet.isOpen} onClose={sheet.close} title={t('orders.dates.title')}>
@@ -54,18 +77,8 @@ export function DateFilterButton({ range, onChange }: DateFilterProps) {
             />
           ))}
         </ChipRow>
-        <DateField
-          label={t('orders.dates.from')}
-          value={dateFrom}
-          onChange={(date) => onChange({ dateFrom: date, dateTo })}
-        />
-        <DateField
-          label={t('orders.dates.to')}
-          value={dateTo}
-          error={isReversed ? t('orders.dates.reversed') : undefined}
-          onChange={(date) => onChange({ dateFrom, dateTo: date })}
-        />
-        <Button label={t('common.done')} disabled={isReversed} onPress={sheet.close} />
+        <DateRangeFields range={range} onChange={onChange} />
+        <Button label={t('common.done')} disabled={isRangeReversed(range)} onPress={sheet.close} />
       </Sheet>
     </>
   );

@@ -11,7 +11,7 @@ import { CatalogCurrencyField } from '@/components/catalog/catalog-currency';
 import { DownloadRow } from '@/components/documents/download-row';
 import { useStoreOptions } from '@/components/stores/use-store-options';
 import { RowGroup } from '@/components/ui/card';
-import { DateField } from '@/components/ui/date-field';
+import { ANY_DATE, DateRangeFields, isRangeReversed } from '@/components/ui/date-filter';
 import { LinkButton } from '@/components/ui/link-button';
 import { Notice } from '@/components/ui/notice';
 import { Screen } from '@/components/ui/screen';
@@ -60,24 +60,16 @@ function StockExportRow() {
 
 function OrderLineExportRow() {
   const { t } = useTranslation();
-  const [dateFrom, setDateFrom] = useState<string | null>(null);
-  const [dateTo, setDateTo] = useState<string | null>(null);
-  const isReversed = dateFrom !== null && dateTo !== null && dateTo < dateFrom;
+  const [range, setRange] = useState(ANY_DATE);
   return (
     <DownloadRow
       icon="orders"
       tint="orange"
       label={t('dataExport.orderLines')}
       description={t('dataExport.orderLinesDescription')}
-      requests={isReversed ? {} : createOrderLineExportRequests(dateFrom, dateTo)}
+      requests={isRangeReversed(range) ? {} : createOrderLineExportRequests(range.dateFrom, range.dateTo)}
     >
-      <DateField label={t('orders.dates.from')} value={dateFrom} onChange={setDateFrom} />
-      <DateField
-        label={t('orders.dates.to')}
-        value={dateTo}
-        error={isReversed ? t('orders.dates.reversed') : undefined}
-        onChange={setDateTo}
-      />
+      <DateRangeFields range={range} onChange={setRange} />
     </DownloadRow>
   );
 }
