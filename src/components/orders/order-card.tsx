@@ -41,7 +41,7 @@ export function OrderCard({ order, onPress }: { order: OrderSummary; onPress?: (
       </SplitRow>
       <LinesSummary firstDescription={order.firstLineDescription} lineCount={order.lineCount} />
       {isPartlyDelivered && <ProgressBar value={order.qtyDelivered} max={order.qty} />}
-      <LateFlag {...order} />
+      {order.isLate && <LateFlag />}
       <View className="flex-row items-center gap-3">
         <Text variant="caption" className="flex-1">
           {caption}

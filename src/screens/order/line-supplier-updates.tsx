@@ -43,7 +43,7 @@ export function LineSupplierUpdates({ line }: { line: OrderLineResponse }) {
   const isOutstanding = line.qtyOutstanding > 0;
   return (
     <>
-      <LateFlag {...line} />
+      {line.isLate && <LateFlag missedDate={line.expectedDate} />}
       {isOutstanding && line.qtyOnBackorder > 0 && (
         <InlineMessage tone="warning" message={t('purchasing.backordered', { qty: line.qtyOnBackorder })} />
       )}
