@@ -1,6 +1,6 @@
 import { expect, type Page, test } from '@playwright/test';
 
-import { APPROVER, createApiClient, signIn, TECHNICIAN } from './support/accounts';
+import { APPROVER, signIn, TECHNICIAN } from './support/accounts';
 import { OPEN_WORK_ORDER_NO } from './support/ordering';
 import {
   countStock,
