@@ -27,6 +27,9 @@ import {
   type SpendGroup,
 } from './generated';
 import { type PagedQuery, usePagedQuery } from './paged-query';
+import { queryClient } from './query-client';
+
+const OVERVIEW_QUERY_KEY = ['reports', 'overview'];
 
 const EMPLOYEE_REPORTS = {
   site: { listRows: listSiteReportRows, exportPdf: exportSiteReport },
@@ -46,6 +49,17 @@ function createFigureParameters({ figure, category, supplier, workOrder, ...scop
   return { path: { figure }, query: { ...createScopeParameters(scope), category, supplier, workOrder } };
 }
 
+/** The overview supplies the total above the rows of `query`, so both are refetched together. */
+function addOverviewRefetch<Item>(query: PagedQuery<Item>): PagedQuery<Item> {
+  return {
+    ...query,
+    refetch: () => {
+      void queryClient.invalidateQueries({ queryKey: OVERVIEW_QUERY_KEY });
+      return query.refetch();
+    },
+  };
+}
+
 export function useReportSitesQuery(): PagedQuery<SiteSummary> {
   return usePagedQuery({
     queryKey: ['reports', 'sites'],
@@ -55,7 +69,7 @@ export function useReportSitesQuery(): PagedQuery<SiteSummary> {
 
 export function useOverviewQuery(filters: OverviewFilters): UseQueryResult<OverviewResponse> {
   return useQuery({
-    queryKey: ['reports', 'overview', filters],
+    queryKey: [...OVERVIEW_QUERY_KEY, filters],
     queryFn: ({ signal }) => readBody(getReportOverview({ query: filters, signal })),
   });
 }
@@ -72,19 +86,21 @@ export function useSpendGroupsQuery(
   scope: ReportScope,
 ): PagedQuery<SpendGroup> {
   const filters = createScopeParameters(scope);
-  return usePagedQuery({
+  const groupsQuery = usePagedQuery({
     queryKey: ['reports', 'spend', dimension, filters],
     fetchPage: (cursor, signal) =>
       listSpendGroups({ path: { dimension }, query: { ...filters, cursor }, signal }),
   });
+  return addOverviewRefetch(groupsQuery);
 }
 
 export function useFigureRowsQuery(selection: FigureSelection): PagedQuery<FigureRow> {
   const { path, query } = createFigureParameters(selection);
-  return usePagedQuery({
+  const rowsQuery = usePagedQuery({
     queryKey: ['reports', 'figure', path.figure, query],
     fetchPage: (cursor, signal) => listFigureRows({ path, query: { ...query, cursor }, signal }),
   });
+  return addOverviewRefetch(rowsQuery);
 }
 
 export function createFigureExportRequests(selection: FigureSelection): FigureExportRequests {

@@ -13,13 +13,23 @@ import { getMonthPeriod } from '@/lib/report-periods';
 
 import { MonthlySpendChart } from './monthly-spend-chart';
 
+// Above this ratio, the previous total is easier to read than a percentage.
+const MAX_PERCENT_RATIO = 3;
+
 /** Compares the total with that of the previous period. It renders nothing when that period had no spend. */
-function SpendChange({ spend }: { spend: SpendSummary }) {
+function SpendChange({ spend, currency }: { spend: SpendSummary; currency: string }) {
   const { t } = useTranslation();
-  const { formatPercent } = useLocaleFormat();
+  const { formatPercent, formatWholeMoney } = useLocaleFormat();
   const ratio = calculateRatio(spend.total, spend.previousTotal);
   if (ratio === null) return null;
   if (ratio === 1) return <Text variant="label">{t('reports.spendChange.same')}</Text>;
+  if (ratio > MAX_PERCENT_RATIO) {
+    return (
+      <Text variant="label">
+        {t('reports.spendChange.upFrom', { amount: formatWholeMoney(spend.previousTotal, currency) })}
+      </Text>
+    );
+  }
 
   const percent = formatPercent(Math.abs(ratio - 1));
   return (
@@ -57,7 +67,7 @@ export function SpendCard({ overview, scope }: { overview: CurrencyOverview; sco
             <Text variant="title" className="text-[30px] leading-9">
               {formatWholeMoney(spend.total, currency)}
             </Text>
-            <SpendChange spend={spend} />
+            <SpendChange spend={spend} currency={currency} />
           </View>
         </View>
         <Icon name="chevronRight" size={18} color="muted" />
