@@ -1,4 +1,4 @@
-import { StackActions, useLinkTo, useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 
 import type { InboxEntry } from '@/api/generated';
 import { useMarkReadMutation } from '@/api/inbox';
@@ -6,7 +6,6 @@ import { useMarkReadMutation } from '@/api/inbox';
 /** Returns a function that marks an entry as read and opens its subject. */
 export function useOpenInboxEntry(): (entry: InboxEntry) => void {
   const navigation = useNavigation();
-  const linkTo = useLinkTo();
   const markReadMutation = useMarkReadMutation();
 
   return ({ id, payload, unread }) => {
@@ -16,9 +15,9 @@ export function useOpenInboxEntry(): (entry: InboxEntry) => void {
       // `navigate` would replace the params of an Order screen that is already on top.
       navigation.dispatch(StackActions.push('Order', { orderId: payload.orderId }));
     } else if (payload.kind === 'low_stock') {
-      linkTo(payload.storeId ? `/replenishment?storeId=${payload.storeId}` : '/replenishment');
+      navigation.navigate('Replenishment', { storeId: payload.storeId ?? undefined });
     } else if (payload.kind === 'access_requested') {
-      linkTo('/access-requests');
+      navigation.navigate('AccessRequests');
     }
   };
 }

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 
 import type { InboxEntry } from '@/api/generated';
 import { describeInboxEntry, getRefOrderNo } from '@/lib/inbox-entries';
-import { joinParts } from '@/lib/text';
 import { useServices } from '@/providers/services-context';
 import { presentToast, useActiveToast } from '@/stores/active-toast';
 import { useSessionStore } from '@/stores/session-store';
@@ -19,9 +18,11 @@ export function usePushToasts(): void {
   const openEntry = useOpenInboxEntry();
 
   const presentEntry = useEffectEvent((entry: InboxEntry) => {
+    const { title } = describeInboxEntry(t, localeFormat, entry.payload);
+    const refOrderNo = getRefOrderNo(entry);
     presentToast({
       tone: 'info',
-      message: joinParts(describeInboxEntry(t, localeFormat, entry.payload).title, getRefOrderNo(entry)),
+      message: refOrderNo ? `${title}\n${refOrderNo}` : title,
       action: { label: t('inbox.view'), onPress: () => openEntry(entry) },
     });
   });

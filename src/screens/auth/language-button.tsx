@@ -24,10 +24,10 @@ export function LanguageButton() {
         aria-label={`${t('profile.language')}, ${languageName}`}
         hitSlop={4}
         onPress={sheet.open}
-        className="h-11 flex-row items-center gap-2 rounded-full bg-surface px-4 active:opacity-60"
+        className="h-11 flex-row items-center gap-2 rounded-full border border-white/25 bg-brand px-4 active:opacity-60"
       >
-        <Icon name="language" size={18} />
-        <Text variant="label" tone="content">
+        <Icon name="language" size={18} color="white" />
+        <Text variant="label" className="text-white">
           {languageName}
         </Text>
       </Pressable>

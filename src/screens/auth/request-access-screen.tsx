@@ -9,7 +9,8 @@ import { Button } from '@/components/ui/button';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { ErrorNotice, Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
-import { MAX_NOTE_LENGTH } from '@/constants/limits';
+import { UnsavedChangesPrompt } from '@/components/ui/unsaved-changes-prompt';
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '@/constants/limits';
 import { createEmailSchema } from '@/lib/form-schemas';
 
 import { AuthFrame } from './auth-frame';
@@ -17,14 +18,12 @@ import { createNextKeyProps, EMAIL_INPUT_PROPS } from './input-props';
 import { PublicBusinessUnitField } from './public-business-unit-field';
 import { useDisplayLanguage } from './use-display-language';
 
-const MAX_FULL_NAME_LENGTH = 120;
-
 export function RequestAccessScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const language = useDisplayLanguage();
   const requestMutation = useSubmitAccessRequestMutation();
-  const { control, handleSubmit, setFocus } = useForm({
+  const { control, handleSubmit, setFocus, formState } = useForm({
     resolver: zodResolver(
       z.object({
         fullName: z.string().trim().min(1, t('auth.access.fullNameRequired')),
@@ -58,7 +57,7 @@ export function RequestAccessScreen() {
         name="fullName"
         icon="profile"
         label={t('auth.access.fullName')}
-        maxLength={MAX_FULL_NAME_LENGTH}
+        maxLength={MAX_NAME_LENGTH}
         autoComplete="name"
         autoCapitalize="words"
         autoCorrect={false}
@@ -93,6 +92,7 @@ export function RequestAccessScreen() {
       />
       <ErrorNotice error={requestMutation.error} />
       <Button label={t('auth.access.submit')} isPending={requestMutation.isPending} onPress={submitForm} />
+      <UnsavedChangesPrompt hasUnsavedChanges={formState.isDirty} />
     </AuthFrame>
   );
 }
