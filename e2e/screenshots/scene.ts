@@ -50,6 +50,7 @@ async function interceptRequests(page: Page, state: 'loading' | 'empty' | 'error
   await page.route(`${API_URL}/**`, async (route) => {
     if (state === 'loading') return;
     if (state === 'error') return route.abort();
+    if (route.request().method() !== 'GET') return route.continue();
     const response = await route.fetch();
     const body = response.headers()['content-type'] === 'application/json' ? await response.json() : {};
     return route.fulfill(body?.items ? { json: { ...body, items: [], nextCursor: null } } : { response });
