@@ -29,5 +29,5 @@ export function extractPasswordCode(email: Email) {
 
 /** Returns the URL of the email's button, which opens the app. */
 export function extractAppLink(email: Email) {
-  return /http\S+\/open#\S+/.exec(email.text)![0];
+  return /http\S+\/open\?\S+/.exec(email.text)![0];
 }
