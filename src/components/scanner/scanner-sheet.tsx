@@ -13,12 +13,8 @@ import { useIsAdmin } from '@/stores/session-store';
 import { CodeAttachmentForm } from './code-attachment-form';
 import { ItemMatches } from './item-matches';
 import { KeyboardScannerInput } from './keyboard-scanner-input';
-import { type ScanOptions, useScanSession } from './use-scan-session';
+import { type ScannerProps, useScanSession } from './use-scan-session';
 import { Viewfinder } from './viewfinder';
-
-interface ScannerProps extends ScanOptions {
-  onClose: () => void;
-}
 
 function Scanner(props: ScannerProps) {
   const { t } = useTranslation();
@@ -83,15 +79,11 @@ function Scanner(props: ScannerProps) {
 }
 
 /** Identifies an item by camera, keyboard-type scanner, typed code or name. */
-export function ScannerSheet({
-  isOpen,
-  title,
-  ...scannerProps
-}: ScannerProps & { isOpen: boolean; title?: string }) {
+export function ScannerSheet({ title, ...scannerProps }: ScannerProps & { title?: string }) {
   const { t } = useTranslation();
   return (
     <Sheet
-      isOpen={isOpen}
+      isOpen={scannerProps.isOpen}
       onClose={scannerProps.onClose}
       title={title ?? t('scanner.title')}
       description={t(scannerProps.isContinuous ? 'scanner.continuousHint' : 'scanner.hint')}

@@ -21,6 +21,11 @@ export interface ScanOptions {
   isContinuous?: boolean;
 }
 
+export interface ScannerProps extends ScanOptions {
+  isOpen: boolean;
+  onClose: () => void;
+}
+
 interface ScanResult extends ScanFeedback {
   unknownCode?: string;
 }
@@ -42,19 +47,20 @@ export function useScanSession({
   onItem,
   storeId,
   isContinuous,
+  isOpen,
   onClose,
-}: ScanOptions & { onClose: () => void }): ScanSession {
+}: ScannerProps): ScanSession {
   const { t } = useTranslation();
   const [lastResult, setLastResult] = useState<ScanResult | null>(null);
   const [pendingLookupCount, setPendingLookupCount] = useState(0);
   const isClosed = useRef(false);
 
   useEffect(() => {
-    isClosed.current = false;
+    isClosed.current = !isOpen;
     return () => {
       isClosed.current = true;
     };
-  }, []);
+  }, [isOpen]);
 
   function presentResult(result: ScanResult): void {
     setLastResult(result);

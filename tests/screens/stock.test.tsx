@@ -1,0 +1,157 @@
+import { cleanupAsync, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { useCameraPermissions } from 'expo-camera';
+
+import { buildProfile } from '../../dev/in-memory-server/records';
+import { sendError } from '../../dev/in-memory-server/state';
+import {
+  fillField,
+  launchSignedInApp,
+  pressControl,
+  restartApp,
+  server,
+  setOnline,
+} from '../support/render-app';
+
+jest.mock('expo-camera', () => ({ CameraView: 'CameraView', useCameraPermissions: jest.fn() }));
+
+const AVAILABLE_QTY = 2;
+const SHORTAGE_MESSAGE =
+  'Not enough stock: 2 available. Lower the quantity, or count the part if the shelf holds more.';
+const HOUR_MS = 3_600_000;
+
+beforeEach(() => {
+  server.overrides.get('/items/lookup', ({ query }, response) =>
+    query.code === 'BLT-A42'
+      ? response.json(server.state.items[0])
+      : sendError(response, 404, 'item_code_unknown'),
+  );
+  server.overrides.post('/stock/issues', ({ body }, response) =>
+    body.qty <= AVAILABLE_QTY
+      ? response.json({ movement: { id: 'movement-1' } })
+      : sendError(response, 409, 'insufficient_stock', { availableQty: AVAILABLE_QTY }),
+  );
+});
+
+describe('scanner', () => {
+  async function openScanner({ granted }: { granted: boolean }) {
+    (useCameraPermissions as jest.Mock).mockReturnValue([{ granted }, jest.fn(), jest.fn()]);
+    await launchSignedInApp();
+    await pressControl('Scan a part');
+  }
+
+  function getCameraView() {
+    return screen.root.find((element) => String(element.type) === 'CameraView');
+  }
+
+  test('a typed code works when camera permission is denied', async () => {
+    await openScanner({ granted: false });
+    await screen.findByText('Camera access is off');
+
+    await fillField('Or type a code or name', 'BLT-A42');
+    fireEvent(screen.getByLabelText('Or type a code or name'), 'submitEditing');
+
+    expect(await screen.findByRole('button', { name: /^Add to cart/ })).toBeOnTheScreen();
+  });
+
+  test('the flashlight button turns on the torch', async () => {
+    await openScanner({ granted: true });
+
+    await pressControl('Turn on the flashlight');
+
+    expect(getCameraView().props.enableTorch).toBe(true);
+  });
+
+  test('a technician cannot attach an unknown code', async () => {
+    await openScanner({ granted: true });
+
+    fireEvent(getCameraView(), 'barcodeScanned', { data: '4006381333931' });
+
+    await screen.findByText(/No part has the code 4006381333931/);
+    expect(screen.queryByRole('button', { name: 'Attach code to a part' })).toBeNull();
+  });
+});
+
+describe('outbox', () => {
+  async function submitIssue({ qty, isOnline }: { qty: number; isOnline: boolean }) {
+    await launchSignedInApp(`stock/items/${server.state.items[0].id}/use`);
+    setOnline(isOnline);
+    await fillField('Quantity of V-belt A42', String(qty));
+    await fillField('Work order', 'WO-48213');
+    await pressControl(`Use ${qty}`);
+  }
+
+  async function queueIssue(qty: number) {
+    await submitIssue({ qty, isOnline: false });
+    await screen.findByText('1 entry waiting to be sent');
+  }
+
+  async function openRefusedIssue() {
+    await queueIssue(5);
+    setOnline(true);
+    await pressControl('1 entry needs fixing');
+  }
+
+  test('a use refused while online stays in the form and not in the outbox', async () => {
+    await submitIssue({ qty: 5, isOnline: true });
+    await screen.findByText(SHORTAGE_MESSAGE);
+
+    await restartApp('stock/outbox');
+
+    expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
+  });
+
+  test('a refused entry keeps its reason across a restart', async () => {
+    await openRefusedIssue();
+
+    await restartApp('stock/outbox');
+
+    expect(await screen.findByText(SHORTAGE_MESSAGE)).toBeOnTheScreen();
+  });
+
+  test('a corrected entry is resent with its original occurredAt', async () => {
+    await openRefusedIssue();
+
+    await pressControl('Fix entry');
+    await fillField('Quantity of V-belt A42', '2');
+    await pressControl('Send again');
+
+    await screen.findByText('Everything is sent');
+    const [refusedRequest, correctedRequest] = server.findRequests('POST /stock/issues');
+    expect(correctedRequest.body).toEqual({ ...refusedRequest.body, qty: 2 });
+  });
+
+  test('a refused entry can be discarded', async () => {
+    await openRefusedIssue();
+
+    await pressControl('Discard');
+    await screen.findByText('Discard this entry?');
+    await pressControl('Discard');
+
+    expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
+  });
+
+  test("a second user's session does not send the first user's entries", async () => {
+    await queueIssue(1);
+    await cleanupAsync();
+    setOnline(true);
+
+    server.state.profile = buildProfile({ id: 'user-2' });
+    await launchSignedInApp('stock/outbox');
+
+    await screen.findByText('Everything is sent');
+    expect(server.findRequests('POST /stock/issues')).toHaveLength(0);
+  });
+
+  test("occurredAt follows the server's clock when the device clock is an hour slow", async () => {
+    const serverTime = Date.now() + HOUR_MS;
+    server.overrides.get('/me', (_request, response) =>
+      response.set('Date', new Date(serverTime).toUTCString()).json(server.state.profile),
+    );
+
+    await submitIssue({ qty: 1, isOnline: true });
+
+    await waitFor(() => expect(server.findRequests('POST /stock/issues')).toHaveLength(1));
+    const { occurredAt } = server.findRequests('POST /stock/issues')[0].body;
+    expect(Math.abs(Date.parse(occurredAt) - serverTime)).toBeLessThan(HOUR_MS / 10);
+  });
+});
