@@ -10,7 +10,7 @@ from partrun.organization.models import Language, Role, User
 
 ACCOUNTS_PATH = SERVER_DIRECTORY.parent / "dev" / "accounts.json"
 
-# Users without a password, by home store.
+# Users who have no test login, by home store.
 EMPLOYEE_NAMES = {
     "North Plant Crib": ["Marcus Bell", "Tessa Novak", "Omar Haddad", "Grace Lindqvist", "Victor Osei"],
     "Central Warehouse": ["Hank Dwyer", "Yuki Tanaka", "Carla Mendes", "Ray Kowalski", "Nina Petrov"],

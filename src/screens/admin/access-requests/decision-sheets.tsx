@@ -4,11 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useApproveAccessMutation, useRejectAccessMutation } from '@/api/access-request-review';
 import type { AccessRequestResponse } from '@/api/generated';
+import { ExternalIdField } from '@/components/admin/external-id-field';
 import { RoleField } from '@/components/admin/role-field';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
-import { FormTextField } from '@/components/ui/form-text-field';
 import { ReasonSheet } from '@/components/ui/reason-sheet';
-import { MAX_EXTERNAL_ID_LENGTH } from '@/constants/limits';
 import type { Disclosure } from '@/hooks/use-disclosure';
 import { createAccessApprovalSchema } from '@/lib/admin-schemas';
 import { hasErrorCode } from '@/lib/api-error';
@@ -52,15 +51,7 @@ export function ApprovalSheet({ accessRequest: { id, fullName, email }, sheet }:
         reportDecision(mutateAsync(approval), sheet, t('admin.users.invitationSent')),
       )}
     >
-      <FormTextField
-        control={control}
-        name="employeeId"
-        label={t('admin.users.employeeId')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        returnKeyType="done"
-        maxLength={MAX_EXTERNAL_ID_LENGTH}
-      />
+      <ExternalIdField control={control} name="employeeId" label={t('admin.users.employeeId')} />
       <RoleField value={roleField.value} onChange={roleField.onChange} />
     </ConfirmSheet>
   );

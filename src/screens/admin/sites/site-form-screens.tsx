@@ -5,11 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { useAdminSiteQuery, useSaveSiteMutation, useSiteActivationMutation } from '@/api/admin-sites';
 import type { AdminSiteResponse } from '@/api/generated';
 import { ActivationButton } from '@/components/admin/activation-button';
+import { ExternalIdField } from '@/components/admin/external-id-field';
 import { BusinessUnitField } from '@/components/business-units/business-unit-field';
 import { FormScreen } from '@/components/ui/form-screen';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { PlaceholderScreen } from '@/components/ui/placeholder-screen';
-import { MAX_EXTERNAL_ID_LENGTH, MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '@/constants/limits';
+import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '@/constants/limits';
 import { useRecordForm } from '@/hooks/use-record-form';
 import { createSiteSchema } from '@/lib/admin-schemas';
 import { useCurrentUser } from '@/stores/session-store';
@@ -84,15 +85,11 @@ function SiteEditor({ site, ...screenProps }: SiteEditorProps) {
         multiline
         maxLength={MAX_NOTE_LENGTH}
       />
-      <FormTextField
+      <ExternalIdField
         control={form.control}
         name="externalSiteId"
         label={t('admin.sites.externalId')}
         hint={t('admin.sites.externalIdHint')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        returnKeyType="done"
-        maxLength={MAX_EXTERNAL_ID_LENGTH}
       />
       {site && <SiteActivationButton site={site} />}
     </FormScreen>

@@ -2,12 +2,13 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import type { AdminUserResponse } from '@/api/generated';
+import { ExternalIdField } from '@/components/admin/external-id-field';
 import { RoleField } from '@/components/admin/role-field';
 import { BusinessUnitField } from '@/components/business-units/business-unit-field';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { Notice } from '@/components/ui/notice';
 import { ReadOnlyField } from '@/components/ui/read-only-field';
-import { MAX_EXTERNAL_ID_LENGTH, MAX_NAME_LENGTH } from '@/constants/limits';
+import { MAX_NAME_LENGTH } from '@/constants/limits';
 import { useCurrentUser } from '@/stores/session-store';
 
 import { HomeStoreField } from './home-store-field';
@@ -58,15 +59,7 @@ export function UserFields({ form, user }: { form: UserForm; user?: AdminUserRes
           onSubmitEditing={() => setFocus('employeeId')}
         />
       )}
-      <FormTextField
-        control={control}
-        name="employeeId"
-        label={t('admin.users.employeeId')}
-        autoCapitalize="characters"
-        autoCorrect={false}
-        returnKeyType="done"
-        maxLength={MAX_EXTERNAL_ID_LENGTH}
-      />
+      <ExternalIdField control={control} name="employeeId" label={t('admin.users.employeeId')} />
       <RoleField value={roleField.value} onChange={roleField.onChange} />
       {isReducingOwnAccess && <Notice tone="warning" message={t('admin.users.ownAccessWarning')} />}
       <BusinessUnitField value={businessUnitField.value} onChange={selectBusinessUnit} />
