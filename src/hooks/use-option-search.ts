@@ -1,8 +1,11 @@
 import { useState } from 'react';
 
-import type { Option } from '@/components/ui/option-row';
-import type { SelectMenuProps } from '@/components/ui/select-menu';
 import { MAX_OPTIONS_WITHOUT_SEARCH } from '@/constants/limits';
+
+interface OptionSearch<Option> {
+  options: readonly Option[];
+  search: { text: string; onChangeText: (text: string) => void } | undefined;
+}
 
 function normalizeText(text: string): string {
   return text
@@ -12,9 +15,9 @@ function normalizeText(text: string): string {
 }
 
 /** SelectMenu props that search a fully loaded list of options, ignoring case and accents. */
-export function useOptionSearch(
+export function useOptionSearch<Option extends { label: string; description?: string }>(
   options: readonly Option[],
-): Pick<SelectMenuProps<string>, 'options' | 'search'> {
+): OptionSearch<Option> {
   const [text, setText] = useState('');
   const term = normalizeText(text.trim());
   return {

@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import { useBusinessUnitsQuery } from '@/api/business-units';
 import type { BusinessUnitResponse } from '@/api/generated';
+import { useBusinessUnitOptions } from '@/components/business-units/use-business-unit-options';
 import { FormIntegerField, FormPriceField } from '@/components/ui/form-number-fields';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { ReadOnlyField } from '@/components/ui/read-only-field';
 import { SectionTitle } from '@/components/ui/section-title';
 import { SelectField } from '@/components/ui/select-field';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '@/constants/limits';
-import { useBusinessUnitOptions } from '@/components/business-units/use-business-unit-options';
 import { collectSubtreeIds } from '@/lib/business-unit-tree';
 import { useCurrentUser } from '@/stores/session-store';
 
