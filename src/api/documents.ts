@@ -18,7 +18,7 @@ export interface DocumentJob {
 
 export async function downloadDocument(request: DocumentRequest): Promise<DocumentFile> {
   const { data, headers } = await request(DOWNLOAD_OPTIONS);
-  const filename = /filename="([^"/]+)"/.exec(headers['content-disposition'])?.[1];
+  const filename = /filename="?([^"/;]+)/.exec(headers['content-disposition'])?.[1];
   if (!filename) throw new ApiError('unreachable', 'The Content-Disposition header has no filename');
   return {
     filename: decodeURI(filename),
