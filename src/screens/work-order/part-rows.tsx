@@ -33,11 +33,10 @@ export function OrderLineRow({ line, currency }: { line: WorkOrderLine; currency
         name={line.description}
         thumbnailUrl={line.thumbnailUrl}
         caption={joinParts(t('orders.receivedOf', { delivered: line.qtyDelivered, qty }), dueDate)}
-        trailing={<Text variant="strong">{formatMoney(cost, currency)}</Text>}
       />
       <SplitRow>
-        <Text variant="label">{line.refOrderNo}</Text>
         <StatusBadge status={line.status} />
+        <Text variant="strong">{formatMoney(cost, currency)}</Text>
       </SplitRow>
       {line.qtyShort > 0 && (
         <InlineMessage tone="warning" message={t('workOrder.shortfall', { qty: line.qtyShort })} />
