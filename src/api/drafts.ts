@@ -1,6 +1,6 @@
 /** Saving and resuming drafts, and submitting those that are held with "Work order check pending". */
 import { useIsMutating, useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 import { AppState } from 'react-native';
 
 import { useIsOnline } from '@/hooks/use-is-online';
@@ -11,6 +11,7 @@ import { isFinalRefusal, isHeld } from '@/lib/saved-drafts';
 import { joinParts } from '@/lib/text';
 import { presentErrorToast, presentToast } from '@/stores/active-toast';
 import { useCartStore } from '@/stores/cart-store';
+import { useIsServerReachable } from '@/stores/connection-store';
 import {
   recordRefusal,
   removeDraft,
@@ -94,16 +95,19 @@ export function useIsRecheckingDrafts(): boolean {
 /** Rechecks held drafts at start, on reconnect, on resume, and periodically while the app is open. */
 export function useAutomaticDraftRecheck(): void {
   const isOnline = useIsOnline();
+  const isServerReachable = useIsServerReachable();
   const { mutate } = useRecheckDraftsMutation();
+  const startRecheck = useCallback(() => {
+    if (listHeldDrafts().length > 0 && queryClient.isMutating(RECHECK_FILTER) === 0) mutate();
+  }, [mutate]);
+
+  // The first requests after a reconnect can fail, so the server's next response counts as a reconnect too.
+  useEffect(() => {
+    if (isServerReachable) startRecheck();
+  }, [isServerReachable, startRecheck]);
 
   useEffect(() => {
     if (!isOnline) return;
-
-    function startRecheck(): void {
-      if (listHeldDrafts().length > 0 && queryClient.isMutating(RECHECK_FILTER) === 0) mutate();
-    }
-
-    startRecheck();
     const interval = setInterval(startRecheck, RECHECK_INTERVAL_MS);
     const subscription = AppState.addEventListener('change', (appState) => {
       if (appState === 'active') startRecheck();
@@ -112,7 +116,7 @@ export function useAutomaticDraftRecheck(): void {
       clearInterval(interval);
       subscription.remove();
     };
-  }, [isOnline, mutate]);
+  }, [isOnline, startRecheck]);
 }
 
 export function useSaveDraftMutation(onSaved: () => void): UseMutationResult<void, Error, void> {

@@ -61,7 +61,7 @@ export function ItemCard({ item, stockStoreId }: { item: SourcedItem; stockStore
             <Text variant="strong" numberOfLines={2}>
               {item.name}
             </Text>
-            <View className="flex-row flex-wrap justify-between gap-x-2">
+            <View className="flex-row flex-wrap gap-x-3 pb-0.5">
               <Text variant="caption" numberOfLines={1} className="shrink">
                 {item.sku}
               </Text>
