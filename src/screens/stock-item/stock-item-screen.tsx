@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import type { StoreStockResponse } from '@/api/generated';
 import { MOVEMENT_TILES } from '@/components/stock/movement-card';
 import { OutboxBanner } from '@/components/stock/outbox-banner';
+import { StockLevelBar } from '@/components/stock/stock-level-card';
 import { Card, RowGroup } from '@/components/ui/card';
 import { SplitRow, Statistic } from '@/components/ui/detail-row';
 import { MenuRow } from '@/components/ui/menu-row';
@@ -19,7 +20,6 @@ import { MovementList } from '@/screens/stock/movement-list';
 import { QuickAction } from '@/screens/stock/quick-action';
 import { CountEntrySheet } from '@/screens/stock-count/count-entry-sheet';
 import { useCanOperateStore } from '@/stores/selected-store';
-import { StockLevelBar } from '@/components/stock/stock-level-card';
 
 import { StockItemHeading } from './stock-item-heading';
 import { type StockItem, StockItemLoader } from './stock-item-loader';
