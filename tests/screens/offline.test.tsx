@@ -312,6 +312,7 @@ describe('held drafts', () => {
       () => jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener('active')),
     ],
     ['restart', () => restartApp('orders')],
+    ['reconnect after an offline start', () => restartOffline('orders').then(() => setOnline(true))],
     ['request', () => pressControl(/WO-48230/).then(() => pressControl('Check again'))],
   ])('a held draft is submitted on %s', async (_trigger, triggerRecheck) => {
     await launchSignedInApp('orders');
