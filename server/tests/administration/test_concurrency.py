@@ -7,7 +7,8 @@ from partrun.administration.business_units import update_business_unit
 from partrun.administration.schemas import BusinessUnitUpdateRequest, UserUpdateRequest
 from partrun.administration.users import update_user
 from partrun.organization.models import Role
-from tests.factories import create_business_unit, create_user
+from tests.factories import create_business_unit, create_item, create_user
+from tests.order_requests import build_catalog_line, post_order
 
 pytestmark = pytest.mark.committed
 
@@ -16,10 +17,10 @@ IS_BLOCKING_QUERY = text(
 )
 
 
-def patch_before_commit(db_session, client, path, body):
-    """Send the request, and commit `db_session` once the request is blocked by it or has finished."""
+def send_before_commit(db_session, send_request):
+    """Call `send_request`, and commit `db_session` once the request is blocked by it or has finished."""
     with ThreadPoolExecutor() as executor:
-        future = executor.submit(client.patch, path, json=body)
+        future = executor.submit(send_request)
         while not future.done() and not db_session.scalar(IS_BLOCKING_QUERY):
             wait([future], timeout=0.01)
         db_session.commit()
@@ -34,8 +35,8 @@ def other_admin(db_session, business_unit):
 def test_two_admins_cannot_deactivate_each_other(admin_client, db_session, admin, other_admin):
     update_user(db_session, UserUpdateRequest(active=False), user_id=admin.id, admin=other_admin)
 
-    response = patch_before_commit(
-        db_session, admin_client, f"/admin/users/{other_admin.id}", {"active": False}
+    response = send_before_commit(
+        db_session, lambda: admin_client.patch(f"/admin/users/{other_admin.id}", json={"active": False})
     )
 
     assert response.json()["code"] == "user_inactive"
@@ -44,7 +45,9 @@ def test_two_admins_cannot_deactivate_each_other(admin_client, db_session, admin
 def test_two_admins_cannot_both_demote_themselves(admin_client, db_session, admin, other_admin):
     update_user(db_session, UserUpdateRequest(role=Role.APPROVER), user_id=other_admin.id, admin=other_admin)
 
-    response = patch_before_commit(db_session, admin_client, f"/admin/users/{admin.id}", {"role": "approver"})
+    response = send_before_commit(
+        db_session, lambda: admin_client.patch(f"/admin/users/{admin.id}", json={"role": "approver"})
+    )
 
     assert response.json()["code"] == "last_admin"
 
@@ -55,8 +58,38 @@ def test_two_moves_cannot_create_a_cycle(admin_client, db_session, business_unit
     changes = BusinessUnitUpdateRequest(parent_id=west.id)
     update_business_unit(db_session, changes, business_unit_id=east.id, admin=other_admin)
 
-    response = patch_before_commit(
-        db_session, admin_client, f"/admin/business-units/{west.id}", {"parentId": str(east.id)}
+    response = send_before_commit(
+        db_session,
+        lambda: admin_client.patch(f"/admin/business-units/{west.id}", json={"parentId": str(east.id)}),
     )
 
     assert response.json()["code"] == "business_unit_cycle"
+
+
+def change_currency_to_cad(db_session, admin):
+    changes = BusinessUnitUpdateRequest(currency="CAD")
+    update_business_unit(db_session, changes, business_unit_id=admin.business_unit_id, admin=admin)
+
+
+def test_first_order_is_refused_in_a_concurrently_replaced_currency(
+    technician_client, db_session, business_unit, store, admin
+):
+    lines = [build_catalog_line(create_item(db_session, business_unit))]
+    db_session.commit()
+    change_currency_to_cad(db_session, admin)
+
+    response = send_before_commit(db_session, lambda: post_order(technician_client, store, lines))
+
+    assert response.status_code == 404
+
+
+def test_first_stock_is_refused_in_a_concurrently_replaced_currency(
+    admin_client, db_session, business_unit, store, admin
+):
+    path = f"/admin/items/{create_item(db_session, business_unit).id}/stores/{store.id}"
+    db_session.commit()
+    change_currency_to_cad(db_session, admin)
+
+    response = send_before_commit(db_session, lambda: admin_client.put(path, json={"openingQty": 5}))
+
+    assert response.json()["code"] == "store_unavailable"

@@ -74,7 +74,7 @@ def require_unique_code(db_session: Session, code: str) -> None:
 
 
 def require_not_in_use(db_session: Session, business_unit: BusinessUnit) -> None:
-    # FOR UPDATE waits for uncommitted orders, whose foreign key holds a share lock on the row.
+    # FOR UPDATE waits for transactions that add an order or stock, which lock the row FOR KEY SHARE.
     db_session.refresh(business_unit, with_for_update=True)
     if db_session.scalar(select(BusinessUnit.id).where(BusinessUnit.id == business_unit.id, IS_IN_USE)):
         raise BusinessUnitInUseError(

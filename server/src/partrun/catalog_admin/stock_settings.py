@@ -39,7 +39,9 @@ def _select_eligible_stores(item: Item, user: User) -> Select[Store]:
 
 
 def _get_eligible_store(db_session: Session, item: Item, store_id: UUID, user: User) -> Store:
-    store = db_session.scalar(_select_eligible_stores(item, user).where(Store.id == store_id))
+    statement = _select_eligible_stores(item, user).where(Store.id == store_id)
+    # The lock keeps the business unit's currency unchanged until the commit.
+    store = db_session.scalar(statement.with_for_update(of=BusinessUnit, read=True, key_share=True))
     if store is None:
         raise StoreUnavailableError(
             f"store_id={store_id} is not an active {item.currency} store in scope", store_id=store_id

@@ -12,6 +12,7 @@ from partrun.orders.pricing import create_priced_lines, require_unchanged_prices
 from partrun.orders.reservations import reserve_lines
 from partrun.orders.schemas import OrderRequest
 from partrun.orders.transitions import transition_order
+from partrun.organization.business_units import lock_business_unit
 from partrun.organization.models import User
 from partrun.organization.stores import get_orderable_stores
 from partrun.search.indexing import increment_order_counts
@@ -39,6 +40,7 @@ def submit_order(
     if work_order:
         require_open_work_order(work_order)
 
+    lock_business_unit(db_session, user.business_unit_id)
     stock_keys = _get_required_stock_keys(request)
     store_ids = {request.delivery_store_id, *(key.store_id for key in stock_keys)}
     stores = get_orderable_stores(db_session, store_ids=store_ids, user=user)

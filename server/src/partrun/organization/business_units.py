@@ -17,6 +17,14 @@ def get_visible_business_unit(db_session: Session, *, business_unit_id: UUID, us
     return business_unit
 
 
+def lock_business_unit(db_session: Session, business_unit_id: UUID) -> BusinessUnit:
+    """Reload the row FOR KEY SHARE, which keeps its code and currency unchanged until the commit."""
+    lock_options = {"read": True, "key_share": True}
+    return db_session.get_one(
+        BusinessUnit, business_unit_id, populate_existing=True, with_for_update=lock_options
+    )
+
+
 def get_visible_site(db_session: Session, *, site_id: UUID, user: User) -> Site:
     site = db_session.scalar(select(Site).where(Site.id == site_id, is_in_scope(Site.business_unit_id, user)))
     if site is None:

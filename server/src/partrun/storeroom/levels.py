@@ -13,6 +13,7 @@ from partrun.catalog.schemas import ItemSummary
 from partrun.core.errors import NotFoundError
 from partrun.core.pagination import Page, PageRequest, paginate_rows
 from partrun.orders.models import OPEN_STATUSES, Order, OrderKind, OrderLine
+from partrun.organization.business_units import lock_business_unit
 from partrun.organization.models import Store, User
 from partrun.search.matching import create_tier_conditions
 from partrun.search.models import SearchDocument
@@ -20,7 +21,6 @@ from partrun.stock.errors import ItemNotStockedError
 from partrun.stock.levels import STOCK_LEVEL_QUERY
 from partrun.stock.models import DAYS_LEFT_SORT_KEY, StockKey, StockLevel
 from partrun.stock.schemas import StockLevelResponse
-from partrun.storeroom.access import get_store_currency
 from partrun.storeroom.schemas import StoreStockFilters, StoreStockResponse, StoreStockView
 
 STORE_STOCK_QUERY = STOCK_LEVEL_QUERY.join(StockLevel.item).options(contains_eager(StockLevel.item))
@@ -102,7 +102,7 @@ def get_store_stock(db_session: Session, key: StockKey) -> StoreStockResponse:
 def ensure_stock_level(db_session: Session, store: Store, *, item_id: UUID, user: User) -> StockKey:
     """Create an empty level unless `store` stocks the item. Call it before locking any level."""
     item = get_visible_item(db_session, item_id=item_id, user=user)
-    if item.currency != get_store_currency(db_session, store):
+    if item.currency != lock_business_unit(db_session, store.site.business_unit_id).currency:
         raise NotFoundError(f"item_id={item_id} not found in the catalog of store_id={store.id}")
     db_session.execute(
         insert(StockLevel)
