@@ -22,7 +22,8 @@ export interface InMemoryServer {
   stop: () => void;
 }
 
-export async function startInMemoryServer(): Promise<InMemoryServer> {
+/** A `port` of 0 selects a free one. */
+export async function startInMemoryServer(port = 0): Promise<InMemoryServer> {
   const state = createSeededState();
   const overrides = Router();
   const requests: Request[] = [];
@@ -34,7 +35,7 @@ export async function startInMemoryServer(): Promise<InMemoryServer> {
     })
     .use(overrides, ...ROUTE_FACTORIES.map((createRoutes) => createRoutes(state)))
     .use((_request, response) => sendError(response, 404, 'not_found'))
-    .listen(0, '127.0.0.1');
+    .listen(port, '127.0.0.1');
   await once(httpServer, 'listening');
 
   return {

@@ -1,11 +1,6 @@
-import path from 'node:path';
-
-import express from 'express';
-
-import { PORT_OFFSETS } from '../../dev/ports';
+import { startPreviewServer } from '../../dev/servers/preview';
 import { DEV_DATABASE_URL, startStack } from '../../dev/stack';
 
-const PREVIEW_DIRECTORY = path.resolve('dev/dist');
 const LOOPBACK = '127.0.0.1';
 
 export function getDatabaseUrl(apiPort: number) {
@@ -24,10 +19,7 @@ export async function startInstallation(apiPort: number, prepareArguments = '--r
     databaseUrl,
     prepareArguments,
   });
-  const previewServer = express()
-    .use(express.static(PREVIEW_DIRECTORY))
-    .use((_request, response) => response.sendFile('index.html', { root: PREVIEW_DIRECTORY }))
-    .listen(apiPort + PORT_OFFSETS.app, LOOPBACK);
+  const previewServer = startPreviewServer(apiPort);
 
   return async () => {
     previewServer.close();
