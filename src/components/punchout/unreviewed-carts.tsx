@@ -8,12 +8,12 @@ import { MenuRow } from '@/components/ui/menu-row';
 import { useLocaleFormat } from '@/hooks/use-locale-format';
 import { joinParts } from '@/lib/text';
 
-/** The carts that suppliers returned and the user has not reviewed. It renders nothing without one. */
-export function UnreviewedCarts() {
+/** The newest returned carts that the user has not reviewed. It renders nothing without one. */
+export function UnreviewedCarts({ maxCount = 1 }: { maxCount?: number }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney } = useLocaleFormat();
-  const punchouts = flattenPages(useUnreviewedPunchoutsQuery().data);
+  const punchouts = flattenPages(useUnreviewedPunchoutsQuery().data).slice(0, maxCount);
   if (punchouts.length === 0) return null;
 
   return (

@@ -7,10 +7,10 @@ import { InlineMessage } from '@/components/ui/notice';
 import { OptionRow } from '@/components/ui/option-row';
 import { Text } from '@/components/ui/text';
 import { useLocaleFormat } from '@/hooks/use-locale-format';
-import { isPositiveAmount, negateAmount } from '@/lib/money';
+import { isPositiveAmount, negateAmount, roundAmount } from '@/lib/money';
 import { getOptionKey, hasComparableUnitPrices } from '@/lib/punchout-review';
 import { joinParts } from '@/lib/text';
-import { describePriceUnit } from '@/lib/units';
+import { describePacks, describePriceUnit } from '@/lib/units';
 
 import { ReviewLineHeading } from './review-line-heading';
 
@@ -41,7 +41,10 @@ function ReviewOptions({ line, selectedOption, onSelect }: ReviewLineCardProps) 
   }
 
   function describeSplitPart(part: PricedLine): string {
-    return joinParts(part.stock?.store.name ?? t(`cart.sources.${part.source}`), describeCalculation(part));
+    return t('punchout.review.splitPart', {
+      source: part.stock?.store.name ?? t(`cart.sources.${part.source}`),
+      qty: describePacks(t, part) ?? part.qty,
+    });
   }
 
   function describeOption({ kind, lines }: ReviewOption): string[] {
@@ -50,7 +53,7 @@ function ReviewOptions({ line, selectedOption, onSelect }: ReviewLineCardProps) 
   }
 
   function getAmount({ lines: [firstLine], total }: ReviewOption): string {
-    return showsUnitPrices && firstLine ? firstLine.poUnitPrice : total;
+    return showsUnitPrices && firstLine ? firstLine.poUnitPrice : roundAmount(total);
   }
 
   return (
@@ -73,7 +76,7 @@ export function ReviewLineCard(props: ReviewLineCardProps) {
   const { t } = useTranslation();
   const { formatMoney } = useLocaleFormat();
   const { line, selectedOption } = props;
-  const extraCost = negateAmount(selectedOption?.amountSaved ?? '0');
+  const extraCost = roundAmount(negateAmount(selectedOption?.amountSaved ?? '0'));
 
   if (line.matchedItems.length === 0) {
     return (

@@ -51,7 +51,7 @@ export function SuppliersScreen() {
         header={
           <>
             {hasSuppliers && <SavingsCard title={t('punchout.intro')} message={t('punchout.introHint')} />}
-            <UnreviewedCarts />
+            <UnreviewedCarts maxCount={Infinity} />
             {hasSuppliers && <GroupTitle title={t('punchout.shops')} />}
           </>
         }
