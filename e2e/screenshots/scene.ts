@@ -27,6 +27,8 @@ interface Scene {
   /** The full name of an account in dev/accounts.json. Omit it for a signed-out screen. */
   account?: string;
   path: string | ((api: APIRequestContext) => Promise<string>);
+  /** Registers request handlers before the app loads. */
+  registerRoutes?: (page: Page) => Promise<unknown>;
   /** Steps that lead from `path` to the view. They locate controls with `t`, to work in French too. */
   prepare?: (page: Page, t: TFunction) => Promise<unknown>;
   /** Captured in addition to light, dark and French at 320 wide. Only `offline` runs `prepare`. */
@@ -64,6 +66,7 @@ async function captureScene(page: Page, area: string, scene: Scene, variant: Var
   const pageErrors: Error[] = [];
   page.on('pageerror', (error) => pageErrors.push(error));
 
+  await scene.registerRoutes?.(page);
   if (scene.account) await storeSession(page, scene.account, language);
   if (isIntercepted) await interceptRequests(page, variant);
   await page.goto(
