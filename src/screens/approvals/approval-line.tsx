@@ -15,7 +15,6 @@ export function ApprovalLine({ order, line }: { order: Approval; line: Approval[
 
   return (
     <View className="gap-1.5">
-      {' '}
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
           <Text className="text-[14px]">{line.description}</Text>
