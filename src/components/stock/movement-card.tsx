@@ -98,8 +98,8 @@ export function MovementCard({ movement, businessUnitId }: MovementCardProps) {
               {formatQtyDelta(qtyDelta)}
             </Text>
           </View>
-          <View className="flex-row items-end gap-2">
-            <View className="flex-1 gap-0.5">
+          <View className="flex-row items-center gap-2">
+            <View className="flex-1 flex-row flex-wrap gap-x-2">
               <Text variant="caption" tone="content">
                 {joinParts(describeMovement(t, movement), movement.reason)}
               </Text>
@@ -117,13 +117,13 @@ export function MovementCard({ movement, businessUnitId }: MovementCardProps) {
                   />
                 )}
               </View>
-              <Text variant="caption">
-                {joinParts(movement.user.fullName, formatDayAndTime(movement.occurredAt))}
-              </Text>
             </View>
             {isReversed && <Text variant="label">{t('stock.movements.reversal')}</Text>}
             <UndoButton movement={movement} />
           </View>
+          <Text variant="caption">
+            {joinParts(movement.user.fullName, formatDayAndTime(movement.occurredAt))}
+          </Text>
         </View>
       </View>
       {flag ? <InlineMessage tone="warning" message={flag} /> : null}
