@@ -5,12 +5,14 @@ import {
   BottomSheetModal,
   BottomSheetScrollView,
 } from '@gorhom/bottom-sheet';
+import { useNavigation } from '@react-navigation/native';
 import { type PropsWithChildren, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { GAP, GUTTER } from '@/constants/layout';
+import { useAndroidBackButton } from '@/hooks/use-android-back-button';
 
 import { IsInSheetContext } from './base-input';
 import { Text } from './text';
@@ -47,6 +49,7 @@ export interface SheetProps {
 /** A bottom sheet as high as its content. Its children are mounted only while it is shown. */
 export function Sheet({ isOpen, onClose, title, description, children }: PropsWithChildren<SheetProps>) {
   const insets = useSafeAreaInsets();
+  const navigation = useNavigation();
   const modalRef = useRef<BottomSheetModal>(null);
   const isPresented = useRef(false);
 
@@ -61,14 +64,12 @@ export function Sheet({ isOpen, onClose, title, description, children }: PropsWi
     }
   }, [isOpen]);
 
+  useAndroidBackButton(onClose, { isEnabled: isOpen });
+
+  // A sheet renders above the navigator, so it would cover the screen that a link or a toast opens.
   useEffect(() => {
-    if (!isOpen || Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isOpen, onClose]);
+    if (isOpen) return navigation.addListener('blur', () => onClose());
+  }, [isOpen, navigation, onClose]);
 
   /** Reports a dismissal by gesture or backdrop, which `isOpen` did not cause. */
   function handleDismiss(): void {
