@@ -17,6 +17,7 @@ maybeCompleteAuthSession();
 /** Replacements for the native modules that the browser preview lacks. */
 export const browserServices: Partial<Services> = {
   DatePicker: BrowserDatePicker,
+  ListScrollView: undefined,
   SheetTextInput: TextInput,
   camera: browserCamera,
   WebView: BrowserWebView,

@@ -1,4 +1,5 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 
 import { deviceCamera } from './camera';
 import { DeviceDatePicker } from './date-picker';
@@ -11,6 +12,7 @@ import { DeviceWebView } from './web-view';
 
 export const deviceServices: Services = {
   DatePicker: DeviceDatePicker,
+  ListScrollView: KeyboardAwareScrollView,
   // The library types its ref as the gesture-handler wrapper, which forwards to TextInput.
   SheetTextInput: BottomSheetTextInput as Services['SheetTextInput'],
   camera: deviceCamera,

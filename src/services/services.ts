@@ -1,5 +1,6 @@
 import type { ComponentType, Ref } from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
+import type { KeyboardAwareScrollViewProps } from 'react-native-keyboard-controller';
 
 import type { CameraService } from './camera';
 import type { DatePickerProps } from './date-picker';
@@ -12,6 +13,8 @@ import type { WebViewProps } from './web-view';
 /** The device capabilities that an entry point hands to the app. */
 export interface Services {
   DatePicker: ComponentType<DatePickerProps>;
+  /** The scroll view that keeps a list's focused field above the keyboard. Undefined selects the list's own. */
+  ListScrollView: ComponentType<KeyboardAwareScrollViewProps> | undefined;
   /** The text input that moves a bottom sheet above the keyboard. */
   SheetTextInput: ComponentType<TextInputProps & { ref?: Ref<TextInput> }>;
   camera: CameraService;

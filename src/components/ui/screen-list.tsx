@@ -5,6 +5,9 @@ import { View } from 'react-native';
 
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 import { useScreenScroll } from '@/hooks/use-screen-scroll';
+import { useServices } from '@/providers/services-context';
+
+import { useKeyboardClearance } from './screen-scroll-view';
 
 const ESTIMATED_ROW_HEIGHT = 120;
 
@@ -22,7 +25,7 @@ export interface ScreenListProps<Item> {
   onEndReached?: () => void;
 }
 
-/** A virtualized list of cards that fills a Screen. */
+/** A virtualized list of cards that fills a Screen. It keeps the focused field above the keyboard. */
 export function ScreenList<Item>({
   items,
   getKey,
@@ -34,9 +37,11 @@ export function ScreenList<Item>({
   onRefresh,
   onEndReached,
 }: ScreenListProps<Item>) {
+  const { ListScrollView } = useServices();
   const listRef = useRef<LegendListRef>(null);
   const scrollProps = useScreenScroll();
   const refreshProps = usePullToRefresh(onRefresh);
+  const keyboardClearance = useKeyboardClearance();
   useScrollToTop(listRef);
 
   useEffect(() => {
@@ -63,6 +68,9 @@ export function ScreenList<Item>({
       }
       ListFooterComponent={<View className="gap-3">{footer}</View>}
       onEndReached={onEndReached}
+      renderScrollComponent={
+        ListScrollView && ((props) => <ListScrollView {...props} bottomOffset={keyboardClearance} />)
+      }
       keyboardDismissMode="on-drag"
       style={{ flex: 1 }}
       {...scrollProps}

@@ -11,6 +11,11 @@ import { FooterHeightContext } from './screen';
 // Leaves room for a field's error message between the caret and the footer.
 const FIELD_CLEARANCE = 56;
 
+/** The distance to keep between the focused field and the keyboard, on which a Screen's footer sits. */
+export function useKeyboardClearance(): number {
+  return use(FooterHeightContext) + FIELD_CLEARANCE;
+}
+
 /** A Screen's scrolling content. It keeps the focused field above the keyboard and the footer. */
 export function ScreenScrollView({
   onRefresh,
@@ -19,12 +24,13 @@ export function ScreenScrollView({
   const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const scrollProps = useScreenScroll();
   const refreshProps = usePullToRefresh(onRefresh);
+  const keyboardClearance = useKeyboardClearance();
   useScrollToTop(scrollViewRef);
 
   return (
     <KeyboardAwareScrollView
       ref={scrollViewRef}
-      bottomOffset={use(FooterHeightContext) + FIELD_CLEARANCE}
+      bottomOffset={keyboardClearance}
       refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
       style={{ flex: 1 }}
       {...scrollProps}
