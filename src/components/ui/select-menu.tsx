@@ -1,9 +1,10 @@
 import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, useWindowDimensions, View } from 'react-native';
+import { Keyboard, StatusBar, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { GUTTER, MAX_CONTENT_WIDTH } from '@/constants/layout';
+import { GAP, GUTTER, MAX_CONTENT_WIDTH } from '@/constants/layout';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { usePalette } from '@/hooks/use-palette';
 import { PaletteScope } from '@/providers/palette-scope';
@@ -12,11 +13,14 @@ import { type Option, OptionRow } from './option-row';
 import { SearchField } from './search-field';
 import { Text } from './text';
 
+// Dropdown adds Android's status bar height to a position that includes it in an edge-to-edge window.
+const ANCHORED_STYLE: ViewStyle = { top: -(StatusBar.currentHeight ?? 0) };
+
 export interface SelectMenuProps<Value extends string> {
   options: readonly Option<Value>[];
   value: Value | null | undefined;
   onChange: (value: Value) => void;
-  /** Shows a search field. The caller filters `options`. */
+  /** Adds a search field and moves the list to the top, clear of the keyboard. The caller filters `options`. */
   search?: { text: string; onChangeText: (text: string) => void };
   onEndReached?: () => void;
   emptyMessage?: string;
@@ -35,6 +39,7 @@ export function SelectMenu<Value extends string>({
   const { t } = useTranslation();
   const palette = usePalette();
   const { width: windowWidth, height: windowHeight } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const menu = useDisclosure();
   const anchorRef = useRef<View>(null);
   const dropdownRef = useRef<IDropdownRef>(null);
@@ -74,6 +79,7 @@ export function SelectMenu<Value extends string>({
         autoScroll={false}
         backgroundColor="rgba(0, 0, 0, 0.4)"
         containerStyle={{
+          ...(search ? { position: 'absolute', top: insets.top + GAP } : ANCHORED_STYLE),
           width,
           left: (windowWidth - width) / 2,
           padding: 6,
