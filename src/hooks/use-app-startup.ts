@@ -1,6 +1,3 @@
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 import { useErrorBoundary } from 'react-error-boundary';
@@ -9,6 +6,10 @@ import { configureClient } from '@/api/client';
 import { endSession, restoreSession } from '@/api/session';
 import { useServices } from '@/providers/services-context';
 import { usePreferencesStore } from '@/stores/preferences-store';
+
+import Inter_400Regular from '../../assets/fonts/Inter_400Regular.ttf';
+import Inter_600SemiBold from '../../assets/fonts/Inter_600SemiBold.ttf';
+import Inter_700Bold from '../../assets/fonts/Inter_700Bold.ttf';
 
 /** Loads fonts and stored state, without a request, and returns whether the first screen can render. */
 export function useAppStartup(apiUrl: string): boolean {

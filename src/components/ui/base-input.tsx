@@ -5,8 +5,6 @@ import { MAX_FONT_SCALE } from '@/constants/layout';
 import { usePalette } from '@/hooks/use-palette';
 import { useServices } from '@/providers/services-context';
 
-import { LITERAL_GLYPHS } from './text';
-
 export const IsInSheetContext = createContext(false);
 
 export type BaseInputProps = Omit<TextInputProps, 'className'> & { ref?: Ref<TextInput> };
@@ -23,7 +21,6 @@ export function BaseInput({ style, ...props }: BaseInputProps) {
       placeholderTextColor={palette.muted}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
-        LITERAL_GLYPHS,
         { color, minWidth: 0, paddingHorizontal: 0, fontFamily: 'Inter_400Regular', fontSize: 16 },
         style,
       ]}

@@ -25,9 +25,7 @@ const TONE_CLASSES = {
 
 export type Tone = keyof typeof TONE_CLASSES;
 
-// Inter's contextual alternates would draw the x of 20x25 as a multiplication sign.
-export const LITERAL_GLYPHS: TextStyle = { fontVariant: ['no-contextual'] };
-const TABULAR_GLYPHS: TextStyle = { fontVariant: ['no-contextual', 'tabular-nums'] };
+const TABULAR_GLYPHS: TextStyle = { fontVariant: ['tabular-nums'] };
 
 export interface TextProps extends NativeTextProps {
   variant?: keyof typeof VARIANT_CLASSES;
@@ -39,7 +37,7 @@ export function Text({ variant = 'body', tone, className, style, ...props }: Tex
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       className={twMerge(VARIANT_CLASSES[variant], tone && TONE_CLASSES[tone], className)}
-      style={[variant === 'amount' ? TABULAR_GLYPHS : LITERAL_GLYPHS, style]}
+      style={[variant === 'amount' && TABULAR_GLYPHS, style]}
       {...props}
     />
   );
