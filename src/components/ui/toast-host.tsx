@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { Pressable, View } from 'react-native';
+import { AccessibilityInfo, Pressable, View } from 'react-native';
 import Animated, { FadeInUp, FadeOutUp } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -21,6 +21,8 @@ export function ToastHost() {
 
   useEffect(() => {
     if (!toast) return;
+    // A phone's screen reader does not announce role="status".
+    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(
       dismissToast,
       toast.action || toast.tone === 'error' ? LONG_DURATION_MS : SHORT_DURATION_MS,
