@@ -3,7 +3,6 @@ import '@/global.css';
 import { AppRoot } from '@/app-root';
 import { deviceServices } from '@/services/device-services';
 import { registerRootComponent } from 'expo';
-import Constants from 'expo-constants';
 import { DevSettings, Platform } from 'react-native';
 
 import { PORT_OFFSETS } from './ports';
@@ -20,8 +19,9 @@ if (isBrowser) {
   DevSettings.addMenuItem('Fire a test push', () => push.fireTestMessage());
 }
 
-// The API runs on the machine that serves this bundle.
-const bundlerUrl = new URL(isBrowser ? window.location.origin : `http://${Constants.expoConfig?.hostUri}`);
-const apiUrl = `http://${bundlerUrl.hostname}:${Number(bundlerUrl.port) - PORT_OFFSETS.app}`;
+// One browser build serves several installations, so it derives the API's address from its own.
+const apiUrl = isBrowser
+  ? `http://${window.location.hostname}:${Number(window.location.port) - PORT_OFFSETS.app}`
+  : String(process.env.EXPO_PUBLIC_API_URL);
 
 registerRootComponent(() => <AppRoot apiUrl={apiUrl} services={services} />);

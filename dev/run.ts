@@ -14,6 +14,7 @@ function getLanAddress(): string | undefined {
 async function main(): Promise<void> {
   const apiPort = Number(process.env.PARTRUN_DEV_PORT ?? 8000);
   const publicHost = process.env.PARTRUN_DEV_PUBLIC_HOST ?? getLanAddress() ?? '127.0.0.1';
+  const apiUrl = `http://${publicHost}:${apiPort}`;
   const appPort = String(apiPort + PORT_OFFSETS.app);
 
   const stopStack = await startStack({
@@ -22,14 +23,14 @@ async function main(): Promise<void> {
     publicHost,
     databaseUrl: DEV_DATABASE_URL,
   });
-  console.log(`API: http://localhost:${apiPort}`);
+  console.log(`API: ${apiUrl}`);
   console.log(`Email inbox: http://127.0.0.1:${apiPort + PORT_OFFSETS.inbox}`);
   console.log(`Mock supplier: http://127.0.0.1:${apiPort + PORT_OFFSETS.supplier}`);
   console.log(`Browser preview: http://localhost:${appPort} (logins: dev/accounts.json)`);
 
   const expo = spawn(process.execPath, [require.resolve('expo/bin/cli'), 'start', 'dev', '--port', appPort], {
     stdio: 'inherit',
-    env: { ...process.env, REACT_NATIVE_PACKAGER_HOSTNAME: publicHost },
+    env: { ...process.env, REACT_NATIVE_PACKAGER_HOSTNAME: publicHost, EXPO_PUBLIC_API_URL: apiUrl },
   });
   for (const signal of ['SIGINT', 'SIGTERM'] as const) {
     process.on(signal, () => expo.kill(signal));

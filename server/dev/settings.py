@@ -17,8 +17,7 @@ WORK_ORDER_PORT = API_PORT + 1
 SMTP_PORT = API_PORT + 2
 OIDC_PORT = API_PORT + 4
 SUPPLIER_PORT = API_PORT + 5
-EXPO_PORT = 8081
-APP_PORT = int(os.environ.get("PARTRUN_DEV_APP_PORT", EXPO_PORT))
+APP_PORT = int(os.environ.get("PARTRUN_DEV_APP_PORT", "8081"))
 
 WORK_ORDER_API_KEY = "dev-work-order-key"
 
@@ -43,7 +42,7 @@ def create_dev_settings(database_url: str = DATABASE_URL, **overrides: object) -
         "oidc_client_secret": "dev-oidc-client-secret",
         "sso_redirect_uris": [
             "partrun://sso",
-            f"exp://{PUBLIC_HOST}:{EXPO_PORT}/--/sso",
+            f"exp://{PUBLIC_HOST}:{APP_PORT}/--/sso",
             f"http://{PUBLIC_HOST}:{APP_PORT}/sso",
             f"http://localhost:{APP_PORT}/sso",
         ],
