@@ -38,8 +38,11 @@ class OrganizationDirectory:
     """The active business units and stores in an administrator's scope."""
 
     def __init__(self, db_session: Session, user: User) -> None:
+        # The lock keeps each business unit's currency unchanged until the commit.
         business_units = db_session.scalars(
-            select(BusinessUnit).where(BusinessUnit.active, is_in_scope(BusinessUnit.id, user))
+            select(BusinessUnit)
+            .where(BusinessUnit.active, is_in_scope(BusinessUnit.id, user))
+            .with_for_update(of=BusinessUnit, read=True, key_share=True)
         )
         self.business_units = {business_unit.id: business_unit for business_unit in business_units}
         stores = db_session.scalars(
