@@ -15,6 +15,12 @@ from tests.emails import list_emails
 from tests.factories import create_business_unit, create_user
 
 
+def queue_emails(db_session, user, *, email_count):
+    for _ in range(email_count):
+        queue_email(db_session, user, LowStockContent(item_count=3))
+    db_session.commit()
+
+
 @pytest.fixture
 def notification(db_session, technician):
     queue_email(db_session, technician, LowStockContent(item_count=3))
@@ -52,6 +58,23 @@ def test_retry_delay_doubles_after_each_temporary_failure(
         delays.append((notification.next_attempt_at - get_current_time()).total_seconds())
 
     assert delays == [5, 10, 20]
+
+
+def test_temporary_refusal_does_not_delay_next_email(db_session, technician, runtime, smtp_server):
+    smtp_server.error_reply = "452 Mailbox full"
+    queue_emails(db_session, technician, email_count=2)
+
+    send_due_emails(runtime)
+
+    assert [email.attempts for email in list_emails(db_session, "low_stock")] == [1, 1]
+
+
+def test_smtp_outage_ends_sweep_after_one_attempt(db_session, technician, runtime):
+    queue_emails(db_session, technician, email_count=2)
+
+    send_due_emails(runtime)
+
+    assert sum(email.attempts for email in list_emails(db_session, "low_stock")) == 1
 
 
 def test_email_fails_after_last_attempt(notification, db_session, runtime, smtp_server):
@@ -110,9 +133,7 @@ def test_notifications_are_kept_for_180_days(
 
 @pytest.mark.committed
 def test_concurrent_workers_send_each_email_once(db_session, technician, runtime, smtp_server):
-    for item_count in range(12):
-        queue_email(db_session, technician, LowStockContent(item_count=item_count))
-    db_session.commit()
+    queue_emails(db_session, technician, email_count=12)
 
     run_concurrently([lambda: send_due_emails(runtime)] * 4)
 

@@ -62,17 +62,19 @@ def _record_failure(notification: Notification, message: str, *, is_permanent: b
         notification.next_attempt_at = get_current_time() + delay
 
 
-def attempt_next_email(runtime: Runtime) -> NotificationStatus | None:
-    """Attempt the email that has been due longest and return its new status, or None if none is due."""
+def attempt_next_email(runtime: Runtime) -> bool:
+    """Attempt the email that has been due longest. Return False if none is due or SMTP is unavailable."""
     with runtime.session_factory.begin() as db_session:
         notification = _lease_due_email(db_session)
     if notification is None:
-        return None
+        return False
 
+    is_outage = False
     try:
         send_email(runtime.settings, render_email(runtime.settings, notification))
     except EmailDeliveryError as error:
         _record_failure(notification, str(error), is_permanent=error.is_permanent)
+        is_outage = error.is_outage
     except InvalidToken:
         _record_failure(notification, "The code was encrypted with another secret_key", is_permanent=True)
     else:
@@ -80,4 +82,4 @@ def attempt_next_email(runtime: Runtime) -> NotificationStatus | None:
 
     with runtime.session_factory.begin() as db_session:
         db_session.add(notification)
-    return notification.status
+    return not is_outage

@@ -34,11 +34,12 @@ class OutgoingEmail:
 
 
 class EmailDeliveryError(Exception):
-    """`is_permanent` means that the server refused this recipient or message, so a retry cannot succeed."""
+    """`refusal_code` is the SMTP reply to the recipient or message, or None if the session itself failed."""
 
-    def __init__(self, message: str, *, is_permanent: bool) -> None:
+    def __init__(self, message: str, *, refusal_code: int | None) -> None:
         super().__init__(message)
-        self.is_permanent = is_permanent
+        self.is_outage = refusal_code is None
+        self.is_permanent = refusal_code is not None and refusal_code >= FIRST_PERMANENT_REPLY_CODE
 
 
 def _create_mime_message(settings: Settings, email: OutgoingEmail) -> EmailMessage:
@@ -65,10 +66,10 @@ def _create_mime_message(settings: Settings, email: OutgoingEmail) -> EmailMessa
     return message
 
 
-def _is_permanent_error(error: Exception) -> bool:
+def _get_refusal_code(error: Exception) -> int | None:
     if isinstance(error, aiosmtplib.SMTPRecipientsRefused):
-        return error.recipients[0].code >= FIRST_PERMANENT_REPLY_CODE
-    return isinstance(error, aiosmtplib.SMTPDataError) and error.code >= FIRST_PERMANENT_REPLY_CODE
+        return error.recipients[0].code
+    return error.code if isinstance(error, aiosmtplib.SMTPDataError) else None
 
 
 def send_email(settings: Settings, email: OutgoingEmail) -> None:
@@ -86,4 +87,4 @@ def send_email(settings: Settings, email: OutgoingEmail) -> None:
         asyncio.run(asyncio.wait_for(delivery, SMTP_TIMEOUT_SECONDS))
     except (aiosmtplib.SMTPException, OSError) as error:
         message = f"{type(error).__name__}: {error}"
-        raise EmailDeliveryError(message, is_permanent=_is_permanent_error(error)) from error
+        raise EmailDeliveryError(message, refusal_code=_get_refusal_code(error)) from error

@@ -7,7 +7,7 @@ from partrun.core.background import register_task
 from partrun.core.models import get_current_time
 from partrun.core.runtime import Runtime
 from partrun.notifications.delivery import attempt_next_email
-from partrun.notifications.models import Notification, NotificationStatus
+from partrun.notifications.models import Notification
 
 # Bounds the worker threads that an unresponsive SMTP server can occupy.
 MAX_SMTP_CONNECTION_COUNT = 4
@@ -18,11 +18,11 @@ smtp_semaphore = Semaphore(MAX_SMTP_CONNECTION_COUNT)
 
 @register_task(interval=timedelta(seconds=10))
 def send_due_emails(runtime: Runtime) -> None:
-    """Send emails until none is due or one fails temporarily, which usually means that SMTP is down."""
+    """Send emails until none is due or SMTP is unavailable."""
     if not smtp_semaphore.acquire(blocking=False):
         return
     try:
-        while attempt_next_email(runtime) in (NotificationStatus.SENT, NotificationStatus.FAILED):
+        while attempt_next_email(runtime):
             pass
     finally:
         smtp_semaphore.release()
