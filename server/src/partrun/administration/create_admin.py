@@ -5,7 +5,7 @@ from typing import Annotated
 
 import typer
 from pydantic import TypeAdapter, ValidationError
-from sqlalchemy import select
+from sqlalchemy import inspect, select
 from typing_extensions import TypeForm
 
 from partrun.administration.regions import CountryCode, CurrencyCode, TimeZoneName
@@ -77,6 +77,10 @@ def create_admin(
         business_unit=business_unit,
     )
     with runtime.session_factory.begin() as db_session:
+        if not inspect(db_session.connection()).has_table(User.__tablename__):
+            raise SystemExit(
+                "PARTRUN_DATABASE_URL names a database without tables. Run `partrun migrate` first."
+            )
         if db_session.scalar(select(BusinessUnit.id).where(BusinessUnit.code == business_unit_code)):
             raise typer.BadParameter("A business unit has this code", param_hint="--business-unit-code")
         try:
