@@ -5,6 +5,7 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { useState } from 'react';
 
 import { hasErrorCode } from '@/lib/api-error';
 import { createOrderRequest, type Draft } from '@/lib/drafts';
@@ -106,7 +107,9 @@ export function useCancelOrderMutation(orderId: string): OrderMutation {
 
 export function useReceiveOrderMutation(order: OrderResponse): OrderMutation<ReceiptRequest> {
   // The event count distinguishes a later delivery of the same quantities from a repeat of this one.
-  const operationId = `receipt:${order.id}:${order.events.length}`;
+  // It is read once, because a refetch after a lost response already includes this receipt's event.
+  const [initialEventCount] = useState(order.events.length);
+  const operationId = `receipt:${order.id}:${initialEventCount}`;
   return useOrderMutation((body) =>
     sendIdempotentRequest(operationId, (headers) =>
       receiveOrder({ path: { order_id: order.id }, body, headers }),
