@@ -1,11 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
-import { buildOrder, buildOrderLine, NO_PERMISSIONS } from '../../dev/in-memory-server/records';
+import { buildOrder, buildOrderLine, buildProfile, NO_PERMISSIONS } from '../../dev/in-memory-server/records';
 import { fillField, launchSignedInApp, pressControl, server, setOnline } from '../support/render-app';
 
-async function openApprovals() {
+async function openApprovals(requester = buildProfile({ id: 'user-2' })) {
   server.state.profile.role = 'approver';
-  server.state.orders = [buildOrder()];
+  server.state.orders = [buildOrder({ requester })];
   await launchSignedInApp('approvals');
 }
 
@@ -45,6 +45,37 @@ test('Receive is prefilled with the outstanding quantity', async () => {
   await launchSignedInApp(`orders/${order.id}/receive`);
 
   expect(await screen.findByLabelText('Quantity of V-belt A42')).toHaveDisplayValue('7');
+});
+
+test('a receipt repeated after a lost response and a refetch has the same Idempotency-Key', async () => {
+  const permissions = { ...NO_PERMISSIONS, canReceive: true };
+  const order = buildOrder({ lines: [buildOrderLine({ qty: 12 })], permissions });
+  server.state.orders = [order];
+  server.overrides.post('/orders/:orderId/receipts', (request) => {
+    order.lines[0].qtyOutstanding = 7;
+    order.events = [
+      { id: 1, action: 'receive_part', actor: null, qty: 5, note: null, createdAt: order.createdAt },
+    ];
+    request.socket.destroy();
+  });
+  await launchSignedInApp(`orders/${order.id}/receive`);
+  await fillField('Quantity of V-belt A42', '5');
+  await pressControl('Receive 5 items');
+  await screen.findByText('7 expected');
+
+  await pressControl('Receive 5 items');
+
+  const findReceiptRequests = () => server.findRequests(`POST /orders/${order.id}/receipts`);
+  await waitFor(() => expect(findReceiptRequests()).toHaveLength(2));
+  const [firstRequest, secondRequest] = findReceiptRequests();
+  expect(secondRequest.get('Idempotency-Key')).toBe(firstRequest.get('Idempotency-Key'));
+});
+
+test('a sole approver is not offered Reject on their own order', async () => {
+  await openApprovals(server.state.profile);
+
+  await screen.findByRole('button', { name: 'Approve' });
+  expect(screen.queryByRole('button', { name: 'Reject' })).toBeNull();
 });
 
 test('a reject reason under 5 characters is refused at its field', async () => {

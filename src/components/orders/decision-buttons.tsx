@@ -9,6 +9,7 @@ import { useDisclosure } from '@/hooks/use-disclosure';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { getFirstName } from '@/lib/text';
 import { presentErrorToast, presentToast } from '@/stores/active-toast';
+import { useCurrentUser } from '@/stores/session-store';
 
 export function DecisionButtons({ order }: { order: OrderSummary }) {
   const { t } = useTranslation();
@@ -17,6 +18,8 @@ export function DecisionButtons({ order }: { order: OrderSummary }) {
   const approveMutation = useApproveOrderMutation(order.id);
   const rejectMutation = useRejectOrderMutation(order.id);
   const { refOrderNo } = order;
+  // A sole approver may approve or cancel their own order, but the server refuses its rejection.
+  const canReject = order.requester.id !== useCurrentUser().id;
   const isDisabled = !isOnline || approveMutation.isSuccess || rejectMutation.isSuccess;
 
   // A live event can unmount these buttons before the response arrives, and `mutate` then drops its callbacks.
@@ -37,13 +40,15 @@ export function DecisionButtons({ order }: { order: OrderSummary }) {
     <>
       <OfflineHint message={t('approvals.needsConnection')} />
       <ButtonRow>
-        <Button
-          variant="dangerSecondary"
-          label={t('approvals.reject')}
-          disabled={isDisabled || approveMutation.isPending}
-          onPress={rejectionSheet.open}
-          className="grow"
-        />
+        {canReject && (
+          <Button
+            variant="dangerSecondary"
+            label={t('approvals.reject')}
+            disabled={isDisabled || approveMutation.isPending}
+            onPress={rejectionSheet.open}
+            className="grow"
+          />
+        )}
         <Button
           label={t('approvals.approve')}
           disabled={isDisabled}
