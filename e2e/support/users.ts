@@ -10,21 +10,29 @@ import { getJson } from './ordering';
 const PASSWORD = 'initial-password';
 
 /** Invites a technician named Robin Hale with a unique email, and returns the email and the invitation. */
-export async function inviteTechnician() {
+export async function inviteTechnician(overrides = {}) {
   const adminApi = await createApiClient(ADMIN);
   const { businessUnitId, homeStoreId } = await getJson(adminApi, '/me');
   const employeeId = randomUUID().slice(0, 8);
   const email = `robin.${employeeId}@example.com`;
   const response = await adminApi.post('/admin/users', {
-    data: { email, fullName: 'Robin Hale', employeeId, role: 'technician', businessUnitId, homeStoreId },
+    data: {
+      email,
+      fullName: 'Robin Hale',
+      employeeId,
+      role: 'technician',
+      businessUnitId,
+      homeStoreId,
+      ...overrides,
+    },
   });
   const { id } = await response.json();
   return { id, email, invitation: await waitForEmail(INBOX_URL, email, /invited you/) };
 }
 
 /** Creates a technician with a password. `api` is an HTTP client that is signed in as them. */
-export async function createTechnician() {
-  const { id, email, invitation } = await inviteTechnician();
+export async function createTechnician(overrides = {}) {
+  const { id, email, invitation } = await inviteTechnician(overrides);
   const options = { baseURL: API_URL, failOnStatusCode: true };
   const anonymousApi = await request.newContext(options);
   const response = await anonymousApi.post('/auth/set-password', {
