@@ -3,14 +3,22 @@ import { useEffect, useMemo, useState } from 'react';
 
 const DEFAULT_DELAY_MS = 200;
 
-export function useDebouncedValue(value: string, delayMs = DEFAULT_DELAY_MS): string {
-  const [debouncedValue, setDebouncedValue] = useState(value);
-  const scheduleUpdate = useMemo(() => debounce(setDebouncedValue, delayMs), [delayMs]);
+/** Calls `onUpdate` with `value` once it has not changed for `delayMs`. */
+export function useDebouncedUpdate(
+  value: string,
+  onUpdate: (value: string) => void,
+  delayMs = DEFAULT_DELAY_MS,
+): void {
+  const scheduleUpdate = useMemo(() => debounce(onUpdate, delayMs), [delayMs, onUpdate]);
 
   useEffect(() => {
     scheduleUpdate(value);
     return scheduleUpdate.cancel;
   }, [scheduleUpdate, value]);
+}
 
+export function useDebouncedValue(value: string, delayMs?: number): string {
+  const [debouncedValue, setDebouncedValue] = useState(value);
+  useDebouncedUpdate(value, setDebouncedValue, delayMs);
   return debouncedValue;
 }

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { StoreSummary } from '@/api/generated';
@@ -40,10 +39,7 @@ interface CatalogFilterChipsProps {
   onChange: (filters: CatalogFilters) => void;
 }
 
-export const CatalogFilterChips = memo(function CatalogFilterChips({
-  filters,
-  onChange,
-}: CatalogFilterChipsProps) {
+export function CatalogFilterChips({ filters, onChange }: CatalogFilterChipsProps) {
   const { t } = useTranslation();
   const { data: facets } = useItemFacetsQuery();
   const updateFilters = (changes: CatalogFilters) => onChange({ ...filters, ...changes });
@@ -76,4 +72,4 @@ export const CatalogFilterChips = memo(function CatalogFilterChips({
       />
     </ChipRow>
   );
-});
+}

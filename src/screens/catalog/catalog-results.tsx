@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useItemSearchQuery } from '@/api/items';
@@ -21,13 +20,7 @@ interface CatalogResultsProps {
   onClear: () => void;
 }
 
-/** Memoized, so that a keystroke renders only the search field. */
-export const CatalogResults = memo(function CatalogResults({
-  q,
-  filters,
-  stockStoreId,
-  onClear,
-}: CatalogResultsProps) {
+export function CatalogResults({ q, filters, stockStoreId, onClear }: CatalogResultsProps) {
   const { t } = useTranslation();
   const isServerReachable = useIsServerReachable();
   const searchParameters = { ...filters, q, store: filters.store?.id };
@@ -68,4 +61,4 @@ export const CatalogResults = memo(function CatalogResults({
       }
     />
   );
-});
+}

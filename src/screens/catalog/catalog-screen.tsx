@@ -1,14 +1,13 @@
 import { CommonActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 
 import { CartButton } from '@/components/cart/cart-button';
 import { SuppliersButton } from '@/components/punchout/suppliers-button';
 import { SearchScanButton } from '@/components/scanner/scan-button';
+import { DebouncedSearchField } from '@/components/ui/debounced-search-field';
 import { Screen } from '@/components/ui/screen';
-import { SearchField } from '@/components/ui/search-field';
-import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useCurrentUser } from '@/stores/session-store';
 
 import { CatalogFilterChips, type CatalogFilters } from './catalog-filter-chips';
@@ -19,9 +18,8 @@ export function CatalogScreen({ route }: StaticScreenProps<{ focusSearch?: boole
   const navigation = useNavigation();
   const { homeStore } = useCurrentUser();
   const searchInputRef = useRef<TextInput>(null);
-  const [searchText, setSearchText] = useState('');
+  const [q, setQ] = useState('');
   const [filters, setFilters] = useState<CatalogFilters>({});
-  const q = useDebouncedValue(searchText.trim());
   const store = filters.store ?? homeStore;
   const shouldFocusSearch = route.params?.focusSearch;
 
@@ -31,10 +29,10 @@ export function CatalogScreen({ route }: StaticScreenProps<{ focusSearch?: boole
     navigation.dispatch(CommonActions.replaceParams({}));
   }, [navigation, shouldFocusSearch]);
 
-  const clearSearch = useCallback(() => {
-    setSearchText('');
+  function clearSearch(): void {
+    setQ('');
     setFilters({});
-  }, []);
+  }
 
   return (
     <Screen
@@ -48,11 +46,11 @@ export function CatalogScreen({ route }: StaticScreenProps<{ focusSearch?: boole
       }
       toolbar={
         <>
-          <SearchField
+          <DebouncedSearchField
             ref={searchInputRef}
             placeholder={t('catalog.searchPlaceholder')}
-            value={searchText}
-            onChangeText={setSearchText}
+            q={q}
+            onSearch={setQ}
             trailing={<SearchScanButton />}
           />
           <CatalogFilterChips filters={filters} onChange={setFilters} />

@@ -7,11 +7,10 @@ import { useOrdersQuery } from '@/api/orders';
 import { OrderCard } from '@/components/orders/order-card';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { ANY_DATE, DateFilterButton, DateFilterChip } from '@/components/ui/date-filter';
+import { DebouncedSearchField } from '@/components/ui/debounced-search-field';
 import { EmptyState, NoResultsState } from '@/components/ui/empty-state';
 import { QueryList } from '@/components/ui/query-list';
 import { Screen } from '@/components/ui/screen';
-import { SearchField } from '@/components/ui/search-field';
-import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useOpenTab } from '@/hooks/use-open-tab';
 
 import { ApprovalsShortcut } from './approvals-shortcut';
@@ -22,9 +21,8 @@ export function OrdersScreen({ route }: StaticScreenProps<{ status?: StatusFilte
   const { t } = useTranslation();
   const navigation = useNavigation();
   const openTab = useOpenTab();
-  const [searchText, setSearchText] = useState('');
+  const [q, setQ] = useState('');
   const [dateRange, setDateRange] = useState(ANY_DATE);
-  const q = useDebouncedValue(searchText.trim());
   const statusFilter = STATUS_FILTERS.find(({ name }) => name === route.params?.status) ?? STATUS_FILTERS[0];
 
   const filters = { q, status: statusFilter.statuses, ...dateRange };
@@ -36,7 +34,7 @@ export function OrdersScreen({ route }: StaticScreenProps<{ status?: StatusFilte
   const selectStatus = (status: StatusFilter) => navigation.dispatch(CommonActions.setParams({ status }));
 
   function clearFilters(): void {
-    setSearchText('');
+    setQ('');
     setDateRange(ANY_DATE);
     selectStatus('all');
   }
@@ -48,11 +46,11 @@ export function OrdersScreen({ route }: StaticScreenProps<{ status?: StatusFilte
       actions={<DateFilterButton range={dateRange} onChange={setDateRange} />}
       toolbar={
         <>
-          <SearchField
+          <DebouncedSearchField
             placeholder={t('orders.searchPlaceholder')}
             autoCapitalize="characters"
-            value={searchText}
-            onChangeText={setSearchText}
+            q={q}
+            onSearch={setQ}
           />
           <ChipRow>
             <DateFilterChip range={dateRange} onChange={setDateRange} />

@@ -5,11 +5,10 @@ import { useTranslation } from 'react-i18next';
 import type { StoreStockView } from '@/api/generated';
 import { useStoreStockQuery } from '@/api/stock';
 import { StockLevelCard } from '@/components/stock/stock-level-card';
+import { DebouncedSearchField } from '@/components/ui/debounced-search-field';
 import { EmptyState, NoResultsState } from '@/components/ui/empty-state';
 import { QueryList } from '@/components/ui/query-list';
-import { SearchField } from '@/components/ui/search-field';
 import { CardListSkeleton } from '@/components/ui/skeleton';
-import { useDebouncedValue } from '@/hooks/use-debounced-value';
 
 interface StockLevelListProps {
   storeId: string;
@@ -21,8 +20,7 @@ export function StockLevelList({ storeId, view, header }: StockLevelListProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [searchText, setSearchText] = useState('');
-  const debouncedSearchText = useDebouncedValue(searchText.trim());
-  const q = view === 'all' ? debouncedSearchText : '';
+  const q = view === 'all' ? searchText : '';
   const query = useStoreStockQuery(storeId, { view, q });
 
   return (
@@ -39,10 +37,10 @@ export function StockLevelList({ storeId, view, header }: StockLevelListProps) {
         <>
           {header}
           {view === 'all' && (
-            <SearchField
+            <DebouncedSearchField
               placeholder={t('stock.searchPlaceholder')}
-              value={searchText}
-              onChangeText={setSearchText}
+              q={searchText}
+              onSearch={setSearchText}
             />
           )}
         </>

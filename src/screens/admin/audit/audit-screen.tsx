@@ -6,12 +6,11 @@ import { useAuditEntriesQuery } from '@/api/audit-entries';
 import type { AuditCategory, UserSummary } from '@/api/generated';
 import { ChipRow } from '@/components/ui/chip';
 import { ANY_DATE, DateFilterButton, DateFilterChip } from '@/components/ui/date-filter';
+import { DebouncedSearchField } from '@/components/ui/debounced-search-field';
 import { EmptyState, NoResultsState } from '@/components/ui/empty-state';
 import { FilterChip } from '@/components/ui/filter-chip';
 import { QueryList } from '@/components/ui/query-list';
 import { Screen } from '@/components/ui/screen';
-import { SearchField } from '@/components/ui/search-field';
-import { useDebouncedValue } from '@/hooks/use-debounced-value';
 
 import { ActorChip } from './actor-chip';
 import { AuditEntryCard } from './audit-entry-card';
@@ -23,15 +22,15 @@ export function AuditScreen({
   route,
 }: StaticScreenProps<{ entityId: string; entityName: string } | undefined>) {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useState('');
+  const [q, setQ] = useState('');
   const [category, setCategory] = useState<AuditCategory>();
   const [actor, setActor] = useState<UserSummary>();
   const [dateRange, setDateRange] = useState(ANY_DATE);
-  const filters = { q: useDebouncedValue(searchText.trim()), category, actorId: actor?.id, ...dateRange };
+  const filters = { q, category, actorId: actor?.id, ...dateRange };
   const entriesQuery = useAuditEntriesQuery({ ...filters, entityId: route.params?.entityId });
 
   function clearFilters(): void {
-    setSearchText('');
+    setQ('');
     setCategory(undefined);
     setActor(undefined);
     setDateRange(ANY_DATE);
@@ -45,11 +44,7 @@ export function AuditScreen({
       toolbar={
         <>
           {!route.params && (
-            <SearchField
-              placeholder={t('admin.audit.search')}
-              value={searchText}
-              onChangeText={setSearchText}
-            />
+            <DebouncedSearchField placeholder={t('admin.audit.search')} q={q} onSearch={setQ} />
           )}
           <ChipRow>
             <DateFilterChip range={dateRange} onChange={setDateRange} />

@@ -12,14 +12,13 @@ import { ExportButton } from '@/components/documents/export-sheet';
 import { Button, ButtonRow } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Chip, ChipRow } from '@/components/ui/chip';
+import { DebouncedSearchField } from '@/components/ui/debounced-search-field';
 import { EmptyState, NoResultsState } from '@/components/ui/empty-state';
 import { Icon } from '@/components/ui/icon';
 import { QueryList } from '@/components/ui/query-list';
 import { Screen } from '@/components/ui/screen';
-import { SearchField } from '@/components/ui/search-field';
 import { CardListSkeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
-import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useLocaleFormat } from '@/hooks/use-locale-format';
 import { joinParts } from '@/lib/text';
 import { describePriceUnit } from '@/lib/units';
@@ -55,14 +54,14 @@ function AdminItemCard({ item }: { item: AdminItemResponse }) {
 export function AdminCatalogScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [searchText, setSearchText] = useState('');
+  const [q, setQ] = useState('');
   const [currency, setCurrency] = useState(useCurrentUser().businessUnit.currency);
   const [isArchived, setIsArchived] = useState(false);
-  const filters = { q: useDebouncedValue(searchText.trim()), currency, archived: isArchived };
+  const filters = { q, currency, archived: isArchived };
   const itemsQuery = useAdminItemsQuery(filters);
 
   function clearFilters(): void {
-    setSearchText('');
+    setQ('');
     setIsArchived(false);
   }
 
@@ -91,11 +90,7 @@ export function AdminCatalogScreen() {
       }
       toolbar={
         <>
-          <SearchField
-            placeholder={t('catalog.searchPlaceholder')}
-            value={searchText}
-            onChangeText={setSearchText}
-          />
+          <DebouncedSearchField placeholder={t('catalog.searchPlaceholder')} q={q} onSearch={setQ} />
           <ChipRow>
             <CatalogCurrencyChip value={currency} onChange={setCurrency} />
             <Chip

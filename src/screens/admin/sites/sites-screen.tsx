@@ -9,12 +9,11 @@ import { BusinessUnitChip } from '@/components/business-units/business-unit-chip
 import { StatusBadge } from '@/components/orders/status-badge';
 import { Button } from '@/components/ui/button';
 import { ChipRow } from '@/components/ui/chip';
+import { DebouncedSearchField } from '@/components/ui/debounced-search-field';
 import { EmptyState, NoResultsState } from '@/components/ui/empty-state';
 import { IconTile } from '@/components/ui/icon-tile';
 import { QueryList } from '@/components/ui/query-list';
 import { Screen } from '@/components/ui/screen';
-import { SearchField } from '@/components/ui/search-field';
-import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { joinParts } from '@/lib/text';
 
 function SiteCard({ site }: { site: AdminSiteResponse }) {
@@ -34,13 +33,13 @@ function SiteCard({ site }: { site: AdminSiteResponse }) {
 export function SitesScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [searchText, setSearchText] = useState('');
+  const [q, setQ] = useState('');
   const [businessUnitId, setBusinessUnitId] = useState<string>();
-  const filters = { q: useDebouncedValue(searchText.trim()), businessUnitId };
+  const filters = { q, businessUnitId };
   const sitesQuery = useAdminSitesQuery(filters);
 
   function clearFilters(): void {
-    setSearchText('');
+    setQ('');
     setBusinessUnitId(undefined);
   }
 
@@ -49,11 +48,7 @@ export function SitesScreen() {
       title={t('admin.sites.title')}
       toolbar={
         <>
-          <SearchField
-            placeholder={t('admin.sites.search')}
-            value={searchText}
-            onChangeText={setSearchText}
-          />
+          <DebouncedSearchField placeholder={t('admin.sites.search')} q={q} onSearch={setQ} />
           <ChipRow>
             <BusinessUnitChip businessUnitId={businessUnitId} onChange={setBusinessUnitId} />
           </ChipRow>

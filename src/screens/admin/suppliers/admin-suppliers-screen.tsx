@@ -7,12 +7,11 @@ import { useSuppliersQuery } from '@/api/suppliers';
 import { RecordCard } from '@/components/admin/record-card';
 import { StatusBadge } from '@/components/orders/status-badge';
 import { Button } from '@/components/ui/button';
+import { DebouncedSearchField } from '@/components/ui/debounced-search-field';
 import { EmptyState, NoResultsState } from '@/components/ui/empty-state';
 import { IconTile } from '@/components/ui/icon-tile';
 import { QueryList } from '@/components/ui/query-list';
 import { Screen } from '@/components/ui/screen';
-import { SearchField } from '@/components/ui/search-field';
-import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { joinParts } from '@/lib/text';
 import { useCurrentUser } from '@/stores/session-store';
 
@@ -38,16 +37,13 @@ export function AdminSuppliersScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const canAddSupplier = useCurrentUser().businessUnit.parentId === null;
-  const [searchText, setSearchText] = useState('');
-  const q = useDebouncedValue(searchText.trim());
+  const [q, setQ] = useState('');
   const suppliersQuery = useSuppliersQuery({ q });
 
   return (
     <Screen
       title={t('punchout.suppliers')}
-      toolbar={
-        <SearchField placeholder={t('supplierAdmin.name')} value={searchText} onChangeText={setSearchText} />
-      }
+      toolbar={<DebouncedSearchField placeholder={t('supplierAdmin.name')} q={q} onSearch={setQ} />}
       footer={
         canAddSupplier && (
           <Button
@@ -65,7 +61,7 @@ export function AdminSuppliersScreen() {
         scrollResetKey={q}
         emptyState={
           q ? (
-            <NoResultsState onClear={() => setSearchText('')} />
+            <NoResultsState onClear={() => setQ('')} />
           ) : (
             <EmptyState
               icon="supplier"

@@ -7,13 +7,12 @@ import { useUsersQuery } from '@/api/users';
 import { BusinessUnitChip } from '@/components/business-units/business-unit-chip';
 import { Button } from '@/components/ui/button';
 import { Chip, ChipRow } from '@/components/ui/chip';
+import { DebouncedSearchField } from '@/components/ui/debounced-search-field';
 import { NoResultsState } from '@/components/ui/empty-state';
 import { FilterChip } from '@/components/ui/filter-chip';
 import { IconButton } from '@/components/ui/icon-button';
 import { QueryList } from '@/components/ui/query-list';
 import { Screen } from '@/components/ui/screen';
-import { SearchField } from '@/components/ui/search-field';
-import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { ROLES } from '@/lib/admin-schemas';
 
 import { UserCard } from './user-card';
@@ -58,13 +57,13 @@ function UserFilterChips({
 export function UsersScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [searchText, setSearchText] = useState('');
+  const [q, setQ] = useState('');
   const [chipFilters, setChipFilters] = useState<UserFilters>({});
-  const filters = { ...chipFilters, q: useDebouncedValue(searchText.trim()) };
+  const filters = { ...chipFilters, q };
   const usersQuery = useUsersQuery(filters);
 
   function clearFilters(): void {
-    setSearchText('');
+    setQ('');
     setChipFilters({});
   }
 
@@ -80,11 +79,7 @@ export function UsersScreen() {
       }
       toolbar={
         <>
-          <SearchField
-            placeholder={t('admin.users.search')}
-            value={searchText}
-            onChangeText={setSearchText}
-          />
+          <DebouncedSearchField placeholder={t('admin.users.search')} q={q} onSearch={setQ} />
           <UserFilterChips filters={chipFilters} onChange={setChipFilters} />
         </>
       }

@@ -6,10 +6,9 @@ import { createEmployeeReportRequest, type EmployeeReportKind, useEmployeeReport
 import { useBusinessUnitOptions } from '@/components/business-units/use-business-unit-options';
 import { ExportButton } from '@/components/documents/export-sheet';
 import { ChipRow } from '@/components/ui/chip';
+import { DebouncedSearchField } from '@/components/ui/debounced-search-field';
 import { EmptyState, NoResultsState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
-import { SearchField } from '@/components/ui/search-field';
-import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { joinParts } from '@/lib/text';
 import { useCurrentUser } from '@/stores/session-store';
 
@@ -23,8 +22,7 @@ export function EmployeeReport({ kind, tabBar }: { kind: EmployeeReportKind; tab
   const user = useCurrentUser();
   const [businessUnit, setBusinessUnit] = useState<{ id: string; name: string }>(user.businessUnit);
   const [site, setSite] = useState<SiteSummary>();
-  const [searchText, setSearchText] = useState('');
-  const q = useDebouncedValue(searchText.trim());
+  const [q, setQ] = useState('');
   const filters = { businessUnitId: businessUnit.id, siteId: site?.id, q };
   const reportQuery = useEmployeeReportQuery(kind, filters);
   const businessUnitOptions = useBusinessUnitOptions(businessUnit.id, (selectedBusinessUnit) => {
@@ -33,7 +31,7 @@ export function EmployeeReport({ kind, tabBar }: { kind: EmployeeReportKind; tab
   });
 
   function clearFilters(): void {
-    setSearchText('');
+    setQ('');
     setSite(undefined);
   }
 
@@ -50,10 +48,10 @@ export function EmployeeReport({ kind, tabBar }: { kind: EmployeeReportKind; tab
       toolbar={
         <>
           {tabBar}
-          <SearchField
+          <DebouncedSearchField
             placeholder={t('reports.employees.searchPlaceholder')}
-            value={searchText}
-            onChangeText={setSearchText}
+            q={q}
+            onSearch={setQ}
           />
           <ChipRow>
             <MenuChip
