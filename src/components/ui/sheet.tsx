@@ -71,6 +71,11 @@ export function Sheet({ isOpen, onClose, title, description, children }: PropsWi
     if (isOpen) return navigation.addListener('blur', () => onClose());
   }, [isOpen, navigation, onClose]);
 
+  /** The library ignores a dismissal before the first layout, as after an instant scan, and then opens. */
+  function repeatIgnoredDismissal(index: number): void {
+    if (index >= 0 && !isPresented.current) modalRef.current?.dismiss();
+  }
+
   /** Reports a dismissal by gesture or backdrop, which `isOpen` did not cause. */
   function handleDismiss(): void {
     if (!isPresented.current) return;
@@ -81,6 +86,7 @@ export function Sheet({ isOpen, onClose, title, description, children }: PropsWi
   return (
     <BottomSheetModal
       ref={modalRef}
+      onChange={repeatIgnoredDismissal}
       onDismiss={handleDismiss}
       accessible={false}
       accessibilityRole="none"
