@@ -2,6 +2,7 @@
 
 import typer
 import uvicorn
+from sqlalchemy.exc import OperationalError
 
 from partrun.administration.create_admin import create_admin
 from partrun.app import create_app
@@ -26,7 +27,11 @@ cli.command("validate-import")(validate_file)
 @cli.command("migrate")
 def run_migrations() -> None:
     """Create or upgrade the database schema."""
-    migrate_database(load_settings().database_url)
+    try:
+        migrate_database(load_settings().database_url)
+    except OperationalError as error:
+        raise SystemExit(f"Cannot migrate the database at PARTRUN_DATABASE_URL: {error.orig}") from None
+    typer.echo("The database schema is up to date.")
 
 
 @cli.command("serve")
