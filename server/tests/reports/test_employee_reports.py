@@ -37,6 +37,15 @@ def test_acceptance_12_consolidated_report_exports_as_pdf(client):
     assert re.findall(r"ID-\d", extract_text(response.content)) == ["ID-1", "ID-2", "ID-3", "ID-4"]
 
 
+def test_employee_ids_sort_numerically(client, db_session, business_unit):
+    create_user(db_session, business_unit, employee_id="N100")
+    create_user(db_session, business_unit, employee_id="N99")
+
+    employee_ids = get_employee_ids(client.get("/reports/consolidated/rows").json())
+
+    assert employee_ids.index("N99") < employee_ids.index("N100")
+
+
 def test_pdf_marks_deactivated_users(client):
     text = extract_text(client.get("/reports/consolidated").content)
 

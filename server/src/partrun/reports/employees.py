@@ -40,7 +40,8 @@ class EmployeeReport:
 
     @property
     def row_sort_columns(self) -> list[SQLColumnExpression[object]]:
-        return [*self.group_sort_columns, User.employee_id, User.id]
+        """Sort shorter employee IDs first, so that 99 precedes 100."""
+        return [*self.group_sort_columns, func.char_length(User.employee_id), User.employee_id, User.id]
 
 
 def build_site_report(db_session: Session, filters: SiteReportFilters, *, admin: User) -> EmployeeReport:
