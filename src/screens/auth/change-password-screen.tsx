@@ -7,11 +7,12 @@ import { useChangePasswordMutation } from '@/api/passwords';
 import { Card } from '@/components/ui/card';
 import { FormScreen } from '@/components/ui/form-screen';
 import { FormTextField } from '@/components/ui/form-text-field';
+import { createNextKeyProps } from '@/components/ui/next-key-props';
 import { InlineMessage } from '@/components/ui/notice';
 import { hasErrorCode, translateError } from '@/lib/api-error';
 import { createNewPasswordSchema } from '@/lib/password-schema';
 
-import { createNextKeyProps, PASSWORD_INPUT_PROPS } from './input-props';
+import { PASSWORD_INPUT_PROPS } from './input-props';
 import { NewPasswordField } from './new-password-field';
 
 export function ChangePasswordScreen() {

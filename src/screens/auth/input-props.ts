@@ -14,8 +14,3 @@ export const PASSWORD_INPUT_PROPS = {
   autoCapitalize: 'none',
   autoCorrect: false,
 } satisfies Partial<TextFieldProps>;
-
-/** Makes the return key call `focusNextField` and leave the keyboard open. */
-export function createNextKeyProps(focusNextField: () => void): Partial<TextFieldProps> {
-  return { returnKeyType: 'next', submitBehavior: 'submit', onSubmitEditing: focusNextField };
-}

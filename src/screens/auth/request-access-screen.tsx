@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { useSubmitAccessRequestMutation } from '@/api/access-request-form';
 import { Button } from '@/components/ui/button';
 import { FormTextField } from '@/components/ui/form-text-field';
+import { createNextKeyProps } from '@/components/ui/next-key-props';
 import { ErrorNotice, Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { UnsavedChangesPrompt } from '@/components/ui/unsaved-changes-prompt';
@@ -14,7 +15,7 @@ import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '@/constants/limits';
 import { createEmailSchema } from '@/lib/form-schemas';
 
 import { AuthFrame } from './auth-frame';
-import { createNextKeyProps, EMAIL_INPUT_PROPS } from './input-props';
+import { EMAIL_INPUT_PROPS } from './input-props';
 import { PublicBusinessUnitField } from './public-business-unit-field';
 import { useDisplayLanguage } from './use-display-language';
 

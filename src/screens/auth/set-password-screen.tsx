@@ -7,12 +7,13 @@ import { z } from 'zod';
 import { useSetPasswordMutation } from '@/api/passwords';
 import { Button } from '@/components/ui/button';
 import { FormTextField } from '@/components/ui/form-text-field';
+import { createNextKeyProps } from '@/components/ui/next-key-props';
 import { ErrorNotice } from '@/components/ui/notice';
 import { createEmailSchema } from '@/lib/form-schemas';
 import { createNewPasswordSchema } from '@/lib/password-schema';
 
 import { AuthFrame } from './auth-frame';
-import { createNextKeyProps, EMAIL_INPUT_PROPS } from './input-props';
+import { EMAIL_INPUT_PROPS } from './input-props';
 import { LinkPrompt } from './link-prompt';
 import { NewPasswordField } from './new-password-field';
 

@@ -9,12 +9,13 @@ import { useSignInMutation } from '@/api/session';
 import { Button } from '@/components/ui/button';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { LinkButton } from '@/components/ui/link-button';
+import { createNextKeyProps } from '@/components/ui/next-key-props';
 import { ErrorNotice } from '@/components/ui/notice';
 import { createEmailSchema } from '@/lib/form-schemas';
 import { useSessionStore } from '@/stores/session-store';
 
 import { AuthFrame } from './auth-frame';
-import { createNextKeyProps, EMAIL_INPUT_PROPS, PASSWORD_INPUT_PROPS } from './input-props';
+import { EMAIL_INPUT_PROPS, PASSWORD_INPUT_PROPS } from './input-props';
 import { LinkPrompt } from './link-prompt';
 import { SingleSignOnSection } from './single-sign-on-section';
 

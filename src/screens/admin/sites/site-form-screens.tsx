@@ -9,6 +9,7 @@ import { ExternalIdField } from '@/components/admin/external-id-field';
 import { BusinessUnitField } from '@/components/business-units/business-unit-field';
 import { FormScreen } from '@/components/ui/form-screen';
 import { FormTextField } from '@/components/ui/form-text-field';
+import { createNextKeyProps } from '@/components/ui/next-key-props';
 import { PlaceholderScreen } from '@/components/ui/placeholder-screen';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '@/constants/limits';
 import { useRecordForm } from '@/hooks/use-record-form';
@@ -60,8 +61,7 @@ function SiteEditor({ site, ...screenProps }: SiteEditorProps) {
         name="name"
         label={t('admin.name')}
         autoCapitalize="words"
-        returnKeyType="next"
-        onSubmitEditing={() => form.setFocus('deliveryAddress')}
+        {...createNextKeyProps(() => form.setFocus('deliveryAddress'))}
         maxLength={MAX_NAME_LENGTH}
       />
       {!site && (

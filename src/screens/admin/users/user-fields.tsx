@@ -6,6 +6,7 @@ import { ExternalIdField } from '@/components/admin/external-id-field';
 import { RoleField } from '@/components/admin/role-field';
 import { BusinessUnitField } from '@/components/business-units/business-unit-field';
 import { FormTextField } from '@/components/ui/form-text-field';
+import { createNextKeyProps } from '@/components/ui/next-key-props';
 import { Notice } from '@/components/ui/notice';
 import { ReadOnlyField } from '@/components/ui/read-only-field';
 import { MAX_NAME_LENGTH } from '@/constants/limits';
@@ -39,8 +40,7 @@ export function UserFields({ form, user }: { form: UserForm; user?: AdminUserRes
         label={t('admin.users.fullName')}
         autoCapitalize="words"
         autoCorrect={false}
-        returnKeyType="next"
-        onSubmitEditing={() => setFocus(user ? 'employeeId' : 'email')}
+        {...createNextKeyProps(() => setFocus(user ? 'employeeId' : 'email'))}
         maxLength={MAX_NAME_LENGTH}
       />
       {user ? (
@@ -55,8 +55,7 @@ export function UserFields({ form, user }: { form: UserForm; user?: AdminUserRes
           autoCapitalize="none"
           autoCorrect={false}
           autoComplete="off"
-          returnKeyType="next"
-          onSubmitEditing={() => setFocus('employeeId')}
+          {...createNextKeyProps(() => setFocus('employeeId'))}
         />
       )}
       <ExternalIdField control={control} name="employeeId" label={t('admin.users.employeeId')} />
