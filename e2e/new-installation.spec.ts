@@ -3,7 +3,7 @@ import { execFileSync } from 'node:child_process';
 import { expect, type Page, test } from '@playwright/test';
 
 import { PORT_OFFSETS } from '../dev/ports';
-import { submitCredentials } from './support/accounts';
+import { signOut, submitCredentials } from './support/accounts';
 import { API_PORT } from './support/addresses';
 import { approveAccessRequest } from './support/administration';
 import { getDatabaseUrl, startInstallation } from './support/installation';
@@ -81,12 +81,6 @@ async function setPassword(page: Page, code: string) {
   await page.getByRole('textbox', { name: 'Code' }).fill(code);
   await page.getByRole('textbox', { name: 'New password' }).fill(REQUESTER.password);
   await page.getByRole('button', { name: 'Save and sign in' }).click();
-}
-
-async function signOut(page: Page) {
-  await page.getByRole('tab', { name: 'Profile' }).click();
-  await page.getByRole('button', { name: 'Sign out' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
 }
 
 test('an empty database becomes a team whose new member signs in', async ({ page: adminPage, browser }) => {

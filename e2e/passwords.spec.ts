@@ -3,7 +3,7 @@ import { expect, type Page, test } from '@playwright/test';
 import { getAccount, signIn, TECHNICIAN } from './support/accounts';
 import { API_URL, INBOX_URL } from './support/addresses';
 import { extractAppLink, extractPasswordCode, listEmails, waitForEmail } from './support/mailbox';
-import { createTechnician, inviteTechnician, signInWithCredentials } from './support/users';
+import { createInvitedTechnician, createTechnician, signInWithCredentials } from './support/users';
 
 const NEUTRAL_REPLY = 'If the account exists, an email was sent.';
 const NEW_PASSWORD = 'replacement-password';
@@ -56,7 +56,7 @@ test('the code in a reset email sets a new password and signs in', async ({ page
 });
 
 test("an invitation link opened in another user's session continues after sign-out", async ({ page }) => {
-  const { invitation } = await inviteTechnician();
+  const { invitation } = await createInvitedTechnician();
   await signIn(page, TECHNICIAN);
 
   await page.goto(extractAppLink(invitation));

@@ -1,6 +1,6 @@
 import { expect, type Page, test } from '@playwright/test';
 
-import { TECHNICIAN } from './support/accounts';
+import { signOut, TECHNICIAN } from './support/accounts';
 import { API_URL } from './support/addresses';
 
 const EXCHANGE_URL = `${API_URL}/auth/sso`;
@@ -51,9 +51,7 @@ test('single sign-on refuses a replayed code', async ({ page }) => {
   const exchangePromise = page.waitForRequest(EXCHANGE_URL);
   await completeSingleSignOn(page, TECHNICIAN);
   const usedCodeBody = (await exchangePromise).postData();
-  await page.getByRole('tab', { name: 'Profile' }).click();
-  await page.getByRole('button', { name: 'Sign out' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+  await signOut(page);
 
   await page.route(EXCHANGE_URL, (route) => route.continue({ postData: usedCodeBody }));
   await completeSingleSignOn(page, TECHNICIAN);

@@ -26,6 +26,12 @@ export async function signIn(page: Page, fullName: string) {
   await expect(page.getByRole('tablist')).toBeVisible();
 }
 
+export async function signOut(page: Page) {
+  await page.getByRole('tab', { name: 'Profile' }).click();
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+}
+
 export async function createSession(fullName: string) {
   const anonymousApi = await request.newContext({ baseURL: API_URL, failOnStatusCode: true });
   return (await anonymousApi.post('/auth/login', { data: getAccount(fullName) })).json();

@@ -1,32 +1,18 @@
-import { randomUUID } from 'node:crypto';
-
 import { expect, type Page, request } from '@playwright/test';
 
 import { ADMIN, createApiClient, submitCredentials } from './accounts';
 import { API_URL, INBOX_URL } from './addresses';
+import { inviteTechnician } from './administration';
 import { extractPasswordCode, waitForEmail } from './mailbox';
 import { getJson } from './ordering';
 
 const PASSWORD = 'initial-password';
 
-/** Invites a technician named Robin Hale with a unique email, and returns the email and the invitation. */
-export async function inviteTechnician(overrides = {}) {
+/** Invites a technician named Robin Hale, and returns their id, email and invitation. */
+export async function createInvitedTechnician() {
   const adminApi = await createApiClient(ADMIN);
-  const { businessUnitId, homeStoreId } = await getJson(adminApi, '/me');
-  const employeeId = randomUUID().slice(0, 8);
-  const email = `robin.${employeeId}@example.com`;
-  const response = await adminApi.post('/admin/users', {
-    data: {
-      email,
-      fullName: 'Robin Hale',
-      employeeId,
-      role: 'technician',
-      businessUnitId,
-      homeStoreId,
-      ...overrides,
-    },
-  });
-  const { id } = await response.json();
+  const { homeStoreId } = await getJson(adminApi, '/me');
+  const { id, email } = await inviteTechnician(adminApi, { fullName: 'Robin Hale', homeStoreId });
   return { id, email, invitation: await waitForEmail(INBOX_URL, email, /invited you/) };
 }
 
