@@ -28,7 +28,6 @@ test('an imported part is found with a typo and ordered from its imported stock'
   await pickFile(page, 'Choose a file', createCsvFile('boiler room.csv', lines, 'latin1'));
   await page.getByRole('button', { name: "Tag, Don't import" }).click();
   await page.getByRole('radio', { name: 'SKU' }).click();
-  await page.getByRole('button', { name: 'Use the description as the name' }).click();
   await page.getByRole('button', { name: 'Preview the import' }).click();
   await page.getByRole('button', { name: 'Import 2 rows' }).click();
   await page.getByRole('button', { name: 'Search the catalog' }).click();

@@ -16,7 +16,6 @@ async function uploadWorkbook(page: Page, t: TFunction) {
 
 async function openPreview(page: Page, t: TFunction, action: 'created' | 'updated' | 'refused') {
   await uploadWorkbook(page, t);
-  await page.getByRole('button', { name: t('imports.mapping.useDescription') }).click();
   await page.getByRole('button', { name: t('imports.mapping.submit') }).click();
   await page.getByRole('tab', { name: t(`imports.actions.${action}`) }).click();
 }

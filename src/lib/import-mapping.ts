@@ -6,6 +6,7 @@ type ImportFormat = Pick<ImportResponse, 'kind' | 'fields'>;
 
 /** The field that can replace each required field. */
 const SUBSTITUTE_FIELDS: Partial<Record<ImportField, ImportField>> = {
+  name: 'description',
   unitPrice: 'packPrice',
   fullName: 'lastName',
 };
@@ -55,7 +56,7 @@ export function isStoreRequired({ kind, fields }: ImportFormat, mapping: ColumnM
   return fields.some(({ field, requiresStore }) => requiresStore && isMapped(mapping, field));
 }
 
-/** Many parts lists hold the name in a column headed Description. Returns that column's index. */
-export function findNameCandidateIndex(mapping: ColumnMapping): number | undefined {
-  return isMapped(mapping, 'name') ? undefined : mapping.description;
+/** Without a name column, the server names each new item after its description. */
+export function isDescriptionUsedAsName(mapping: ColumnMapping): boolean {
+  return isMapped(mapping, 'description') && !isMapped(mapping, 'name');
 }

@@ -2,7 +2,7 @@ import type { ImportField, ImportFieldOption } from '@/api/generated';
 import {
   assignColumn,
   findMissingKeyField,
-  findNameCandidateIndex,
+  isDescriptionUsedAsName,
   isStoreRequired,
   listMissingCreationFields,
 } from '@/lib/import-mapping';
@@ -51,6 +51,9 @@ test.each([
   expect(isStoreRequired({ ...ITEM_FORMAT, kind }, mapping)).toBe(expected);
 });
 
-test('the description is not offered as the name when a name is mapped', () => {
-  expect(findNameCandidateIndex({ name: 1, description: 2 })).toBeUndefined();
+test.each([
+  [{ description: 2 }, true],
+  [{ name: 1, description: 2 }, false],
+])('isDescriptionUsedAsName for mapping=%j is %s', (mapping, expected) => {
+  expect(isDescriptionUsedAsName(mapping)).toBe(expected);
 });

@@ -48,6 +48,12 @@ def test_dry_run_reports_without_writing(db_session, write_file):
     assert count_items(db_session) == 0
 
 
+def test_ignored_columns_are_listed(write_file):
+    result = run_command("import", "items", write_file("SKU,Name,Price,Shelf count\nA,Filter,1,4\n"))
+
+    assert "Ignored columns (map them with --column): Shelf count" in result.stdout
+
+
 def test_refused_row_fails_the_whole_import(db_session, write_file):
     result = run_command("import", "items", write_file(PARTLY_VALID_CSV))
 

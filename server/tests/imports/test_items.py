@@ -80,6 +80,24 @@ def test_absent_column_or_empty_cell_keeps_the_value(import_client, db_session, 
     assert (item.unit_price, item.barcode) == (5, "0123")
 
 
+def test_description_names_a_new_item_without_a_name_column(import_client, db_session):
+    import_client.import_file("SKU,Description,Price\nA,V-belt A42,1\n")
+
+    assert db_session.scalars(select(Item.name)).all() == ["V-belt A42"]
+
+
+@pytest.mark.parametrize(("name", "expected_name"), [("Fan belt", "Fan belt"), ("V-belt", "V-belt A42")])
+def test_description_replaces_only_a_default_name(
+    import_client, db_session, business_unit, name, expected_name
+):
+    item = create_item(db_session, business_unit, sku="A", name=name, description="V-belt")
+
+    import_client.import_file("SKU,Description,Price\nA,V-belt A42,1\n")
+
+    db_session.refresh(item)
+    assert item.name == expected_name
+
+
 def test_new_item_requires_a_price(import_client):
     assert import_client.list_causes(import_client.preview_file("SKU,Name\nA,Filter\n")) == [
         (2, "missing_value")

@@ -83,3 +83,30 @@ def test_column_option_overrides_the_matched_header(validate_content):
 
 def test_repeated_header_name_is_refused(validate_content):
     assert list_causes(validate_content("SKU,Price,Price\nA,1,2\n")) == [(None, "import_column_ambiguous")]
+
+
+def test_long_description_is_truncated_in_the_default_name(validate_content):
+    [row] = validate_content(f"SKU,Description\nA,{'x' * 300}\n")["rows"]
+
+    assert (row["name"], row["description"]) == ("x" * 199 + "…", "x" * 300)
+
+
+def test_line_number_column_is_not_the_name(validate_content):
+    rows = validate_content("Item,Part Number,Description\n1,A,Filter\n2,B,Belt\n")["rows"]
+
+    assert [row["name"] for row in rows] == ["Filter", "Belt"]
+
+
+@pytest.mark.parametrize(
+    "header",
+    [
+        "ITEMNUM,DESCRIPTION,AVGCOST,BINNUM,CURBAL",
+        "Material Number,Material Description,Moving price,Storage Bin,Unrestricted",
+        "No d’article,Description,Prix coûtant,Localisation,Qté en main",
+        "Clave,Descripción del artículo,P. Unitario,Ubicación,Existencia",
+    ],
+)
+def test_headers_of_inventory_exports_are_matched(validate_content, header):
+    assert validate_content(f"{header}\nA,Belt,3.45,B-1,4.00\n")["rows"] == [
+        {"sku": "A", "name": "Belt", "description": "Belt", "unitPrice": "3.45", "bin": "B-1", "onHand": 4}
+    ]

@@ -15,7 +15,7 @@ export function SummaryTab({ item }: { item: ItemResponse }) {
 
   return (
     <Card>
-      {item.description !== '' && (
+      {item.description !== '' && item.description !== item.name && (
         <>
           <ExpandableDescription description={item.description} />
           <Divider />

@@ -11,6 +11,7 @@ from partrun.core.schemas import ApiModel, SearchText, constrain_text
 from partrun.organization.schemas import StoreResponse
 from partrun.stock.schemas import StockLevelResponse
 
+MAX_ITEM_TEXT_LENGTH = 200
 MAX_STOCK_QTY = 9_999_999
 IRREGULAR_WHITESPACE_PATTERN = re.compile(r"[^\S ]+")
 
@@ -21,7 +22,9 @@ def normalize_line(text: str) -> str:
 
 
 PartNumber = Annotated[str, constrain_text(min_length=1, max_length=100), AfterValidator(normalize_line)]
-ItemText = Annotated[str, constrain_text(min_length=1, max_length=200), AfterValidator(normalize_line)]
+ItemText = Annotated[
+    str, constrain_text(min_length=1, max_length=MAX_ITEM_TEXT_LENGTH), AfterValidator(normalize_line)
+]
 Description = Annotated[str, constrain_text(max_length=5000)]
 Bin = Annotated[str, constrain_text(max_length=100), AfterValidator(normalize_line)]
 CurrencyCode = Annotated[str, StringConstraints(to_upper=True, pattern=r"^[A-Za-z]{3}$")]

@@ -22,7 +22,8 @@ from partrun.imports.importers.lookups import OrganizationDirectory
 from partrun.imports.messages import describe_refusal
 from partrun.imports.pipeline import RowResult, import_table, is_store_required, resolve_target
 from partrun.imports.reading.fields import IMPORT_FORMATS, ImportField, ImportKind
-from partrun.imports.reading.mapping import ColumnMapping, resolve_mapping
+from partrun.imports.reading.item_names import add_default_name
+from partrun.imports.reading.mapping import ColumnMapping, list_ignored_headers, resolve_mapping
 from partrun.imports.reading.rows import parse_rows
 from partrun.imports.reading.tables import Table, open_table
 from partrun.imports.reading.vocabulary import normalize_term
@@ -82,7 +83,7 @@ def validate_file(
         with _open_mapped_table(kind, file, column_options, sheet_name) as (table, mapping):
             for row in parse_rows(table, mapping):
                 if not row.refusals:
-                    rows.append(_serialize_values(row.values))
+                    rows.append(_serialize_values(add_default_name(row.values)))
                 for refusal in row.refusals:
                     message = describe_refusal(refusal, Language.ENGLISH)
                     errors.append({"rowNumber": row.number, **refusal.model_dump(), "message": message})
@@ -160,6 +161,8 @@ def import_file(
             _open_mapped_table(kind, file, column_options, sheet_name) as (table, mapping),
             runtime.session_factory.begin() as db_session,
         ):
+            if ignored_headers := list_ignored_headers(table, mapping):
+                typer.echo(f"Ignored columns (map them with --column): {', '.join(ignored_headers)}")
             admin = _get_admin(db_session, email)
             store_id = None
             if store_name or is_store_required(kind, mapping):

@@ -82,14 +82,14 @@ function ColumnRow({ column, field, onPress }: ColumnRowProps) {
   );
 }
 
-export interface MappingEditorProps {
+interface ColumnListProps {
   job: ImportResponse;
   mapping: ColumnMapping;
   onChange: (mapping: ColumnMapping) => void;
 }
 
 /** The file's columns with their sample values. Pressing one opens the choice of its field. */
-export function ColumnList({ job, mapping, onChange }: MappingEditorProps) {
+export function ColumnList({ job, mapping, onChange }: ColumnListProps) {
   const { t } = useTranslation();
   const { columns } = job.layout;
   const sheet = useDisclosure();

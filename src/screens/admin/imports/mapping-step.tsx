@@ -118,7 +118,7 @@ export function MappingStep({
         {!needsStore && job.kind === 'items' && (
           <CatalogCurrencyField value={currency} onChange={setCurrency} />
         )}
-        <MissingFieldsNotice job={job} mapping={mapping} onChange={setEditedMapping} />
+        <MissingFieldsNotice job={job} mapping={mapping} />
         <ColumnList job={job} mapping={mapping} onChange={setEditedMapping} />
       </ScreenScrollView>
       <UnsavedChangesPrompt hasUnsavedChanges={editedMapping !== null} />

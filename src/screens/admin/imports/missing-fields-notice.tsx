@@ -1,32 +1,19 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { InlineMessage } from '@/components/ui/notice';
-import { assignColumn, findNameCandidateIndex, listMissingCreationFields } from '@/lib/import-mapping';
+import type { ImportResponse } from '@/api/generated';
+import { Notice } from '@/components/ui/notice';
+import { type ColumnMapping, isDescriptionUsedAsName, listMissingCreationFields } from '@/lib/import-mapping';
 
-import type { MappingEditorProps } from './column-list';
-
-/** Warns that the mapping cannot create records. It renders nothing when it can. */
-export function MissingFieldsNotice({ job, mapping, onChange }: MappingEditorProps) {
+/** Explains the effect of unmapped required fields. It renders nothing when all are mapped. */
+export function MissingFieldsNotice({ job, mapping }: { job: ImportResponse; mapping: ColumnMapping }) {
   const { t } = useTranslation();
   const labels = listMissingCreationFields(job, mapping).map(({ label }) => label);
-  const nameCandidateIndex = findNameCandidateIndex(mapping);
-  if (labels.length === 0) return null;
 
-  return (
-    <Card>
-      <InlineMessage
-        tone="warning"
-        message={t('imports.mapping.updatesOnly', { fields: labels.join(', ') })}
-      />
-      {nameCandidateIndex !== undefined && (
-        <Button
-          variant="secondary"
-          label={t('imports.mapping.useDescription')}
-          onPress={() => onChange(assignColumn(mapping, nameCandidateIndex, 'name'))}
-        />
-      )}
-    </Card>
-  );
+  if (labels.length > 0)
+    return (
+      <Notice tone="warning" message={t('imports.mapping.updatesOnly', { fields: labels.join(', ') })} />
+    );
+  if (isDescriptionUsedAsName(mapping))
+    return <Notice tone="muted" message={t('imports.mapping.descriptionAsName')} />;
+  return null;
 }

@@ -20,6 +20,7 @@ from partrun.imports.reading.fields import (
     ImportField,
     ImportKind,
 )
+from partrun.imports.reading.item_names import add_default_name, derive_name
 from partrun.imports.reading.refusals import RefusalCause, RowError
 from partrun.imports.reading.rows import ParsedRow, require_currency, require_values, resolve_row_prices
 from partrun.organization.scope import select_subtree_ids
@@ -66,7 +67,11 @@ class ItemImporter(Importer):
         require_currency(row.values, self._target.currency)
         self._require_usable_supplier(row.values.get("supplier"))
         item = self._items.get(row.values["sku"])
-        return self._plan_update(item, row.values) if item else self._plan_creation(row.values)
+        if item is None:
+            return self._plan_creation(add_default_name(row.values))
+        # A description never replaces a name that was entered or imported as a name.
+        has_default_name = item["name"] == derive_name(item["description"])
+        return self._plan_update(item, add_default_name(row.values) if has_default_name else row.values)
 
     def write_batch(self) -> None:
         insert_records(self._db_session, get_table(Supplier), self._new_suppliers)

@@ -1,6 +1,7 @@
 """The assignment of a table's columns to fields."""
 
 from collections.abc import Mapping
+from itertools import islice
 
 from partrun.core.errors import InvalidRequestError
 from partrun.imports.errors import ImportColumnAmbiguousError, ImportColumnMissingError
@@ -11,6 +12,17 @@ from partrun.imports.reading.vocabulary import match_header, normalize_term
 # The zero-based column index of each mapped field.
 ColumnMapping = dict[ImportField, int]
 
+LINE_NUMBER_SAMPLE_SIZE = 5
+
+
+def _has_line_numbers(table: Table, index: int) -> bool:
+    """Return whether the column starts with 1, 2, 3, like "Item" in a bill of materials."""
+    rows = islice(table.read_rows(), LINE_NUMBER_SAMPLE_SIZE)
+    return all(
+        index < len(row.cells) and str(row.cells[index]) == str(line_number)
+        for line_number, row in enumerate(rows, start=1)
+    )
+
 
 def suggest_mapping(table: Table) -> ColumnMapping:
     matches = [
@@ -20,8 +32,13 @@ def suggest_mapping(table: Table) -> ColumnMapping:
     ]
     mapping: ColumnMapping = {}
     for _rank, index, field in sorted(matches):
-        mapping.setdefault(field, index)
+        if field != ImportField.NAME or not _has_line_numbers(table, index):
+            mapping.setdefault(field, index)
     return mapping
+
+
+def list_ignored_headers(table: Table, mapping: ColumnMapping) -> list[str]:
+    return [header for index, header in enumerate(table.headers) if header and index not in mapping.values()]
 
 
 def _get_column_index(table: Table, header: str) -> int:
