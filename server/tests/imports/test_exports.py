@@ -77,6 +77,17 @@ def test_order_line_export_lists_each_line(technician_client, approver_client, s
     )
 
 
+def test_order_line_export_translates_status_and_source(
+    create_client, technician_client, db_session, business_unit, stock_level
+):
+    submit_inventory_order(technician_client, stock_level, qty=2)
+    approver = create_user(db_session, business_unit, role=Role.APPROVER, language=Language.CANADIAN_FRENCH)
+
+    [row] = read_csv_rows(create_client(approver).get("/exports/order-lines"))
+
+    assert (row["État"], row["Source"]) == ("À approuver", "Du stock")
+
+
 @pytest.mark.parametrize("path", ["/exports/stock", "/exports/order-lines"])
 def test_export_omits_a_sibling_business_unit(
     create_client, technician_client, db_session, stock_level, path

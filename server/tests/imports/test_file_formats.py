@@ -16,6 +16,8 @@ EQUIVALENT_FILES = {
     "Windows-1252": CLEAN_CSV.encode("cp1252"),
     "UTF-16 with tabs": CLEAN_CSV.replace(",", "\t").encode("utf-16"),
     "no-break space": CLEAN_CSV.replace(" ", "\u00a0"),
+    "direction mark before the SKU": CLEAN_CSV.replace("00123", "\u200e00123"),
+    "text formula": CLEAN_CSV.replace("00123", '="00123"'),
     "decomposed accent": CLEAN_CSV.replace("é", "e\u0301"),
     "line break in a name": CLEAN_CSV.replace("Filtre plissé", '"Filtre\r\nplissé"'),
     "carriage returns": CLEAN_CSV.replace("\n", "\r"),

@@ -4,7 +4,7 @@ import pytest
 from sqlalchemy import select
 
 from partrun.catalog.models import Item, Supplier
-from partrun.organization.models import Role
+from partrun.organization.models import Language, Role
 from partrun.stock.models import StockLevel, StockMovement
 from tests.factories import create_business_unit, create_item, create_user
 
@@ -96,6 +96,14 @@ def test_description_replaces_only_a_default_name(
 
     db_session.refresh(item)
     assert item.name == expected_name
+
+
+def test_default_unit_of_measure_is_not_translated(create_import_client, db_session, business_unit):
+    admin = create_user(db_session, business_unit, role=Role.ADMIN, language=Language.CANADIAN_FRENCH)
+
+    create_import_client(admin).import_file("UGS;Nom;Prix\nA;Courroie;1\n")
+
+    assert db_session.scalars(select(Item.unit_of_measure)).all() == ["each"]
 
 
 def test_new_item_requires_a_price(import_client):

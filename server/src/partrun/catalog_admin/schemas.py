@@ -14,6 +14,8 @@ from partrun.stock.schemas import StockLevelResponse
 MAX_ITEM_TEXT_LENGTH = 200
 MAX_STOCK_QTY = 9_999_999
 IRREGULAR_WHITESPACE_PATTERN = re.compile(r"[^\S ]+")
+# Zero-width and direction marks, which text copied from a web page often has at its ends.
+INVISIBLE_CHARACTERS = "\u200b\u200e\u200f\ufeff"
 
 
 def normalize_line(text: str) -> str:
@@ -21,7 +23,16 @@ def normalize_line(text: str) -> str:
     return IRREGULAR_WHITESPACE_PATTERN.sub(" ", unicodedata.normalize("NFC", text))
 
 
-PartNumber = Annotated[str, constrain_text(min_length=1, max_length=100), AfterValidator(normalize_line)]
+def _normalize_part_number(text: str) -> str:
+    part_number = normalize_line(text).strip(f" {INVISIBLE_CHARACTERS}")
+    if not part_number:
+        raise ValueError("The part number has no visible character")
+    return part_number
+
+
+PartNumber = Annotated[
+    str, constrain_text(min_length=1, max_length=100), AfterValidator(_normalize_part_number)
+]
 ItemText = Annotated[
     str, constrain_text(min_length=1, max_length=MAX_ITEM_TEXT_LENGTH), AfterValidator(normalize_line)
 ]

@@ -12,12 +12,13 @@ from partrun.core.spreadsheets import CellValue, SpreadsheetRows
 from partrun.imports.messages import MESSAGES
 from partrun.imports.reading.fields import IMPORT_FORMATS, ITEM_FIELD_TYPES, ImportField, ImportKind
 from partrun.imports.reading.vocabulary import get_field_label
-from partrun.orders.models import Order, OrderLine
+from partrun.orders.models import Order, OrderLine, OrderStatus
 from partrun.orders.queries import is_submitted_between, is_visible_order
 from partrun.organization.models import BusinessUnit, Language, Site, Store, User
 from partrun.organization.scope import is_in_scope
 from partrun.organization.stores import IS_ACTIVE_STORE, get_visible_store
 from partrun.stock.models import StockLevel
+from partrun.stock.schemas import LineSource
 
 STREAMING_OPTIONS = {"yield_per": 2000}
 FIELDS_OMITTED_FROM_TEMPLATES = {
@@ -119,8 +120,15 @@ def read_stock_rows(db_session: Session, *, store_id: UUID | None, user: User) -
 def read_order_line_rows(
     db_session: Session, *, date_from: date | None, date_to: date | None, user: User
 ) -> SpreadsheetRows:
+    messages = load_messages(MESSAGES, user.language)
+    columns = ORDER_LINE_COLUMNS | {
+        "status": case(*((Order.status == status, messages[f"status_{status}"]) for status in OrderStatus)),
+        "source": case(
+            *((OrderLine.source == source, messages[f"source_{source}"]) for source in LineSource)
+        ),
+    }
     statement = (
-        select(*ORDER_LINE_COLUMNS.values())
+        select(*columns.values())
         .select_from(OrderLine)
         .join(OrderLine.order)
         .join(Order.business_unit)
@@ -131,5 +139,5 @@ def read_order_line_rows(
         .where(is_visible_order(user), is_submitted_between(date_from, date_to))
         .order_by(Order.created_at, Order.id, OrderLine.ref_line_no)
     )
-    yield [load_messages(MESSAGES, user.language)[key] for key in ORDER_LINE_COLUMNS]
+    yield [messages[key] for key in columns]
     yield from db_session.execute(statement, execution_options=STREAMING_OPTIONS)

@@ -27,6 +27,8 @@ from partrun.organization.scope import select_subtree_ids
 from partrun.search.indexing import index_items
 from partrun.stock.models import StockKey
 
+# The app translates this value for each user.
+DEFAULT_UNIT_OF_MEASURE = "each"
 ITEM_VALUE_NAMES = [field.attribute_name for field in ITEM_FIELD_TYPES]
 LEVEL_VALUE_NAMES = [field.attribute_name for field in LEVEL_FIELD_TYPES]
 
@@ -49,7 +51,7 @@ class ItemImporter(Importer):
             "description": "",
             "category": messages["default_category"],
             "item_type": messages["default_item_type"],
-            "unit_of_measure": messages["default_unit_of_measure"],
+            "unit_of_measure": DEFAULT_UNIT_OF_MEASURE,
             "archived": False,
         }
         self._items: dict[str, JsonObject] = {}

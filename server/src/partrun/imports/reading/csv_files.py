@@ -1,4 +1,5 @@
 import csv
+import re
 from collections.abc import Iterator
 from functools import partial
 from pathlib import Path
@@ -14,6 +15,8 @@ ENCODINGS = ["utf_8", "utf_16", "utf_32", "cp1252"]
 DELIMITERS = ",;\t|"
 # The column limit of Excel.
 MAX_COLUMN_COUNT = 16_384
+# Other systems write ="00123" so that Excel keeps the leading zeros.
+TEXT_FORMULA_PATTERN = re.compile(r'="([^"]*)"')
 
 
 def _detect_encoding(path: Path) -> str:
@@ -28,6 +31,11 @@ def _detect_encoding(path: Path) -> str:
     return "utf_8_sig" if match.encoding == "utf_8" else match.encoding
 
 
+def _convert_cell(text: str) -> Cell:
+    match = TEXT_FORMULA_PATTERN.fullmatch(text)
+    return match[1].strip() if match else unescape_formula(text.strip())
+
+
 def _read_rows(path: Path, encoding: str, delimiter: str) -> Iterator[SourceRow]:
     row_number = 1
     with path.open(encoding=encoding, newline="") as file:
@@ -36,7 +44,7 @@ def _read_rows(path: Path, encoding: str, delimiter: str) -> Iterator[SourceRow]
             for texts in csv.reader(file, delimiter=delimiter, skipinitialspace=True, strict=True):
                 if len(texts) > MAX_COLUMN_COUNT:
                     raise csv.Error(f"more than {MAX_COLUMN_COUNT} columns")
-                cells: list[Cell] = [unescape_formula(text.strip()) for text in texts]
+                cells = [_convert_cell(text) for text in texts]
                 if any(cells):
                     yield SourceRow(row_number, cells)
                 row_number += 1
