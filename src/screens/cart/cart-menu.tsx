@@ -1,5 +1,7 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { OrderLineRequest } from '@/api/generated';
 import { SaveFavoriteSheet } from '@/components/favorites/favorite-name-sheets';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { type MenuAction, OverflowMenu } from '@/components/ui/overflow-menu';
@@ -16,11 +18,16 @@ export function CartMenu() {
   const saveDraft = useSaveDraft();
   const clearSheet = useDisclosure();
   const favoriteSheet = useDisclosure();
-  const lines = useCartStore((cart) => cart.lines);
+  const [favoriteLines, setFavoriteLines] = useState<OrderLineRequest[]>([]);
+
+  function openFavoriteSheet(): void {
+    setFavoriteLines(useCartStore.getState().lines.map(createLineRequest));
+    favoriteSheet.open();
+  }
 
   const actions: MenuAction[] = [
     { label: t('cart.addMore'), icon: 'search', tint: 'blue', onPress: () => openTab('Catalog') },
-    { label: t('favorites.saveAs'), icon: 'favorite', tint: 'orange', onPress: favoriteSheet.open },
+    { label: t('favorites.saveAs'), icon: 'favorite', tint: 'orange', onPress: openFavoriteSheet },
     { label: t('orders.drafts.save'), icon: 'draft', tint: 'grey', onPress: saveDraft },
     { label: t('cart.clear'), icon: 'delete', tint: 'rose', onPress: clearSheet.open },
   ];
@@ -28,7 +35,7 @@ export function CartMenu() {
   return (
     <>
       <OverflowMenu title={t('cart.title')} actions={actions} />
-      <SaveFavoriteSheet sheet={favoriteSheet} lines={lines.map(createLineRequest)} />
+      <SaveFavoriteSheet sheet={favoriteSheet} lines={favoriteLines} />
       <ConfirmSheet
         isOpen={clearSheet.isOpen}
         onClose={clearSheet.close}

@@ -1,4 +1,4 @@
-import { type ReactNode, useRef } from 'react';
+import { type ReactNode, type Ref, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type TextInput, View } from 'react-native';
 
@@ -22,7 +22,7 @@ import { OrderOptions } from './order-options';
 import { PriceChangeSheet } from './price-change-sheet';
 import { ResubmissionSheet } from './resubmission-sheet';
 import { SourceSheet } from './source-sheet';
-import { useCheckout } from './use-checkout';
+import { type Checkout, useCheckout } from './use-checkout';
 
 function EmptyCartScreen({ scanButton }: { scanButton: ReactNode }) {
   const { t } = useTranslation();
@@ -41,33 +41,48 @@ function EmptyCartScreen({ scanButton }: { scanButton: ReactNode }) {
   );
 }
 
+// The lines and the work order subscribe to the cart themselves, so that an edit does not render the screen.
+function CartLines({ onChangeSource }: { onChangeSource: (lineId: string) => void }) {
+  const lines = useCartStore((cart) => cart.lines);
+  return (
+    <RowGroup>
+      {lines.map((line) => (
+        <CartLineRow key={line.id} line={line} onChangeSource={onChangeSource} />
+      ))}
+    </RowGroup>
+  );
+}
+
+function CartWorkOrderField({ checkout, ref }: { checkout: Checkout; ref: Ref<TextInput> }) {
+  const workOrderNo = useCartStore((cart) => cart.workOrderNo);
+  return (
+    <WorkOrderField
+      ref={ref}
+      value={workOrderNo}
+      onChangeText={(text) => updateCart({ workOrderNo: text })}
+      storeId={checkout.deliveryStore?.id}
+      error={checkout.fieldErrors.workOrderNo}
+    />
+  );
+}
+
 function CartContent({ scanButton }: { scanButton: ReactNode }) {
   const { t } = useTranslation();
-  const lines = useCartStore((cart) => cart.lines);
-  const workOrderNo = useCartStore((cart) => cart.workOrderNo);
+  const isEmpty = useCartStore((cart) => cart.lines.length === 0);
   const workOrderInputRef = useRef<TextInput>(null);
   const checkout = useCheckout(workOrderInputRef);
+  const sourceLine = useCartStore((cart) => cart.lines.find(({ id }) => id === checkout.sourceLineId));
   const storeOptions = useStoreOptions(checkout.deliveryStore?.id, ({ id, name }) =>
     updateCart({ deliveryStore: { id, name } }),
   );
-  if (lines.length === 0) return <EmptyCartScreen scanButton={scanButton} />;
+  if (isEmpty) return <EmptyCartScreen scanButton={scanButton} />;
 
   return (
     <Screen title={t('cart.title')} actions={<CartMenu />} footer={<CheckoutFooter checkout={checkout} />}>
       <ScreenScrollView>
-        <RowGroup>
-          {lines.map((line) => (
-            <CartLineRow key={line.id} line={line} onChangeSource={checkout.setSourceLineId} />
-          ))}
-        </RowGroup>
+        <CartLines onChangeSource={checkout.setSourceLineId} />
         {scanButton}
-        <WorkOrderField
-          ref={workOrderInputRef}
-          value={workOrderNo}
-          onChangeText={(text) => updateCart({ workOrderNo: text })}
-          storeId={checkout.deliveryStore?.id}
-          error={checkout.fieldErrors.workOrderNo}
-        />
+        <CartWorkOrderField ref={workOrderInputRef} checkout={checkout} />
         <SelectField
           {...storeOptions}
           icon="store"
@@ -77,10 +92,7 @@ function CartContent({ scanButton }: { scanButton: ReactNode }) {
         />
         <OrderOptions />
       </ScreenScrollView>
-      <SourceSheet
-        line={lines.find(({ id }) => id === checkout.sourceLineId)}
-        onClose={() => checkout.setSourceLineId(null)}
-      />
+      <SourceSheet line={sourceLine} onClose={() => checkout.setSourceLineId(null)} />
       <PriceChangeSheet checkout={checkout} />
       <ResubmissionSheet checkout={checkout} />
     </Screen>

@@ -4,23 +4,46 @@ import { Divider } from '@/components/ui/card';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { DetailRow } from '@/components/ui/detail-row';
 import { useLocaleFormat } from '@/hooks/use-locale-format';
-import { applyPriceChanges, getPriceChanges } from '@/lib/drafts';
+import { applyPriceChanges, getPriceChanges, type PriceChange } from '@/lib/drafts';
 import { calculateTotal } from '@/lib/money';
 import { describePriceUnit } from '@/lib/units';
 import { updateCart, useCartStore } from '@/stores/cart-store';
 
 import type { Checkout } from './use-checkout';
 
-/** Asks the user to confirm the server's current prices after a `price_changed` refusal. */
-export function PriceChangeSheet({ checkout }: { checkout: Checkout }) {
+function PriceChangeRows({ changes }: { changes: PriceChange[] }) {
   const { t } = useTranslation();
   const { formatMoney } = useLocaleFormat();
   const lines = useCartStore((cart) => cart.lines);
-  const changes = getPriceChanges(checkout.error);
   const repricedLines = applyPriceChanges(lines, changes);
 
+  return (
+    <>
+      {changes.map(({ lineIndex, poUnitPrice, packSize }) => {
+        const line = lines[lineIndex];
+        if (!line) return null;
+        const prices = `${formatMoney(line.poUnitPrice)} → ${formatMoney(poUnitPrice)}`;
+        return (
+          <DetailRow
+            key={line.id}
+            label={line.description}
+            value={`${prices} / ${describePriceUnit(t, { ...line, packSize })}`}
+          />
+        );
+      })}
+      <Divider />
+      <DetailRow label={t('cart.priceChange.newTotal')} value={formatMoney(calculateTotal(repricedLines))} />
+    </>
+  );
+}
+
+/** Asks the user to confirm the server's current prices after a `price_changed` refusal. */
+export function PriceChangeSheet({ checkout }: { checkout: Checkout }) {
+  const { t } = useTranslation();
+  const changes = getPriceChanges(checkout.error);
+
   function adoptPrices(): void {
-    updateCart({ lines: repricedLines });
+    updateCart({ lines: applyPriceChanges(useCartStore.getState().lines, changes) });
     checkout.clearError();
   }
 
@@ -39,20 +62,7 @@ export function PriceChangeSheet({ checkout }: { checkout: Checkout }) {
       confirmLabel={t('cart.priceChange.confirm')}
       onConfirm={submitAtNewPrices}
     >
-      {changes.map(({ lineIndex, poUnitPrice, packSize }) => {
-        const line = lines[lineIndex];
-        if (!line) return null;
-        const prices = `${formatMoney(line.poUnitPrice)} → ${formatMoney(poUnitPrice)}`;
-        return (
-          <DetailRow
-            key={line.id}
-            label={line.description}
-            value={`${prices} / ${describePriceUnit(t, { ...line, packSize })}`}
-          />
-        );
-      })}
-      <Divider />
-      <DetailRow label={t('cart.priceChange.newTotal')} value={formatMoney(calculateTotal(repricedLines))} />
+      <PriceChangeRows changes={changes} />
     </ConfirmSheet>
   );
 }
