@@ -9,11 +9,13 @@ import { useSessionStore } from '@/stores/session-store';
 
 import { resolveApiUrl } from './client';
 import type { EventType, LiveMessage } from './generated';
+import { isPagedData } from './paged-query';
 import { queryClient } from './query-client';
 
 const REFRESH_DELAY_MS = 250;
 // Every stock movement in a business unit reaches all of its users.
 const STOCK_REFRESH_DELAY_MS = 2000;
+const MAX_STOCK_REFRESH_PAGE_COUNT = 8;
 
 const RESOURCES_BY_EVENT_TYPE: Record<EventType, string[]> = {
   order: ['orders', 'approvals', 'dashboard', 'stock'],
@@ -27,9 +29,20 @@ function refreshResource(resource: string): Promise<void> {
   return queryClient.invalidateQueries({ queryKey: [resource] });
 }
 
+/** A refetch requests every loaded page in turn, so a long list is only marked as stale. */
+async function refreshExceptLongLists(resource: string): Promise<void> {
+  await queryClient.invalidateQueries({ queryKey: [resource], refetchType: 'none' });
+  await queryClient.refetchQueries({
+    queryKey: [resource],
+    type: 'active',
+    predicate: ({ state: { data } }) =>
+      !isPagedData(data) || data.pages.length <= MAX_STOCK_REFRESH_PAGE_COUNT,
+  });
+}
+
 function subscribeToLiveUpdates(token: string): () => void {
   const refreshQueue = createCoalescingQueue(refreshResource, REFRESH_DELAY_MS);
-  const stockRefreshQueue = createCoalescingQueue(refreshResource, STOCK_REFRESH_DELAY_MS);
+  const stockRefreshQueue = createCoalescingQueue(refreshExceptLongLists, STOCK_REFRESH_DELAY_MS);
 
   function handleMessage(message: LiveMessage): void {
     switch (message.type) {

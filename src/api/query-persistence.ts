@@ -1,11 +1,5 @@
 /** Stores query results on the device, so that screens open offline and after a cold start. */
-import {
-  dehydrate,
-  type DehydratedState,
-  hydrate,
-  type InfiniteData,
-  type Query,
-} from '@tanstack/react-query';
+import { dehydrate, type DehydratedState, hydrate, type Query } from '@tanstack/react-query';
 import debounce from 'lodash.debounce';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
@@ -15,7 +9,7 @@ import { takeWithinByteLimit } from '@/lib/byte-limit';
 import { readCache, writeCache } from '@/stores/cache-storage';
 import { useCurrentUser } from '@/stores/session-store';
 
-import type { Page } from './paged-query';
+import { isPagedData } from './paged-query';
 import { queryClient } from './query-client';
 
 const WRITE_DELAY_MS = 500;
@@ -44,10 +38,6 @@ for (const resource of BYTE_SHARES_BY_RESOURCE.keys()) {
 
 function getCacheName(resource: string): string {
   return `queries:${resource}`;
-}
-
-function isPagedData(data: unknown): data is InfiniteData<Page<unknown>> {
-  return typeof data === 'object' && data !== null && 'pageParams' in data;
 }
 
 /** A restored list is refetched before it is continued, so a shortened page skips no row. */

@@ -1,7 +1,7 @@
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { flattenPages, loadNextPage, type PagedQuery } from '@/api/paged-query';
+import { flattenPages, type PagedQuery, useRequestNextPage } from '@/api/paged-query';
 import { translateError } from '@/lib/api-error';
 
 import { Notice } from './notice';
@@ -24,6 +24,7 @@ export function QueryList<Item>({ query, emptyState, skeleton, header, ...listPr
   // Rows of the previous filters are shown only while the new rows are being fetched.
   const data = query.isPlaceholderData && !query.isFetching ? undefined : query.data;
   const items = useMemo(() => flattenPages(data), [data]);
+  const requestNextPage = useRequestNextPage(query);
 
   function renderFooter(): ReactNode {
     if (items.length === 0) {
@@ -56,7 +57,7 @@ export function QueryList<Item>({ query, emptyState, skeleton, header, ...listPr
       }
       footer={renderFooter()}
       onRefresh={query.refetch}
-      onEndReached={() => loadNextPage(query)}
+      onEndReached={requestNextPage}
     />
   );
 }
