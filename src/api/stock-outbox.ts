@@ -102,13 +102,13 @@ async function deliverQueuedEntries(): Promise<void> {
 async function submitEntry(entry: OutboxEntry, isServerReachable: boolean): Promise<EntryResult> {
   const previousEntry = findOutboxEntry(({ id }) => id === entry.id);
   const canSendNow = isServerReachable && !isSending && !findNextEntry();
-  if (canSendNow) isSending = true;
   if (previousEntry) {
     replaceOutboxEntry(entry);
   } else {
     appendOutboxEntry(entry);
   }
 
+  if (canSendNow) isSending = true;
   try {
     await flushStore(useStockOutboxStore);
     return canSendNow ? await deliverEntry(entry) : { isQueued: true };

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { ErrorCode } from '@/api/generated';
 
-type StorageFailureCode = 'storage_write_failed' | 'draft_limit_reached';
+type StorageFailureCode = 'storage_write_failed' | 'draft_limit_reached' | 'outbox_limit_reached';
 
 /** `unreachable` covers a timeout, a network failure and a response that is not from the API. */
 export type FailureCode = ErrorCode | StorageFailureCode | 'unreachable';

@@ -1,7 +1,11 @@
 import type { SourcedItem } from '@/api/generated';
+import { MAX_CART_BYTES } from '@/constants/storage-limits';
+import { countJsonBytes } from '@/lib/byte-limit';
 import { type CartLine, countUnits, createCartLine, resizeCartLine } from '@/lib/cart-lines';
 import { createDraft, type Draft } from '@/lib/drafts';
+import { i18n } from '@/lib/i18n';
 
+import { presentToast } from './active-toast';
 import { createPerUserStore } from './per-user-stores';
 
 /** The draft that is being edited. */
@@ -24,8 +28,18 @@ export function clearCart(): void {
   useCartStore.setState(createDraft());
 }
 
-export function addCartLines(newLines: CartLine[]): void {
-  useCartStore.setState(({ lines }) => ({ lines: [...lines, ...newLines] }));
+/** Returns whether `lines` were stored. Past MAX_CART_BYTES, the cart is unchanged and a toast says why. */
+export function setCartLines(lines: CartLine[]): boolean {
+  if (countJsonBytes(lines) > MAX_CART_BYTES) {
+    presentToast({ message: i18n.t('errors.cart_limit_reached'), tone: 'error' });
+    return false;
+  }
+  useCartStore.setState({ lines });
+  return true;
+}
+
+export function addCartLines(newLines: CartLine[]): boolean {
+  return setCartLines([...useCartStore.getState().lines, ...newLines]);
 }
 
 export function updateCartLine(lineId: string, changes: Partial<CartLine>): void {
@@ -38,17 +52,18 @@ export function removeCartLine(lineId: string): void {
   useCartStore.setState(({ lines }) => ({ lines: lines.filter((line) => line.id !== lineId) }));
 }
 
-/** Sets the cart's quantity of `item`, in its unit of measure. */
-export function setItemQty(item: SourcedItem, unitQty: number): void {
+/** Sets the cart's quantity of `item`, in its unit of measure. Returns false when the cart is full. */
+export function setItemQty(item: SourcedItem, unitQty: number): boolean {
   const line = findItemLine(useCartStore.getState(), item.id);
-  if (line) {
-    updateCartLine(line.id, resizeCartLine(item, line, unitQty));
-  } else {
-    addCartLines([createCartLine(item, unitQty)]);
-  }
+  if (!line) return addCartLines([createCartLine(item, unitQty)]);
+  updateCartLine(line.id, resizeCartLine(item, line, unitQty));
+  return true;
 }
 
-/** Adds one unit of `item`, or one pack from a source that sells packs, and returns the new unit count. */
+/**
+ * Adds one unit of `item`, or one pack from a source that sells packs.
+ * Returns the new unit count, which is 0 when the cart is full.
+ */
 export function incrementItemQty(item: SourcedItem): number {
   const countItemUnits = () => {
     const line = findItemLine(useCartStore.getState(), item.id);

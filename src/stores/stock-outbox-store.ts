@@ -1,3 +1,6 @@
+import { MAX_OUTBOX_BYTES } from '@/constants/storage-limits';
+import { ApiError } from '@/lib/api-error';
+import { countJsonBytes } from '@/lib/byte-limit';
 import { type OutboxEntry, trimEntry } from '@/lib/outbox-entries';
 
 import { createPerUserStore } from './per-user-stores';
@@ -16,7 +19,12 @@ export function findOutboxEntry(predicate: (entry: OutboxEntry) => boolean): Out
 }
 
 export function appendOutboxEntry(newEntry: OutboxEntry): void {
-  useStockOutboxStore.setState(({ entries }) => ({ entries: [...entries, trimEntry(newEntry)] }));
+  const entries = [...useStockOutboxStore.getState().entries, trimEntry(newEntry)];
+  const byteCount = countJsonBytes(entries);
+  if (byteCount > MAX_OUTBOX_BYTES) {
+    throw new ApiError('outbox_limit_reached', `byteCount=${byteCount} exceeds ${MAX_OUTBOX_BYTES}`);
+  }
+  useStockOutboxStore.setState({ entries });
 }
 
 /** Replaces the entry that has the same id. It does nothing when that entry is gone. */

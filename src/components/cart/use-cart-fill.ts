@@ -4,7 +4,7 @@ import { useState } from 'react';
 import type { UnavailableLine } from '@/api/generated';
 import { type Disclosure, useDisclosure } from '@/hooks/use-disclosure';
 import { type CartLine, mergeCartLines } from '@/lib/cart-lines';
-import { updateCart, useCartStore } from '@/stores/cart-store';
+import { setCartLines, useCartStore } from '@/stores/cart-store';
 
 export interface CartFillRequest {
   lines: CartLine[];
@@ -31,8 +31,8 @@ export function useCartFill(onFilled?: () => void): CartFill {
   const [request, setRequest] = useState<CartFillRequest>({ lines: [] });
 
   function storeLines(lines: CartLine[]): void {
-    updateCart({ lines });
     sheet.close();
+    if (!setCartLines(lines)) return;
     if (onFilled) {
       onFilled();
     } else {

@@ -11,6 +11,7 @@ export function CartScannerSheet(sheetProps: { isOpen: boolean; onClose: () => v
   function addScannedItem(item: SourcedItem): ScanFeedback {
     if (item.archived) return { tone: 'warning', message: t('item.archived') };
     const qty = incrementItemQty(item);
+    if (qty === 0) return { tone: 'warning', message: t('errors.cart_limit_reached') };
     return { tone: 'success', message: t('scanner.addedToCart', { name: item.name, qty }) };
   }
 

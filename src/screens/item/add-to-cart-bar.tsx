@@ -25,7 +25,7 @@ export function AddToCartBar({ item }: { item: SourcedItem }) {
     cartLine && enteredUnitQty === null ? cartLine : resizeCartLine(item, cartLine, enteredUnitQty ?? 1);
 
   function saveToCart(): void {
-    setItemQty(item, countUnits(line));
+    if (!setItemQty(item, countUnits(line))) return;
     setEnteredUnitQty(null);
     presentToast({ message: t(cartLine ? 'item.cartUpdated' : 'item.added') });
   }
