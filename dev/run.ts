@@ -17,6 +17,7 @@ async function main(): Promise<void> {
   const apiUrl = `http://${publicHost}:${apiPort}`;
   const appPort = String(apiPort + PORT_OFFSETS.app);
 
+  console.log('Preparing the database and starting the servers…');
   const stopStack = await startStack({
     apiPort,
     bindHost: '0.0.0.0',
@@ -27,6 +28,7 @@ async function main(): Promise<void> {
   console.log(`Email inbox: http://127.0.0.1:${apiPort + PORT_OFFSETS.inbox}`);
   console.log(`Mock supplier: http://127.0.0.1:${apiPort + PORT_OFFSETS.supplier}`);
   console.log(`Browser preview: http://localhost:${appPort} (logins: dev/accounts.json)`);
+  console.log(`Expo Go: exp://${publicHost}:${appPort}`);
 
   const expo = spawn(process.execPath, [require.resolve('expo/bin/cli'), 'start', 'dev', '--port', appPort], {
     stdio: 'inherit',
@@ -40,4 +42,7 @@ async function main(): Promise<void> {
   process.exit(exitCode ?? 0);
 }
 
-void main();
+main().catch((error: Error) => {
+  console.error(error.message);
+  process.exit(1);
+});

@@ -18,11 +18,7 @@ const STYLES = `
   small { display: block; font-size: 13px; }
 `;
 
-function renderAccountButton({
-  email,
-  fullName,
-  description,
-}: Identity): string {
+function renderAccountButton({ email, fullName, description }: Identity): string {
   return `<button class="account" name="email" value="${email}">
     <strong>${fullName}</strong>
     <small>${email} · ${description}</small>
@@ -40,7 +36,7 @@ export function renderLoginPage(identities: Identity[]): string {
         <form method="post">
           <header><h1>Company sign-in</h1><button name="cancel">Cancel</button></header>
           <p>Choose a test account to continue to Partrun.</p>
-          ${identities.map(renderAccountButton).join("")}
+          ${identities.map(renderAccountButton).join('')}
         </form>
       </main>
     </html>`;

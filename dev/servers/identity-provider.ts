@@ -1,15 +1,17 @@
 // An OpenID provider for development and end-to-end tests. Selecting an account signs it in.
-import { generateKeyPairSync, randomUUID } from "node:crypto";
+import './ignore-provider-warnings';
 
-import express from "express";
-import Provider from "oidc-provider";
+import { generateKeyPairSync, randomUUID } from 'node:crypto';
 
-import accounts from "../accounts.json";
-import { renderLoginPage, type Identity } from "./identity-provider-page";
+import express from 'express';
+import Provider from 'oidc-provider';
+
+import accounts from '../accounts.json';
+import { renderLoginPage, type Identity } from './identity-provider-page';
 
 // The defaults, port offset and client credentials match server/dev/settings.py.
-const bindHost = process.env.PARTRUN_DEV_BIND_HOST ?? "127.0.0.1";
-const publicHost = process.env.PARTRUN_DEV_PUBLIC_HOST ?? "127.0.0.1";
+const bindHost = process.env.PARTRUN_DEV_BIND_HOST ?? '127.0.0.1';
+const publicHost = process.env.PARTRUN_DEV_PUBLIC_HOST ?? '127.0.0.1';
 const apiPort = Number(process.env.PARTRUN_DEV_PORT ?? 8000);
 const port = apiPort + 4;
 
@@ -23,32 +25,32 @@ const identities: Identity[] = [
     isEmailVerified: true,
   })),
   {
-    email: "unknown@example.com",
-    fullName: "Uma Novak",
-    description: "no Partrun account",
+    email: 'unknown@example.com',
+    fullName: 'Uma Novak',
+    description: 'no Partrun account',
     isEmailVerified: true,
   },
   {
-    email: "unverified@example.com",
-    fullName: "Victor Lane",
-    description: "email not verified",
+    email: 'unverified@example.com',
+    fullName: 'Victor Lane',
+    description: 'email not verified',
     isEmailVerified: false,
   },
 ];
 
-const { privateKey } = generateKeyPairSync("rsa", { modulusLength: 2048 });
+const { privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
 
 const provider = new Provider(`http://${publicHost}:${port}`, {
   clients: [
     {
-      client_id: "partrun",
-      client_secret: "dev-oidc-client-secret",
+      client_id: 'partrun',
+      client_secret: 'dev-oidc-client-secret',
       redirect_uris: [`http://${publicHost}:${apiPort}/auth/sso/callback`],
     },
   ],
-  claims: { email: ["email", "email_verified"] },
+  claims: { email: ['email', 'email_verified'] },
   cookies: { keys: [randomUUID()] },
-  jwks: { keys: [privateKey.export({ format: "jwk" })] },
+  jwks: { keys: [privateKey.export({ format: 'jwk' })] },
   features: { devInteractions: { enabled: false } },
   ttl: {
     AccessToken: LIFETIME_SECONDS,
@@ -70,37 +72,31 @@ const provider = new Provider(`http://${publicHost}:${port}`, {
   // Granting the scopes in advance skips the consent page.
   async loadExistingGrant({ oidc }) {
     const grant = new oidc.provider.Grant({
-      clientId: "partrun",
+      clientId: 'partrun',
       accountId: oidc.session?.accountId,
     });
-    grant.addOIDCScope("openid email");
+    grant.addOIDCScope('openid email');
     await grant.save();
     return grant;
   },
   // The default error page loads a remote font.
   renderError(context, output) {
-    context.type = "text";
+    context.type = 'text';
     context.body = `Sign-in failed: ${output.error_description ?? output.error}`;
   },
 });
 
 const app = express();
 
-app.get("/interaction/:uid", (_request, response) => {
+app.get('/interaction/:uid', (_request, response) => {
   response.send(renderLoginPage(identities));
 });
 
-app.post(
-  "/interaction/:uid",
-  express.urlencoded(),
-  async (request, response) => {
-    const email: string | undefined = request.body?.email;
-    const result = email
-      ? { login: { accountId: email } }
-      : { error: "access_denied" };
-    await provider.interactionFinished(request, response, result);
-  },
-);
+app.post('/interaction/:uid', express.urlencoded(), async (request, response) => {
+  const email: string | undefined = request.body?.email;
+  const result = email ? { login: { accountId: email } } : { error: 'access_denied' };
+  await provider.interactionFinished(request, response, result);
+});
 
 app.use(provider.callback());
 app.listen(port, bindHost);

@@ -1,11 +1,13 @@
 """The commands that `npm run dev`, the end-to-end tests and `npm run generate:api` call."""
 
 import json
+import warnings
 
 import psycopg
 import redis
 import typer
 import uvicorn
+from celery.exceptions import SecurityWarning
 from sqlalchemy import make_url
 
 from dev import settings
@@ -54,6 +56,8 @@ def serve_api() -> None:
 
 @cli.command("worker")
 def start_worker() -> None:
+    # Celery warns about running as root, which is usual in a development container.
+    warnings.simplefilter("ignore", SecurityWarning)
     run_worker(create_dev_runtime())
 
 
