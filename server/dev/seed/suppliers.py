@@ -91,7 +91,7 @@ def seed_suppliers(context: SeedContext) -> None:
             _add_shipments(order, supplier)
         for purchase_order in order.purchase_orders:
             if order.ordered_at:
-                finish_purchase_order(purchase_order, PurchaseOrderStatus.SENT)
+                finish_purchase_order(order, purchase_order, PurchaseOrderStatus.SENT)
                 purchase_order.sent_at = order.ordered_at
             else:
                 purchase_order.status = PurchaseOrderStatus.FAILED

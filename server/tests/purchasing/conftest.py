@@ -1,7 +1,7 @@
 import pytest
 
 from partrun.purchasing.tasks import enqueue_due_purchase_orders, send_purchase_order
-from tests.factories import create_item
+from tests.factories import create_item, create_supplier
 from tests.order_requests import build_catalog_line, submit_order
 
 
@@ -31,3 +31,10 @@ def send_due_purchase_orders(runtime):
 @pytest.fixture
 def reload_order(approver_client):
     return lambda order: approver_client.get(f"/orders/{order['id']}").json()
+
+
+@pytest.fixture
+def failed_order(create_approved_order, send_due_purchase_orders, reload_order, db_session):
+    order = create_approved_order(create_supplier(db_session, order_email=None))
+    send_due_purchase_orders()
+    return reload_order(order)

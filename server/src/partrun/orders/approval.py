@@ -70,5 +70,5 @@ def mark_order_as_ordered(db_session: Session, *, order_id: UUID, user: User) ->
     # A purchase order without a failed attempt stays queued, so that its supplier still receives it.
     for purchase_order in order.purchase_orders:
         if purchase_order.needs_attention:
-            finish_purchase_order(purchase_order, PurchaseOrderStatus.MARKED_ORDERED)
+            finish_purchase_order(order, purchase_order, PurchaseOrderStatus.MARKED_ORDERED)
     return order

@@ -183,6 +183,8 @@ class OrderLine(Base):
     qty_closed: Mapped[int] = mapped_column(default=0)
     # This line's share of StockLevel.reserved at source_store_id.
     qty_reserved: Mapped[int] = mapped_column(default=0)
+    # The quantity on the purchase order, set when that is sent or marked as ordered.
+    qty_purchased: Mapped[int | None]
     po_unit_price: Mapped[Decimal]
     # The quote of a punchout line, or the quote that an inventory or catalog line replaced.
     punchout_line_id: Mapped[UUID | None] = mapped_column(ForeignKey("punchout_lines.id"))

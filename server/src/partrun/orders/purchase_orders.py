@@ -62,11 +62,15 @@ def requeue_cancelled_purchase_orders(order: Order) -> None:
             purchase_order.next_attempt_at = get_current_time()
 
 
-def finish_purchase_order(purchase_order: PurchaseOrder, status: PurchaseOrderStatus) -> None:
+def finish_purchase_order(order: Order, purchase_order: PurchaseOrder, status: PurchaseOrderStatus) -> None:
     """Set a final status, after which no attempt is made."""
     purchase_order.status = status
     purchase_order.next_attempt_at = None
     purchase_order.failure = None
     purchase_order.supplier_message = None
-    if status != PurchaseOrderStatus.CANCELLED:
-        purchase_order.sent_at = get_current_time()
+    if status == PurchaseOrderStatus.CANCELLED:
+        return
+    purchase_order.sent_at = get_current_time()
+    for line in order.lines:
+        if line.supplier_id == purchase_order.supplier_id:
+            line.qty_purchased = line.qty - line.qty_closed

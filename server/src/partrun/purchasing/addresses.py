@@ -3,9 +3,21 @@
 import re
 from dataclasses import dataclass
 
-STATE_AND_POSTAL_CODE_PATTERN = re.compile(
-    r"[\s,]+(?P<state>[A-Z]{2,4})[\s,]+(?P<postal_code>\d{5}(-\d{4})?|[A-Z]\d[A-Z] ?\d[A-Z]\d)$"
-)
+CITY = r"(?P<city>[^\d,(\n]+?)"
+STATE_CODE = r"(?P<state>[A-Z]{2,4})"
+STATE_NAME = r"(?P<state>[^\d,()\n]+?)"
+POSTAL_CODE = r"(?P<postal_code>\d{5}(-\d{4})?|[A-Z]\d[A-Z] ?\d[A-Z]\d)"
+COUNTRY = r"(USA?|United States|Canada|M[eé]xico)"
+LOCALITY_FORMATS = [
+    rf"{CITY}[\s,]+{STATE_CODE}[\s,]+{POSTAL_CODE}",  # Peoria, IL 61602
+    rf"{CITY}, *{STATE_NAME}[\s,]+{POSTAL_CODE}",  # Peoria, Illinois 61602
+    rf"{CITY} *\({STATE_NAME}\)[\s,]+{POSTAL_CODE}",  # Montréal (Québec) H4S 1A1
+    rf"(C\.?P\.? *)?{POSTAL_CODE},? +{CITY}, *{STATE_NAME}",  # C.P. 64000 Monterrey, N.L.
+]
+ADDRESS_PATTERNS = [
+    re.compile(rf"(?P<streets>.+)[,\n] *{locality}([,\n] *{COUNTRY})?", re.DOTALL)
+    for locality in LOCALITY_FORMATS
+]
 
 
 @dataclass(frozen=True)
@@ -17,16 +29,13 @@ class PostalAddress:
 
 
 def parse_address(text: str) -> PostalAddress:
-    """Recognize a final `City, ST 12345` or `City, QC H2X 1Y4`. Any other last line is the city."""
-    address = text.strip()
-    match = STATE_AND_POSTAL_CODE_PATTERN.search(address)
-    remainder = address[: match.start()] if match else address
-    separator = "\n" if "\n" in remainder else ","
-    streets = [part.strip() for part in remainder.split(separator) if part.strip()] or [""]
-    city = streets.pop() if len(streets) > 1 else ""
-    return PostalAddress(
-        streets=streets,
-        city=city,
-        state=match["state"] if match else None,
-        postal_code=match["postal_code"] if match else None,
-    )
+    """Split an address that ends in one of LOCALITY_FORMATS. Any other last line becomes the city."""
+    lines = [" ".join(line.split()) for line in text.splitlines() if line.strip()]
+    address = "\n".join(lines)
+    for pattern in ADDRESS_PATTERNS:
+        if match := pattern.fullmatch(address):
+            streets = match["streets"].splitlines()
+            return PostalAddress(streets, match["city"], match["state"], match["postal_code"])
+    if len(lines) > 1:
+        return PostalAddress(lines[:-1], city=lines[-1], state=None, postal_code=None)
+    return PostalAddress([address], city="", state=None, postal_code=None)

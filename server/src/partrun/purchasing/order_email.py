@@ -54,7 +54,7 @@ def render_order_pdf(supplier_order: SupplierOrder) -> bytes:
     localizer = _create_localizer(order)
     translate = localizer.translate
     columns = [
-        Column(translate("line"), weight=0.6),
+        Column(translate("line"), weight=0.9),
         Column(translate("part_no"), weight=1.4),
         Column(translate("description"), weight=3),
         Column(translate("qty"), weight=0.7, align_right=True),

@@ -12,7 +12,8 @@ from partrun.purchasing.queries import lock_order
 
 
 def get_ordered_qty(line: OrderLine) -> int:
-    return line.qty - line.qty_closed
+    """Return the purchase order's quantity. Closing a remainder reduces it only before it is sent."""
+    return line.qty - line.qty_closed if line.qty_purchased is None else line.qty_purchased
 
 
 def get_part_no(line: OrderLine) -> str:

@@ -89,7 +89,7 @@ def complete_supplier_order(
 ) -> None:
     """Set the final `status`, unless a concurrent action already set one."""
     if supplier_order.purchase_order.is_unsent:
-        finish_purchase_order(supplier_order.purchase_order, status)
+        finish_purchase_order(supplier_order.order, supplier_order.purchase_order, status)
         mark_ordered_if_all_sent(supplier_order.order, actor=actor)
     publish_order_change(db_session, supplier_order.order)
 
