@@ -1,9 +1,10 @@
 from dataclasses import dataclass, field
 from typing import Annotated
 
+import psycopg
 from fastapi import Depends
 from fastapi.requests import HTTPConnection
-from sqlalchemy import Engine, create_engine, make_url
+from sqlalchemy import Engine, create_engine, event, make_url
 from sqlalchemy.orm import Session, sessionmaker
 
 from partrun.core.outbound import OutboundClient
@@ -22,9 +23,16 @@ class Runtime:
     outbound_client: OutboundClient = field(default_factory=OutboundClient)
 
 
+def _configure_raw_cursors(connection: psycopg.Connection, _pool_entry: object) -> None:
+    """Use PostgreSQL's own placeholders, so that psycopg does not parse a long statement per execution."""
+    connection.cursor_factory = psycopg.RawCursor
+    connection.server_cursor_factory = psycopg.RawServerCursor
+
+
 def create_database_engine(database_url: str, *, pool_size: int = 1) -> Engine:
-    return create_engine(
+    engine = create_engine(
         make_url(database_url).set(drivername="postgresql+psycopg"),
+        paramstyle="numeric_dollar",
         pool_size=pool_size,
         max_overflow=OVERFLOW_CONNECTION_COUNT,
         pool_pre_ping=True,
@@ -32,6 +40,8 @@ def create_database_engine(database_url: str, *, pool_size: int = 1) -> Engine:
         hide_parameters=True,
         connect_args={"connect_timeout": 5, "options": "-c timezone=UTC -c jit=off"},
     )
+    event.listen(engine, "connect", _configure_raw_cursors)
+    return engine
 
 
 def create_runtime(settings: Settings) -> Runtime:
