@@ -18,6 +18,7 @@ from dev.mock_work_orders import create_mock_work_order_app
 from dev.seed.steps import seed_database_if_empty
 from dev.seed.suppliers import connect_mock_suppliers
 from partrun.api import create_api
+from partrun.app import serve_app
 from partrun.core.migration import migrate_database
 from partrun.worker import run_worker
 
@@ -51,7 +52,7 @@ def prepare_database(reset: bool = False, seed: bool = True) -> None:
 
 @cli.command("api")
 def serve_api() -> None:
-    uvicorn.run(create_dev_app(), host=settings.BIND_HOST, port=settings.API_PORT, log_level="warning")
+    serve_app(create_dev_app(), host=settings.BIND_HOST, port=settings.API_PORT)
 
 
 @cli.command("worker")

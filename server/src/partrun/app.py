@@ -3,6 +3,7 @@ from collections.abc import AsyncIterator
 from contextlib import aclosing, asynccontextmanager
 
 import httpx2
+import uvicorn
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 from fastapi.staticfiles import StaticFiles
@@ -16,6 +17,11 @@ from partrun.notifications.broadcaster import run_event_broadcaster
 from partrun.work_orders.client import WorkOrderClient
 
 SSO_COOKIE_MAX_AGE_SECONDS = 30 * 60
+MAX_CONCURRENT_SIGN_IN_COUNT = 4
+# The only WebSocket message that a client sends is its session token.
+MAX_WEBSOCKET_MESSAGE_BYTES = 4096
+# Longer than a proxy's usual 60 s idle timeout, so that no request is sent on a closing connection.
+KEEP_ALIVE_SECONDS = 75
 
 
 def create_app(runtime: Runtime, *, work_order_transport: httpx2.AsyncBaseTransport | None = None) -> FastAPI:
@@ -46,8 +52,23 @@ def create_app(runtime: Runtime, *, work_order_transport: httpx2.AsyncBaseTransp
     app.state.runtime = runtime
     app.state.openid_client = OpenIdClient(settings)
     app.state.database_semaphore = asyncio.Semaphore(settings.database_pool_size)
+    app.state.sign_in_semaphore = asyncio.Semaphore(MAX_CONCURRENT_SIGN_IN_COUNT)
 
     image_directory = settings.data_directory / "images"
     image_directory.mkdir(parents=True, exist_ok=True)
     app.mount("/images", StaticFiles(directory=image_directory))
     return app
+
+
+def serve_app(app: FastAPI, *, host: str, port: int) -> None:
+    uvicorn.run(
+        app,
+        host=host,
+        port=port,
+        # URLs can contain single-use codes.
+        access_log=False,
+        log_config=None,
+        timeout_keep_alive=KEEP_ALIVE_SECONDS,
+        ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
+        ws_per_message_deflate=False,
+    )

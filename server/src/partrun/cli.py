@@ -1,11 +1,10 @@
 """The `partrun` command. A subcommand that needs settings loads them itself."""
 
 import typer
-import uvicorn
 from sqlalchemy.exc import OperationalError
 
 from partrun.administration.create_admin import create_admin
-from partrun.app import create_app
+from partrun.app import create_app, serve_app
 from partrun.core.logs import configure_logging
 from partrun.core.migration import migrate_database
 from partrun.core.runtime import create_runtime
@@ -13,9 +12,6 @@ from partrun.core.settings import load_settings
 from partrun.imports.commands import import_file, validate_file
 from partrun.punchout.check_cart import check_cart
 from partrun.worker import run_worker
-
-# The only WebSocket message that a client sends is its session token.
-MAX_WEBSOCKET_MESSAGE_BYTES = 4096
 
 cli = typer.Typer(help="Partrun server commands.", no_args_is_help=True, pretty_exceptions_enable=False)
 cli.command("check-cart")(check_cart)
@@ -38,16 +34,7 @@ def run_migrations() -> None:
 def serve_api(host: str = "127.0.0.1", port: int = 8000) -> None:
     """Run one API process."""
     configure_logging()
-    uvicorn.run(
-        create_app(create_runtime(load_settings())),
-        host=host,
-        port=port,
-        # URLs can contain single-use codes.
-        access_log=False,
-        log_config=None,
-        ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
-        ws_per_message_deflate=False,
-    )
+    serve_app(create_app(create_runtime(load_settings())), host=host, port=port)
 
 
 @cli.command("worker")

@@ -1,3 +1,5 @@
+import threading
+import time
 from collections import Counter
 from functools import partial
 from unittest.mock import patch
@@ -6,6 +8,7 @@ import bcrypt
 import pytest
 import time_machine
 
+from partrun.app import MAX_CONCURRENT_SIGN_IN_COUNT
 from partrun.auth.passwords import hash_password
 from partrun.auth.sign_in import ADDRESS_FAILURE_LIMIT, EMAIL_FAILURE_LIMIT
 from partrun.core.rate_limit import consume_attempt
@@ -163,3 +166,20 @@ def test_concurrent_failures_cannot_exceed_limit(anonymous_client):
     responses = run_concurrently([partial(post_sign_in, anonymous_client, password="wrong password")] * 30)
 
     assert Counter(response.status_code for response in responses) == {401: 10, 429: 20}
+
+
+@pytest.mark.committed
+def test_burst_of_sign_ins_occupies_a_limited_number_of_threads(anonymous_client):
+    busy_thread_ids, busy_thread_counts = set(), []
+
+    def verify_slowly(*_arguments):
+        busy_thread_ids.add(threading.get_ident())
+        time.sleep(0.2)
+        busy_thread_counts.append(len(busy_thread_ids))
+        busy_thread_ids.remove(threading.get_ident())
+        return True
+
+    with patch("partrun.auth.sign_in.verify_password", verify_slowly):
+        run_concurrently([partial(post_sign_in, anonymous_client)] * 2 * MAX_CONCURRENT_SIGN_IN_COUNT)
+
+    assert max(busy_thread_counts) <= MAX_CONCURRENT_SIGN_IN_COUNT

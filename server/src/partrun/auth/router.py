@@ -3,7 +3,7 @@ from collections.abc import AsyncIterator
 from http import HTTPStatus
 from time import monotonic
 
-from fastapi import APIRouter, Depends
+from fastapi import APIRouter, Depends, Request
 
 from partrun.auth import password_change, password_reset
 from partrun.auth.schemas import (
@@ -26,7 +26,13 @@ MIN_FORGOT_PASSWORD_SECONDS = 0.25
 router = APIRouter(tags=["auth"])
 
 
-@router.post("/auth/login")
+async def limit_concurrent_sign_ins(request: Request) -> AsyncIterator[None]:
+    """Queue a burst of sign-ins outside the thread pool, so that bcrypt cannot occupy every thread."""
+    async with request.app.state.sign_in_semaphore:
+        yield
+
+
+@router.post("/auth/login", dependencies=[Depends(limit_concurrent_sign_ins, scope="function")])
 def create_session(
     body: SignInRequest, runtime: CurrentRuntime, client_address: ClientAddress
 ) -> SessionResponse:
