@@ -1,13 +1,19 @@
-"""Statements over many rows, which travel to PostgreSQL as one JSON parameter."""
+"""Statements over many rows, which are sent to PostgreSQL as one parameter."""
 
 from collections.abc import Iterable, Sequence
+from uuid import UUID
 
 from pydantic_core import to_json
 from sqlalchemy import (
+    ARRAY,
     JSON,
+    ColumnElement,
+    SQLColumnExpression,
     Table,
     TableValuedAlias,
     Text,
+    Uuid,
+    any_,
     cast,
     column,
     func,
@@ -23,6 +29,11 @@ from partrun.core.models import Base, JsonObject
 
 def get_table(model: type[Base]) -> Table:
     return Base.metadata.tables[model.__tablename__]
+
+
+def is_any_of(id_column: SQLColumnExpression[UUID], ids: Iterable[UUID]) -> ColumnElement[bool]:
+    """Match as IN does, with one prepared statement for any number of `ids`."""
+    return id_column == any_(literal(list(ids), ARRAY(Uuid)))
 
 
 def create_record_set(table: Table, records: Sequence[JsonObject], names: Iterable[str]) -> TableValuedAlias:

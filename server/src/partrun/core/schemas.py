@@ -1,6 +1,6 @@
 """The base class of request and response bodies, and field types that several packages use."""
 
-from typing import Annotated
+from typing import Annotated, Self
 
 from pydantic import AfterValidator, BaseModel, ConfigDict, EmailStr, Field, StringConstraints
 from pydantic.alias_generators import to_camel
@@ -16,6 +16,12 @@ class ApiModel(BaseModel):
         from_attributes=True,
         json_schema_serialization_defaults_required=True,
     )
+
+    @classmethod
+    def from_row(cls, row: object, /, **values: object) -> Self:
+        """Create a model from `values`, and read each remaining field from that attribute of `row`."""
+        attributes = {name: getattr(row, name) for name in cls.model_fields if name not in values}
+        return cls.model_validate(attributes | values, by_alias=False, by_name=True)
 
 
 def constrain_text(*, min_length: int = 0, max_length: int) -> StringConstraints:

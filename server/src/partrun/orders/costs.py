@@ -6,6 +6,7 @@ when it was issued without an order. A replenishment order charges nothing.
 
 from collections.abc import Collection
 from decimal import Decimal
+from functools import cache
 from typing import NamedTuple
 from uuid import UUID
 
@@ -25,6 +26,7 @@ class WorkOrderKey(NamedTuple):
     work_order_no: str
 
 
+@cache
 def select_charges() -> Subquery:
     """Select one row per charge. qty counts the item's unit of measure, and a credit is negative."""
     line_qty = OrderLine.qty - OrderLine.qty_closed

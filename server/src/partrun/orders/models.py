@@ -68,6 +68,7 @@ class Order(Base):
         Index(None, "user_id", "created_at", "id"),
         Index(None, "business_unit_id", "created_at", "id"),
         Index(None, "business_unit_id", "status", "created_at", "id"),
+        Index(None, "business_unit_id", "user_id", postgresql_where=text("status = 'pending_approval'")),
         Index(None, "work_order_no", "business_unit_id"),
         Index(None, "delivery_store_id", "approved_at"),
         Index(None, "delivery_store_id", "status", "kind"),

@@ -15,7 +15,17 @@ from partrun.organization.models import BusinessUnit, User
 from partrun.organization.scope import is_in_scope
 
 ORDER_SUMMARY_QUERY = select(Order).options(
-    joinedload(Order.requester), joinedload(Order.business_unit), selectinload(Order.lines)
+    joinedload(Order.requester).load_only(User.full_name, raiseload=True),
+    joinedload(Order.business_unit).load_only(BusinessUnit.time_zone, raiseload=True),
+    selectinload(Order.lines).load_only(
+        OrderLine.order_id,
+        OrderLine.description,
+        OrderLine.qty,
+        OrderLine.qty_delivered,
+        OrderLine.qty_closed,
+        OrderLine.expected_date,
+        raiseload=True,
+    ),
 )
 LINE_DETAILS_OPTIONS = (
     joinedload(OrderLine.item),

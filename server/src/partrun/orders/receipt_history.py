@@ -2,7 +2,7 @@ from sqlalchemy import select
 from sqlalchemy.orm import Session, joinedload
 
 from partrun.orders.models import Order, Receipt
-from partrun.orders.schemas import ReceiptDetails, ReceiptResponse
+from partrun.orders.schemas import ReceiptResponse
 from partrun.organization.models import User
 from partrun.stock.reversal_policy import can_reverse
 
@@ -10,8 +10,8 @@ from partrun.stock.reversal_policy import can_reverse
 def _create_receipt_response(receipt: Receipt, user: User) -> ReceiptResponse:
     is_reversed = all(line.reversed_at for line in receipt.lines)
     is_permitted = can_reverse(user, author_id=receipt.user_id, created_at=receipt.created_at)
-    return ReceiptResponse(
-        **dict(ReceiptDetails.model_validate(receipt)),
+    return ReceiptResponse.from_row(
+        receipt,
         is_reversed=is_reversed,
         can_reverse=is_permitted and not is_reversed,
     )

@@ -2,7 +2,7 @@ from sqlalchemy.orm import Session
 
 from partrun.orders.models import Order, OrderAction
 from partrun.orders.receipt_history import list_receipts
-from partrun.orders.schemas import OrderDetails, OrderPermissions, OrderResponse
+from partrun.orders.schemas import OrderPermissions, OrderResponse
 from partrun.orders.transitions import can_transition
 from partrun.organization.approvers import has_other_approver
 from partrun.organization.models import User
@@ -25,8 +25,8 @@ def create_order_response(db_session: Session, order: Order, user: User) -> Orde
     # The flush assigns ids to new events.
     db_session.flush()
     permissions = _get_permissions(db_session, order, user)
-    return OrderResponse(
-        **dict(OrderDetails.model_validate(order)),
+    return OrderResponse.from_row(
+        order,
         permissions=permissions,
         receipts=list_receipts(db_session, order, user),
     )

@@ -59,7 +59,7 @@ def list_orders(
     user: CurrentUser,
 ) -> Page[OrderSummary]:
     order_page = queries.list_orders(db_session, user=user, filters=filters, page=page)
-    return Page[OrderSummary].model_validate(order_page)
+    return Page[OrderSummary].from_row(order_page)
 
 
 @router.get("/orders/{order_id}")

@@ -210,14 +210,11 @@ class ReceiptLineResponse(ApiModel):
     reversed_at: datetime | None
 
 
-class ReceiptDetails(ApiModel):
+class ReceiptResponse(ApiModel):
     id: UUID
     user: UserSummary
     created_at: datetime
     lines: list[ReceiptLineResponse]
-
-
-class ReceiptResponse(ReceiptDetails):
     is_reversed: bool
     can_reverse: bool
 

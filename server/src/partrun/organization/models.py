@@ -37,6 +37,7 @@ class BusinessUnit(Base):
         CheckConstraint("code ~ '^[A-Z0-9]{2,8}$'", name="code_format"),
         CheckConstraint("auto_approve_limit >= 0", name="auto_approve_limit_not_negative"),
         CheckConstraint("service_level_percent BETWEEN 50 AND 99", name="service_level_range"),
+        Index(None, "name", "id"),
     )
 
     id: Mapped[PrimaryKey]
@@ -92,6 +93,7 @@ class User(Base):
     __table_args__ = (
         CheckConstraint("email = lower(email)", name="email_lowercase"),
         Index(None, "business_unit_id", "role"),
+        Index(None, "business_unit_id", "active"),
         Index(None, "full_name", "id"),
         Index(None, "search_text", postgresql_using="gin", postgresql_ops={"search_text": "gin_trgm_ops"}),
     )

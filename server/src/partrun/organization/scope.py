@@ -1,5 +1,6 @@
 """The scope predicate: which business units a user may see."""
 
+from functools import lru_cache
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, SQLColumnExpression, select
@@ -7,8 +8,9 @@ from sqlalchemy import ColumnElement, Select, SQLColumnExpression, select
 from partrun.organization.models import BusinessUnit, Role, User
 
 
+@lru_cache(maxsize=1024)
 def select_subtree_ids(business_unit_id: UUID) -> Select[UUID]:
-    """Select `business_unit_id` and the ids of all its descendants."""
+    """Select `business_unit_id` and the ids of all its descendants. Only the statement is cached."""
     subtree = (
         select(BusinessUnit.id).where(BusinessUnit.id == business_unit_id).cte(recursive=True, nesting=True)
     )

@@ -15,9 +15,13 @@ STORE_QUERY = select(Store).join(Store.site).options(contains_eager(Store.site))
 IS_ACTIVE_STORE = Store.active & Site.active
 
 
+def is_active_store_of(business_unit_id: UUID | ColumnElement[UUID]) -> ColumnElement[bool]:
+    """The query must join Store and Site."""
+    return IS_ACTIVE_STORE & (Site.business_unit_id == business_unit_id)
+
+
 def is_orderable_store(user: User) -> ColumnElement[bool]:
-    """Match the active stores of the user's own business unit. The query must join Store and Site."""
-    return IS_ACTIVE_STORE & (Site.business_unit_id == user.business_unit_id)
+    return is_active_store_of(user.business_unit_id)
 
 
 def list_stores(

@@ -15,7 +15,6 @@ from partrun.punchout.connection_check import check_connection
 from partrun.punchout.supplier_schemas import (
     ConnectionTestResponse,
     SupplierCreateRequest,
-    SupplierDetails,
     SupplierFilters,
     SupplierListEntry,
     SupplierResponse,
@@ -26,8 +25,8 @@ router = APIRouter(tags=["suppliers"])
 
 
 def _create_supplier_response(runtime: Runtime, supplier: Supplier, user: User) -> SupplierResponse:
-    return SupplierResponse(
-        **dict(SupplierDetails.model_validate(supplier)),
+    return SupplierResponse.from_row(
+        supplier,
         has_shared_secret=supplier.encrypted_shared_secret is not None,
         has_oci_login=supplier.encrypted_oci_login is not None,
         inbound_url=suppliers.build_inbound_url(runtime.settings, supplier.id),

@@ -68,17 +68,14 @@ class SupplierListEntry(SupplierSummary):
     order_url: str | None
 
 
-class SupplierDetails(SupplierListEntry):
+class SupplierResponse(SupplierListEntry):
+    """The supplier posts its confirmations and ship notices to inboundUrl."""
+
     punchout_url: str | None
     buyer_domain: str | None
     buyer_identity: str | None
     supplier_domain: str | None
     supplier_identity: str | None
-
-
-class SupplierResponse(SupplierDetails):
-    """The supplier posts its confirmations and ship notices to inboundUrl."""
-
     has_shared_secret: bool
     has_oci_login: bool
     inbound_url: str

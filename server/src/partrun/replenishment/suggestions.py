@@ -10,6 +10,7 @@ from sqlalchemy import ColumnElement, Select, func, select
 from sqlalchemy.orm import Session, contains_eager
 
 from partrun.catalog.models import Item
+from partrun.core.bulk import is_any_of
 from partrun.core.money import round_total
 from partrun.core.schemas import MAX_QTY
 from partrun.orders.schemas import MAX_LINE_COUNT
@@ -22,7 +23,7 @@ from partrun.replenishment.schemas import (
     ReplenishmentSummary,
     SuggestedTransfer,
 )
-from partrun.stock.levels import STOCK_LEVEL_QUERY
+from partrun.stock.levels import IS_UNARCHIVED_ITEM, STOCK_LEVEL_QUERY
 from partrun.stock.models import DAYS_LEFT_SORT_KEY, StockLevel
 from partrun.storeroom.access import can_operate_store, get_store_currency
 from partrun.storeroom.levels import create_stock_response, select_on_order_quantities
@@ -32,7 +33,8 @@ ON_ORDER_QTY = func.coalesce(_on_order.c.qty, 0)
 NEEDED_QTY = StockLevel.max - StockLevel.available_qty - ON_ORDER_QTY
 DUE_LEVEL_QUERY: Select[StockLevel] = (
     select(StockLevel)
-    .join(StockLevel.item)
+    # PostgreSQL skips an outer join whose columns are not used.
+    .outerjoin(StockLevel.item)
     .outerjoin(
         _on_order, (_on_order.c.item_id == StockLevel.item_id) & (_on_order.c.store_id == StockLevel.store_id)
     )
@@ -40,7 +42,7 @@ DUE_LEVEL_QUERY: Select[StockLevel] = (
         StockLevel.is_low,
         StockLevel.available_qty + ON_ORDER_QTY <= StockLevel.reorder_point,
         NEEDED_QTY > 0,
-        ~Item.archived,
+        IS_UNARCHIVED_ITEM,
     )
 )
 
@@ -85,7 +87,7 @@ def _list_surplus_levels(
 ) -> dict[UUID, list[StockLevel]]:
     """Group by item the levels above their max from which `user` may transfer to `store`."""
     statement = STOCK_LEVEL_QUERY.where(
-        StockLevel.item_id.in_(item_ids),
+        is_any_of(StockLevel.item_id, item_ids),
         StockLevel.available_qty > StockLevel.max,
         IS_ACTIVE_STORE,
         Site.business_unit_id == store.site.business_unit_id,

@@ -31,11 +31,13 @@ class EmployeeReport:
     @property
     def group_sort_columns(self) -> list[SQLColumnExpression[object]]:
         """Sort by name, with the employees without a site last. Keyset pagination forbids null values."""
-        group = self.group_model
+        if self.group_model is BusinessUnit:
+            # Plain columns let PostgreSQL sort one business unit at a time and stop at the limit.
+            return [BusinessUnit.name, BusinessUnit.id]
         return [
-            group.id.is_(None),
-            func.coalesce(group.name, ""),
-            func.coalesce(group.id, self.business_unit.id),
+            Site.id.is_(None),
+            func.coalesce(Site.name, ""),
+            func.coalesce(Site.id, self.business_unit.id),
         ]
 
     @property

@@ -37,23 +37,22 @@ def select_stock_value_rows(scope: ReportScope) -> Subquery:
 
 def select_idle_stock_rows(scope: ReportScope) -> Subquery:
     """Select the levels whose last usage, or first movement if never used, is older than IDLE_DURATION."""
-    movement_time = (
+    idle_since = get_current_time() - IDLE_DURATION
+    movement_times = (
         select(StockMovement.occurred_at)
         .where(StockMovement.item_id == StockLevel.item_id, StockMovement.store_id == StockLevel.store_id)
         .correlate(StockLevel, Store)
-        .limit(1)
     )
-    first_moved_at = movement_time.order_by(StockMovement.occurred_at).scalar_subquery()
-    last_used_at = (
-        movement_time.where(IS_USAGE_KIND, IS_EFFECTIVE_MOVEMENT)
-        .order_by(StockMovement.occurred_at.desc())
-        .scalar_subquery()
-    )
+    usage_times = movement_times.where(IS_USAGE_KIND, IS_EFFECTIVE_MOVEMENT)
+    last_used_at = usage_times.order_by(StockMovement.occurred_at.desc()).limit(1).scalar_subquery()
+    # The redundant condition lets PostgreSQL read the stores' movements once instead of once per level.
+    is_in_stores = StockMovement.store_id.in_(scope.store_ids)
     return (
         STOCK_ROW_QUERY.add_columns(last_used_at.label("last_used_at"))
         .where(
             StockLevel.store_id.in_(scope.store_ids),
-            func.coalesce(last_used_at, first_moved_at) < get_current_time() - IDLE_DURATION,
+            movement_times.where(is_in_stores, StockMovement.occurred_at < idle_since).exists(),
+            ~usage_times.where(is_in_stores, StockMovement.occurred_at >= idle_since).exists(),
         )
         .subquery()
     )

@@ -5,12 +5,12 @@ from collections.abc import Collection, Iterable, Iterator, Sequence
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import ARRAY, ColumnElement, SQLColumnExpression, Uuid, any_, delete, literal, select, update
+from sqlalchemy import delete, select, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from partrun.catalog.models import Item
-from partrun.core.bulk import create_record_set, get_table
+from partrun.core.bulk import create_record_set, get_table, is_any_of
 from partrun.search.lexemes import create_lexemes
 from partrun.search.models import SearchDocument, TermKind
 from partrun.search.terms import TermKey, add_term_frequencies
@@ -48,10 +48,6 @@ class DocumentValues(NamedTuple):
     lexemes: str
 
 
-def _is_any_of(column: SQLColumnExpression[UUID], item_ids: Collection[UUID]) -> ColumnElement[bool]:
-    return column == any_(literal(list(item_ids), ARRAY(Uuid)))
-
-
 def _create_document(item: ItemText) -> DocumentValues:
     part_numbers = list(filter(None, [item.sku, item.supplier_part_no, item.manufacturer_part_no]))
     lexemes = create_lexemes(
@@ -84,12 +80,12 @@ def _index_batch(db_session: Session, item_ids: Sequence[UUID]) -> Counter[TermK
     """Write the documents of `item_ids` that changed, and return the change in term frequencies."""
     connection = db_session.connection()
     item_rows = connection.execute(
-        select(*Item.__table__.c[ItemText._fields]).where(_is_any_of(Item.id, item_ids), ~Item.archived)
+        select(*Item.__table__.c[ItemText._fields]).where(is_any_of(Item.id, item_ids), ~Item.archived)
     )
     documents = {_create_document(ItemText(*row)) for row in item_rows}
     stored_rows = connection.execute(
         select(*SearchDocument.__table__.c[DocumentValues._fields]).where(
-            _is_any_of(SearchDocument.item_id, item_ids)
+            is_any_of(SearchDocument.item_id, item_ids)
         )
     )
     stored_documents = {DocumentValues(*row) for row in stored_rows}
@@ -98,7 +94,7 @@ def _index_batch(db_session: Session, item_ids: Sequence[UUID]) -> Counter[TermK
 
     archived_ids = {stale.item_id for stale in stale_documents} - {new.item_id for new in new_documents}
     if archived_ids:
-        connection.execute(delete(SearchDocument).where(_is_any_of(SearchDocument.item_id, archived_ids)))
+        connection.execute(delete(SearchDocument).where(is_any_of(SearchDocument.item_id, archived_ids)))
     if new_documents:
         # Writing in name order puts the matches of a query on fewer pages.
         sorted_documents = sorted(new_documents, key=lambda document: document.sort_name)
@@ -134,7 +130,7 @@ def increment_order_counts(db_session: Session, item_ids: Collection[UUID]) -> N
     """
     unlocked_ids = (
         select(SearchDocument.item_id)
-        .where(_is_any_of(SearchDocument.item_id, item_ids))
+        .where(is_any_of(SearchDocument.item_id, item_ids))
         .with_for_update(skip_locked=True)
     )
     db_session.connection().execute(

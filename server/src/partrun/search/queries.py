@@ -73,7 +73,10 @@ def search_catalog(
     conditions = tuple(
         condition for name, condition in FILTER_CONDITIONS.items() if parameters[name] is not None
     )
-    statement = create_search_statement(conditions) if text else create_list_statement(conditions)
+    if text:
+        statement = create_search_statement(conditions)
+    else:
+        statement = create_list_statement(conditions, is_single_store=len(store_ids or []) == 1)
 
     # Planning costs more than an unfiltered first page. Filters and cursors need a plan for their values.
     is_plan_reusable = text and not conditions and not page.cursor

@@ -124,8 +124,10 @@ def create_search_statement(conditions: Conditions) -> RankedItemQuery:
 
 
 @cache
-def create_list_statement(conditions: Conditions) -> RankedItemQuery:
+def create_list_statement(conditions: Conditions, *, is_single_store: bool) -> RankedItemQuery:
     """The statement for an empty query, whose matches form a single tier."""
-    return _select_items(
-        _select_positions(tier=0).where(*conditions).order_by(*SORT_COLUMNS).limit(LIMIT).subquery()
-    )
+    positions = _select_positions(tier=0).where(*conditions).order_by(*SORT_COLUMNS).limit(LIMIT)
+    if is_single_store:
+        # One store holds few of the items, so testing a hash of them is cheaper than a join.
+        positions = _select_with_fallback(_scan_rank_index(0, and_(*conditions)), positions)
+    return _select_items(positions.subquery())

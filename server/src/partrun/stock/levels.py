@@ -17,6 +17,8 @@ STOCK_LEVEL_QUERY = (
     .join(Store.site)
     .options(contains_eager(StockLevel.store).contains_eager(Store.site))
 )
+# An anti-join reads the index of archived items once, where a join looks up the item of every level.
+IS_UNARCHIVED_ITEM = ~StockLevel.item.has(archived=True)
 
 
 def list_item_stock_levels(
@@ -37,6 +39,6 @@ def count_low_stock_levels(db_session: Session, store_id: UUID) -> int:
     statement = (
         select(func.count())
         .select_from(StockLevel)
-        .where(StockLevel.store_id == store_id, StockLevel.is_low, StockLevel.item.has(archived=False))
+        .where(StockLevel.store_id == store_id, StockLevel.is_low, IS_UNARCHIVED_ITEM)
     )
     return db_session.scalars(statement).one()

@@ -57,6 +57,7 @@ class StockLevel(Base):
             "store_id",
             postgresql_where=text("max > 0 AND on_hand - reserved <= reorder_point"),
         ),
+        Index("ix_stock_levels_surplus", "store_id", postgresql_where=text("on_hand - reserved > max")),
     )
 
     item_id: Mapped[UUID] = mapped_column(ForeignKey("items.id"), primary_key=True)

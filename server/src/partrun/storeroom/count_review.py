@@ -15,7 +15,6 @@ from partrun.storeroom.access import get_store_currency
 from partrun.storeroom.backdating import IS_EFFECTIVE_COUNT, is_later_movement
 from partrun.storeroom.bins import is_in_bin_range
 from partrun.storeroom.count_schemas import (
-    StockCountDetails,
     StockCountLine,
     StockCountLineFilters,
     StockCountLineView,
@@ -132,8 +131,8 @@ def create_count_response(db_session: Session, count: StockCount) -> StockCountR
     ).one()
     gain_value = round_total(totals.gain_value or Decimal(0))
     loss_value = round_total(totals.loss_value or Decimal(0))
-    return StockCountResponse(
-        **dict(StockCountDetails.model_validate(count)),
+    return StockCountResponse.from_row(
+        count,
         line_count=totals.line_count,
         counted_line_count=totals.counted_line_count,
         difference_line_count=totals.difference_line_count,

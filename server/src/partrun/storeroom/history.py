@@ -14,7 +14,6 @@ from partrun.stock.models import IS_EFFECTIVE_MOVEMENT, MovementKind, StockMovem
 from partrun.stock.reversal_policy import can_reverse
 from partrun.storeroom.levels import get_store_stock
 from partrun.storeroom.movement_schemas import (
-    StockMovementDetails,
     StockMovementFilters,
     StockMovementResponse,
     StockMovementResult,
@@ -65,8 +64,8 @@ def get_movement_responses(
     responses = {}
     for movement, other_store, reversed_kind, reversal_id, order in db_session.execute(statement):
         is_permitted = can_reverse(user, author_id=movement.user_id, created_at=movement.created_at)
-        responses[movement.id] = StockMovementResponse(
-            **dict(StockMovementDetails.model_validate(movement)),
+        responses[movement.id] = StockMovementResponse.from_row(
+            movement,
             other_store=other_store,
             order=order,
             reversed_kind=reversed_kind,

@@ -3,13 +3,12 @@
 from collections.abc import Sequence
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, false, func, or_, select
+from sqlalchemy import ColumnElement, Select, func, or_, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session, contains_eager
 
 from partrun.catalog.items import get_visible_item
 from partrun.catalog.models import Item
-from partrun.catalog.schemas import ItemSummary
 from partrun.core.errors import NotFoundError
 from partrun.core.pagination import Page, PageRequest, paginate_rows
 from partrun.orders.models import OPEN_STATUSES, Order, OrderKind, OrderLine
@@ -20,7 +19,6 @@ from partrun.search.models import SearchDocument
 from partrun.stock.errors import ItemNotStockedError
 from partrun.stock.levels import STOCK_LEVEL_QUERY
 from partrun.stock.models import DAYS_LEFT_SORT_KEY, StockKey, StockLevel
-from partrun.stock.schemas import StockLevelResponse
 from partrun.storeroom.schemas import StoreStockFilters, StoreStockResponse, StoreStockView
 
 STORE_STOCK_QUERY = STOCK_LEVEL_QUERY.join(StockLevel.item).options(contains_eager(StockLevel.item))
@@ -46,11 +44,7 @@ def select_on_order_quantities() -> Select[UUID | None, UUID, int]:
 
 
 def create_stock_response(level: StockLevel, on_order_qty: int) -> StoreStockResponse:
-    return StoreStockResponse(
-        **dict(StockLevelResponse.model_validate(level)),
-        item=ItemSummary.model_validate(level.item),
-        on_order_qty=on_order_qty,
-    )
+    return StoreStockResponse.from_row(level, on_order_qty=on_order_qty)
 
 
 def _attach_on_order_quantities(
@@ -63,14 +57,15 @@ def _attach_on_order_quantities(
     return [create_stock_response(level, quantities.get(level.item_id, 0)) for level in levels]
 
 
-def _matches_text(store: Store, text: str) -> ColumnElement[bool]:
-    """Match an item as the catalog search does, or a bin by prefix. The store's size bounds the cost."""
-    item_ids = select(StockLevel.item_id).where(StockLevel.store_id == store.id).correlate(None)
-    catalog_matches = item_ids.join(SearchDocument, SearchDocument.item_id == StockLevel.item_id).where(
-        or_(false(), *create_tier_conditions(text))
+def _matches_text(text: str) -> ColumnElement[bool]:
+    """Match an item as the catalog search does, or a bin by prefix.
+
+    A scalar subquery is evaluated per level in sort order, so the scan stops when the page is full.
+    """
+    is_item_match = select(or_(*create_tier_conditions(text))).where(
+        SearchDocument.item_id == StockLevel.item_id
     )
-    bin_matches = item_ids.where(StockLevel.bin.istartswith(text, autoescape=True))
-    return StockLevel.item_id.in_(catalog_matches.union(bin_matches))
+    return is_item_match.scalar_subquery() | StockLevel.bin.istartswith(text, autoescape=True)
 
 
 def list_store_stock(
@@ -78,7 +73,7 @@ def list_store_stock(
 ) -> Page[StoreStockResponse]:
     statement = STORE_STOCK_QUERY.where(StockLevel.store_id == store.id, IS_LISTED_LEVEL)
     if filters.q:
-        statement = statement.where(_matches_text(store, filters.q))
+        statement = statement.where(_matches_text(filters.q))
     is_low_view = filters.view == StoreStockView.LOW
     if is_low_view:
         statement = statement.where(StockLevel.is_low, ~Item.archived)

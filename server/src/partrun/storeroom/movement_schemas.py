@@ -71,7 +71,9 @@ class MovementOrder(ApiModel):
     ref_order_no: str
 
 
-class StockMovementDetails(ApiModel):
+class StockMovementResponse(ApiModel):
+    """otherStore is the other end of a transfer. order is null when the caller cannot open it."""
+
     id: UUID
     kind: MovementKind
     item: ItemSummary
@@ -86,11 +88,6 @@ class StockMovementDetails(ApiModel):
     reason: str | None
     occurred_at: datetime
     created_at: datetime
-
-
-class StockMovementResponse(StockMovementDetails):
-    """otherStore is the other end of a transfer. order is null when the caller cannot open it."""
-
     other_store: StoreSummary | None
     order: MovementOrder | None
     reversed_kind: MovementKind | None

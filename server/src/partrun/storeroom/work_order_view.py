@@ -18,7 +18,6 @@ from partrun.storeroom.history import IS_FLAGGED_ISSUE
 from partrun.storeroom.returns import is_order_for_work_order, is_work_order_movement, list_returnable_items
 from partrun.storeroom.work_order_schemas import WorkOrderLine, WorkOrderResponse, WorkOrderStockItem
 
-CHARGES = select_charges()
 WITHDRAWN_STATUSES = (OrderStatus.REJECTED, OrderStatus.CANCELLED)
 
 
@@ -56,11 +55,12 @@ def _list_stock_items(db_session: Session, key: WorkOrderKey) -> list[WorkOrderS
 
 
 def _get_visible_cost(db_session: Session, key: WorkOrderKey, visible_order_ids: set[UUID]) -> Decimal:
+    charges = select_charges()
     cost = db_session.scalar(
-        select(func.sum(CHARGES.c.amount)).where(
-            CHARGES.c.business_unit_id == key.business_unit_id,
-            CHARGES.c.work_order_no == key.work_order_no,
-            CHARGES.c.order_id.is_(None) | CHARGES.c.order_id.in_(visible_order_ids),
+        select(func.sum(charges.c.amount)).where(
+            charges.c.business_unit_id == key.business_unit_id,
+            charges.c.work_order_no == key.work_order_no,
+            charges.c.order_id.is_(None) | charges.c.order_id.in_(visible_order_ids),
         )
     )
     return round_total(cost or Decimal(0))
@@ -93,7 +93,7 @@ def get_work_order(
         received_part_count=len(lines) - outstanding_line_count + issued_item_count,
         outstanding_part_count=outstanding_line_count,
         late_part_count=sum(line.is_late for line in lines),
-        order_lines=[WorkOrderLine.model_validate(line) for line in lines],
+        order_lines=[WorkOrderLine.from_row(line) for line in lines],
         stock_items=stock_items,
         returnable_items=list_returnable_items(db_session, key, user),
     )
