@@ -13,6 +13,9 @@ from dev.settings import DATABASE_URL, REDIS_URL
 from partrun.core.migration import migrate_database
 
 EMPTY_TEMPLATE_NAME = "template0"
+CREATE_DATABASE = sql.SQL("CREATE DATABASE {} TEMPLATE {} ENCODING 'UTF8'")
+# The default strategy writes the whole template to the write-ahead log.
+COPY_DATABASE = sql.SQL("CREATE DATABASE {} TEMPLATE {} STRATEGY FILE_COPY")
 
 
 def _execute_database_command(command: sql.SQL, database_url: str, *identifiers: str) -> None:
@@ -25,10 +28,9 @@ def _execute_database_command(command: sql.SQL, database_url: str, *identifiers:
 
 
 def create_database_if_missing(database_url: str, *, template_name: str = EMPTY_TEMPLATE_NAME) -> None:
+    command = CREATE_DATABASE if template_name == EMPTY_TEMPLATE_NAME else COPY_DATABASE
     with suppress(psycopg.errors.DuplicateDatabase):
-        _execute_database_command(
-            sql.SQL("CREATE DATABASE {} TEMPLATE {} ENCODING 'UTF8'"), database_url, template_name
-        )
+        _execute_database_command(command, database_url, template_name)
 
 
 def drop_database(database_url: str) -> None:
