@@ -9,16 +9,20 @@ import { getJson } from './ordering';
 const PASSWORD = 'initial-password';
 
 /** Invites a technician named Robin Hale, and returns their id, email and invitation. */
-export async function createInvitedTechnician() {
+export async function createInvitedTechnician(overrides = {}) {
   const adminApi = await createApiClient(ADMIN);
   const { homeStoreId } = await getJson(adminApi, '/me');
-  const { id, email } = await inviteTechnician(adminApi, { fullName: 'Robin Hale', homeStoreId });
+  const { id, email } = await inviteTechnician(adminApi, {
+    fullName: 'Robin Hale',
+    homeStoreId,
+    ...overrides,
+  });
   return { id, email, invitation: await waitForEmail(INBOX_URL, email, /invited you/) };
 }
 
 /** Creates a technician with a password. `api` is an HTTP client that is signed in as them. */
 export async function createTechnician(overrides = {}) {
-  const { id, email, invitation } = await inviteTechnician(overrides);
+  const { id, email, invitation } = await createInvitedTechnician(overrides);
   const options = { baseURL: API_URL, failOnStatusCode: true };
   const anonymousApi = await request.newContext(options);
   const response = await anonymousApi.post('/auth/set-password', {
