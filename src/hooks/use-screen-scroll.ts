@@ -16,7 +16,6 @@ export function useIsTabScreen(): boolean {
 
 interface ScreenScrollProps {
   contentContainerStyle: ViewStyle;
-  keyboardShouldPersistTaps: 'handled';
   scrollEventThrottle: number;
   onScroll: (event: NativeSyntheticEvent<NativeScrollEvent>) => void;
 }
@@ -45,7 +44,6 @@ export function useScreenScroll(): ScreenScrollProps {
       paddingRight: GUTTER,
       paddingBottom: insets.bottom + GUTTER + tabBarClearance,
     },
-    keyboardShouldPersistTaps: 'handled',
     scrollEventThrottle: 32,
     onScroll: updateTabBarVisibility,
   };

@@ -69,9 +69,16 @@ export function ScreenList<Item>({
       ListFooterComponent={<View className="gap-3">{footer}</View>}
       onEndReached={onEndReached}
       renderScrollComponent={
-        ListScrollView && ((props) => <ListScrollView {...props} bottomOffset={keyboardClearance} />)
+        ListScrollView &&
+        ((props) => (
+          <ListScrollView
+            {...props}
+            bottomOffset={keyboardClearance}
+            keyboardDismissMode="on-drag"
+            keyboardShouldPersistTaps="handled"
+          />
+        ))
       }
-      keyboardDismissMode="on-drag"
       style={{ flex: 1 }}
       {...scrollProps}
       {...(onRefresh && refreshProps)}

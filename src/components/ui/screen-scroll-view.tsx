@@ -31,6 +31,7 @@ export function ScreenScrollView({
     <KeyboardAwareScrollView
       ref={scrollViewRef}
       bottomOffset={keyboardClearance}
+      keyboardShouldPersistTaps="handled"
       refreshControl={onRefresh && <RefreshControl {...refreshProps} />}
       style={{ flex: 1 }}
       {...scrollProps}
