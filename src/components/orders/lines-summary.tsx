@@ -18,7 +18,7 @@ export function LinesSummary({
         {firstDescription}
       </Text>
       {lineCount > 1 && (
-        <Text className="text-[14px]">{t('orders.otherLines', { count: lineCount - 1 })}</Text>
+        <Text className="shrink-0 text-[14px]">{t('orders.otherLines', { count: lineCount - 1 })}</Text>
       )}
     </View>
   );

@@ -3,8 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { OrderSummary } from '@/api/generated';
-import { Card } from '@/components/ui/card';
-import { SplitRow } from '@/components/ui/detail-row';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { useLocaleFormat } from '@/hooks/use-locale-format';
@@ -13,7 +11,7 @@ import { useCurrentUser } from '@/stores/session-store';
 
 import { LateFlag } from './late-flag';
 import { LinesSummary } from './lines-summary';
-import { StatusBadge } from './status-badge';
+import { OrderCardLayout } from './order-card-layout';
 
 /** Without `onPress`, the card opens the order. */
 export function OrderCard({ order, onPress }: { order: OrderSummary; onPress?: () => void }) {
@@ -21,33 +19,33 @@ export function OrderCard({ order, onPress }: { order: OrderSummary; onPress?: (
   const navigation = useNavigation();
   const user = useCurrentUser();
   const { formatMoney, formatDay, formatDate } = useLocaleFormat();
-  const isPartlyDelivered = order.status === 'partially_delivered';
 
   const caption = joinParts(
     order.urgent && t('orders.urgent'),
     order.requester.id !== user.id && order.requester.fullName,
     order.workOrderNo ?? t('orders.replenishment'),
-    isPartlyDelivered
-      ? t('orders.receivedOf', { delivered: order.qtyDelivered, qty: order.qty })
-      : formatDay(order.createdAt),
+    formatDay(order.createdAt),
     !order.isLate && order.expectedDate && t('orders.due', { date: formatDate(order.expectedDate) }),
   );
 
   return (
-    <Card onPress={onPress ?? (() => navigation.navigate('Order', { orderId: order.id }))} className="gap-2">
-      <SplitRow>
-        <Text variant="strong">{order.refOrderNo}</Text>
-        <StatusBadge status={order.status} />
-      </SplitRow>
+    <OrderCardLayout
+      title={order.refOrderNo}
+      status={order.status}
+      caption={caption}
+      amount={formatMoney(order.total, order.currency)}
+      onPress={onPress ?? (() => navigation.navigate('Order', { orderId: order.id }))}
+    >
       <LinesSummary firstDescription={order.firstLineDescription} lineCount={order.lineCount} />
-      {isPartlyDelivered && <ProgressBar value={order.qtyDelivered} max={order.qty} />}
+      {order.status === 'partially_delivered' && (
+        <View className="flex-row items-center gap-3">
+          <ProgressBar value={order.qtyDelivered} max={order.qty} className="flex-1" />
+          <Text variant="caption">
+            {t('orders.receivedOf', { delivered: order.qtyDelivered, qty: order.qty })}
+          </Text>
+        </View>
+      )}
       {order.isLate && <LateFlag />}
-      <View className="flex-row items-center gap-3">
-        <Text variant="caption" className="flex-1">
-          {caption}
-        </Text>
-        <Text variant="amount">{formatMoney(order.total, order.currency)}</Text>
-      </View>
-    </Card>
+    </OrderCardLayout>
   );
 }

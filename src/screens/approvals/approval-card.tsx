@@ -42,7 +42,10 @@ function RequesterRow({ order, selection }: ApprovalCardProps) {
       <InitialsBadge fullName={order.requester.fullName} />
       <View className="flex-1">
         <Text variant="strong">{order.requester.fullName}</Text>
-        <Text variant="caption">{joinParts(order.refOrderNo, formatElapsedTime(order.createdAt))}</Text>
+        <View className="flex-row flex-wrap gap-x-3">
+          <Text variant="caption">{order.refOrderNo}</Text>
+          <Text variant="caption">{formatElapsedTime(order.createdAt)}</Text>
+        </View>
       </View>
       {selection ? (
         <SelectionMark isSelected={selection.isSelected} />

@@ -2,12 +2,13 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { ItemImage } from '@/components/catalog/item-image';
+import { ThumbnailLayout } from '@/components/catalog/thumbnail-layout';
 import { SplitRow } from '@/components/ui/detail-row';
 import { Icon } from '@/components/ui/icon';
 import { InlineMessage } from '@/components/ui/notice';
 import { QuantityStepper } from '@/components/ui/quantity-stepper';
 import { Text } from '@/components/ui/text';
+import { useIsNarrowLayout } from '@/hooks/use-is-narrow-layout';
 import { useLocaleFormat } from '@/hooks/use-locale-format';
 import { type CartLine, exceedsAvailableStock } from '@/lib/cart-lines';
 import { calculateLineTotal } from '@/lib/money';
@@ -23,14 +24,41 @@ interface CartLineRowProps {
   onChangeSource: (lineId: string) => void;
 }
 
+/** The line's name, source and unit price. Pressing it offers the other sources. */
+function CartLineHeading({ line, onChangeSource }: CartLineRowProps) {
+  const { t } = useTranslation();
+  const { formatMoney } = useLocaleFormat();
+  const isNarrow = useIsNarrowLayout();
+  const sourceLabel = line.sourceStore?.name ?? line.quote?.supplierName ?? t(`cart.sources.${line.source}`);
+  const priceLabel = `${formatMoney(line.poUnitPrice)} / ${describePriceUnit(t, line)}`;
+  const hasOtherSources = line.itemId !== null;
+
+  return (
+    <Pressable
+      role={hasOtherSources ? 'button' : undefined}
+      accessibilityHint={hasOtherSources ? t('cart.changeSource') : undefined}
+      disabled={!hasOtherSources}
+      hitSlop={{ top: 10 }}
+      onPress={() => onChangeSource(line.id)}
+      className="active:opacity-60"
+    >
+      <Text variant="strong" numberOfLines={3}>
+        {line.description}
+      </Text>
+      <View className="flex-row items-center gap-0.5">
+        <Text variant="caption" className="shrink">
+          {isNarrow ? sourceLabel : joinParts(sourceLabel, priceLabel)}
+        </Text>
+        {hasOtherSources && <Icon name="chevronDown" size={16} color="muted" />}
+      </View>
+      {isNarrow && <Text variant="caption">{priceLabel}</Text>}
+    </Pressable>
+  );
+}
+
 export const CartLineRow = memo(function CartLineRow({ line, onChangeSource }: CartLineRowProps) {
   const { t } = useTranslation();
   const { formatMoney } = useLocaleFormat();
-  const sourceLabel = joinParts(
-    line.sourceStore?.name ?? line.quote?.supplierName ?? t(`cart.sources.${line.source}`),
-    `${formatMoney(line.poUnitPrice)} / ${describePriceUnit(t, line)}`,
-  );
-  const hasOtherSources = line.itemId !== null;
 
   function removeLine(): void {
     removeCartLine(line.id);
@@ -42,27 +70,12 @@ export const CartLineRow = memo(function CartLineRow({ line, onChangeSource }: C
   }
 
   return (
-    <View className="flex-row gap-3 py-3">
-      <ItemImage url={line.thumbnailUrl} size={52} />
-      <View className="flex-1 gap-1.5">
-        <Pressable
-          role={hasOtherSources ? 'button' : undefined}
-          accessibilityHint={hasOtherSources ? t('cart.changeSource') : undefined}
-          disabled={!hasOtherSources}
-          hitSlop={{ top: 10 }}
-          onPress={() => onChangeSource(line.id)}
-          className="active:opacity-60"
-        >
-          <Text variant="strong" numberOfLines={3}>
-            {line.description}
-          </Text>
-          <View className="flex-row items-center gap-0.5">
-            <Text variant="caption" className="shrink">
-              {sourceLabel}
-            </Text>
-            {hasOtherSources && <Icon name="chevronDown" size={16} color="muted" />}
-          </View>
-        </Pressable>
+    <View className="py-3">
+      <ThumbnailLayout
+        thumbnailUrl={line.thumbnailUrl}
+        thumbnailSize={52}
+        heading={<CartLineHeading line={line} onChangeSource={onChangeSource} />}
+      >
         <SplitRow>
           <QuantityStepper
             name={line.description}
@@ -70,7 +83,7 @@ export const CartLineRow = memo(function CartLineRow({ line, onChangeSource }: C
             onChange={(qty) => updateCartLine(line.id, { qty })}
             onRemove={removeLine}
           />
-          <View className="items-end">
+          <View className="grow items-end">
             <Text variant="amount">{formatMoney(calculateLineTotal(line))}</Text>
             {line.packSize > 1 && <Text variant="caption">{describePacks(t, line)}</Text>}
           </View>
@@ -83,7 +96,7 @@ export const CartLineRow = memo(function CartLineRow({ line, onChangeSource }: C
             action={{ label: t('cart.changeSource'), onPress: () => onChangeSource(line.id) }}
           />
         )}
-      </View>
+      </ThumbnailLayout>
     </View>
   );
 });

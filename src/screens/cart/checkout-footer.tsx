@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button, ButtonRow } from '@/components/ui/button';
+import { SplitRow } from '@/components/ui/detail-row';
 import { ErrorNotice, Notice, OfflineHint } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { MAX_LINE_COUNT } from '@/constants/limits';
@@ -32,8 +33,8 @@ export function CheckoutFooter({ checkout }: { checkout: Checkout }) {
         <Notice tone="danger" message={t('cart.tooManyLines', { maxCount: MAX_LINE_COUNT })} />
       )}
       <ErrorNotice error={checkout.error} />
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1">
+      <SplitRow>
+        <View className="min-w-28 flex-1">
           <Text variant="strong">{t('common.total')}</Text>
           <Text variant="caption">
             {t(`cart.approval.${predictApproval(total, autoApproveLimit)}`, {
@@ -44,7 +45,7 @@ export function CheckoutFooter({ checkout }: { checkout: Checkout }) {
         <Text variant="title" className="text-[24px]">
           {formatMoney(total)}
         </Text>
-      </View>
+      </SplitRow>
       <ButtonRow>
         {!isOnline && (
           <Button variant="secondary" label={t('orders.drafts.save')} onPress={saveDraft} className="grow" />

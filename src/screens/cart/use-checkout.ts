@@ -7,6 +7,7 @@ import { useSubmitCartMutation } from '@/api/orders';
 import { WORK_ORDER_PATTERN } from '@/constants/limits';
 import { type ApiError, hasErrorCode } from '@/lib/api-error';
 import { describeSubmission, findShortLine } from '@/lib/drafts';
+import { presentToast } from '@/stores/active-toast';
 import { updateCartLine, useCartStore } from '@/stores/cart-store';
 import { useCurrentUser } from '@/stores/session-store';
 
@@ -53,7 +54,10 @@ export function useCheckout(workOrderInputRef: RefObject<TextInput | null>): Che
     setIsValidated(true);
     if (!isWorkOrderValid) {
       workOrderInputRef.current?.focus();
-    } else if (deliveryStore) {
+    } else if (!deliveryStore) {
+      // The field cannot take focus, and is off screen in a long cart.
+      presentToast({ message: t('cart.deliveryStoreRequired'), tone: 'error' });
+    } else {
       mutate(deliveryStore, {
         onSuccess: (order) => showInOrders({ message: describeSubmission(t, order) }),
         onError: handleRefusal,

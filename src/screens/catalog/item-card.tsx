@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import type { SourcedItem } from '@/api/generated';
-import { ItemImage } from '@/components/catalog/item-image';
 import { ItemPrice } from '@/components/catalog/item-price';
+import { ThumbnailLayout } from '@/components/catalog/thumbnail-layout';
 import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { QuantityStepper } from '@/components/ui/quantity-stepper';
@@ -51,23 +51,25 @@ export function ItemCard({ item, stockStoreId }: { item: SourcedItem; stockStore
   const stock = summarizeStock(t, item, stockStoreId);
   const openItem = () => navigation.navigate('Item', { itemId: item.id });
 
+  const heading = (
+    <Pressable role="button" aria-label={item.name} onPress={openItem} className="active:opacity-70">
+      <Text variant="strong" numberOfLines={2}>
+        {item.name}
+      </Text>
+      <View className="flex-row flex-wrap gap-x-3">
+        <Text variant="caption" numberOfLines={1} className="shrink">
+          {item.sku}
+        </Text>
+        {stock.bin ? <Text variant="caption">{t('item.bin', { bin: stock.bin })}</Text> : null}
+      </View>
+    </Pressable>
+  );
+
   // The whole card is a touch target. Screen readers get the name as the button, apart from the cart control.
   return (
     <Pressable accessible={false} focusable={false} onPress={openItem} className="active:opacity-70">
-      <Card className="flex-row items-center p-3">
-        <ItemImage url={item.thumbnailUrl} size={72} />
-        <View className="flex-1">
-          <Pressable role="button" aria-label={item.name} onPress={openItem} className="active:opacity-70">
-            <Text variant="strong" numberOfLines={2}>
-              {item.name}
-            </Text>
-            <View className="flex-row flex-wrap gap-x-3 pb-0.5">
-              <Text variant="caption" numberOfLines={1} className="shrink">
-                {item.sku}
-              </Text>
-              {stock.bin ? <Text variant="caption">{t('item.bin', { bin: stock.bin })}</Text> : null}
-            </View>
-          </Pressable>
+      <Card className="p-3">
+        <ThumbnailLayout thumbnailUrl={item.thumbnailUrl} thumbnailSize={72} heading={heading}>
           <View className="flex-row flex-wrap items-end justify-end gap-x-2 gap-y-1">
             <View className="min-w-28 flex-1 self-start">
               <ItemPrice item={item} />
@@ -77,7 +79,7 @@ export function ItemCard({ item, stockStoreId }: { item: SourcedItem; stockStore
             </View>
             <CartControl item={item} />
           </View>
-        </View>
+        </ThumbnailLayout>
       </Card>
     </Pressable>
   );

@@ -10,6 +10,7 @@ import { Button, ButtonRow } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { OfflineHint } from '@/components/ui/notice';
 import { useDisclosure } from '@/hooks/use-disclosure';
+import { useIsNarrowLayout } from '@/hooks/use-is-narrow-layout';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { presentErrorToast, presentToast } from '@/stores/active-toast';
 
@@ -18,12 +19,14 @@ export function OrderActions({ order, canReorder }: { order: OrderResponse; canR
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
+  const isNarrow = useIsNarrowLayout();
   const cancelSheet = useDisclosure();
   const cancelMutation = useCancelOrderMutation(order.id);
   const markOrderedMutation = useMarkOrderedMutation(order.id);
   const { canApprove, canCancel, canMarkOrdered, canReceive } = order.permissions;
-  // An approver's actions fill the footer. The order's menu still offers Reorder.
-  const showsReorder = canReorder && !canApprove && !canMarkOrdered;
+  const isFooterFull = canApprove || canMarkOrdered || (isNarrow && (canCancel || canReceive));
+  // The order's menu always offers Reorder.
+  const showsReorder = canReorder && !isFooterFull;
 
   // A live event can unmount these actions before the response arrives, and `mutate` then drops its callbacks.
   function cancelOrder(): void {

@@ -6,6 +6,7 @@ import { Card, Divider } from '@/components/ui/card';
 import { DetailRow, SplitRow } from '@/components/ui/detail-row';
 import { InlineMessage, Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
+import { useIsNarrowLayout } from '@/hooks/use-is-narrow-layout';
 import { useLocaleFormat } from '@/hooks/use-locale-format';
 import { useCurrentUser } from '@/stores/session-store';
 
@@ -15,6 +16,7 @@ import { WorkOrderRow } from './work-order-row';
 export function OrderOverview({ order }: { order: OrderResponse }) {
   const { t } = useTranslation();
   const { formatMoney, formatDate } = useLocaleFormat();
+  const isNarrow = useIsNarrowLayout();
   const isOwnOrder = order.requester.id === useCurrentUser().id;
   const isAbandoned = order.status === 'rejected' || order.status === 'cancelled';
 
@@ -22,9 +24,7 @@ export function OrderOverview({ order }: { order: OrderResponse }) {
     <Card>
       <SplitRow>
         <StatusBadge status={order.status} />
-        <Text variant="title" className="text-[24px]">
-          {formatMoney(order.total, order.currency)}
-        </Text>
+        <Text variant={isNarrow ? 'heading' : 'title'}>{formatMoney(order.total, order.currency)}</Text>
       </SplitRow>
       {!isAbandoned && <OrderProgress order={order} />}
       {order.rejectReason ? <Notice tone="danger" message={order.rejectReason} /> : null}

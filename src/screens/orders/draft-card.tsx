@@ -1,10 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { LinesSummary } from '@/components/orders/lines-summary';
-import { StatusBadge } from '@/components/orders/status-badge';
-import { Card } from '@/components/ui/card';
-import { SplitRow } from '@/components/ui/detail-row';
+import { OrderCardLayout } from '@/components/orders/order-card-layout';
 import { Text } from '@/components/ui/text';
 import { useLocaleFormat } from '@/hooks/use-locale-format';
 import { calculateTotal } from '@/lib/money';
@@ -17,25 +14,19 @@ export function DraftCard({ savedDraft, onPress }: { savedDraft: SavedDraft; onP
   const { workOrderNo, lines } = savedDraft.draft;
 
   return (
-    <Card onPress={onPress} className="gap-2">
-      <SplitRow>
-        <Text variant="strong" className="shrink">
-          {workOrderNo || t('orders.drafts.noWorkOrder')}
-        </Text>
-        <StatusBadge status="draft" />
-      </SplitRow>
+    <OrderCardLayout
+      title={workOrderNo || t('orders.drafts.noWorkOrder')}
+      status="draft"
+      caption={joinParts(t('orders.drafts.savedOnPhone'), formatDay(savedDraft.savedAt))}
+      amount={formatMoney(calculateTotal(lines))}
+      onPress={onPress}
+    >
       <LinesSummary firstDescription={lines[0]?.description} lineCount={lines.length} />
       {savedDraft.refusal && (
         <Text variant="label" tone={isHeld(savedDraft) ? 'warning' : 'danger'} className="text-[14px]">
           {isHeld(savedDraft) ? t('cart.workOrder.pending') : describeRefusal(t, savedDraft)}
         </Text>
       )}
-      <View className="flex-row items-center gap-3">
-        <Text variant="caption" className="flex-1">
-          {joinParts(t('orders.drafts.savedOnPhone'), formatDay(savedDraft.savedAt))}
-        </Text>
-        <Text variant="amount">{formatMoney(calculateTotal(lines))}</Text>
-      </View>
-    </Card>
+    </OrderCardLayout>
   );
 }
