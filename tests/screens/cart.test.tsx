@@ -25,6 +25,15 @@ test('the cart survives a restart', async () => {
   expect(await screen.findByLabelText('Quantity of V-belt A42')).toHaveDisplayValue('1');
 });
 
+test('a missing delivery store is reported at its field and in a toast', async () => {
+  Object.assign(server.state.profile, { homeStoreId: null, homeStore: null });
+  await openCartWithBelt();
+
+  await pressControl('Submit order');
+
+  expect(await screen.findAllByText('Choose where the parts should go.')).toHaveLength(2);
+});
+
 test('a submission repeated after a lost response and a restart has the same Idempotency-Key', async () => {
   server.overrides.post('/orders', (request) => request.socket.destroy());
   await openCartWithBelt();

@@ -15,24 +15,26 @@ export function ApprovalLine({ order, line }: { order: Approval; line: Approval[
 
   return (
     <View className="gap-1.5">
-      <View className="flex-row items-center gap-3">
-        <View className="flex-1">
-          <Text className="text-[14px]">{line.description}</Text>
-          <Text variant="caption">
-            {t('approvals.poUnitPrice', {
-              qty: describePacks(t, line) ?? line.qty,
-              price: formatMoney(line.poUnitPrice, order.currency),
-            })}
+      <View>
+        <View className="flex-row gap-3">
+          <Text numberOfLines={4} className="flex-1 text-[14px]">
+            {line.description}
           </Text>
-          {line.quotedAt ? (
-            <Text variant="caption">
-              {joinParts(line.supplier?.name, t('cart.quotedOn', { date: formatDate(line.quotedAt) }))}
-            </Text>
-          ) : null}
+          <Text variant="amount" className="text-base">
+            {formatMoney(line.lineTotal, order.currency)}
+          </Text>
         </View>
-        <Text variant="amount" className="text-base">
-          {formatMoney(line.lineTotal, order.currency)}
+        <Text variant="caption">
+          {t('approvals.poUnitPrice', {
+            qty: describePacks(t, line) ?? line.qty,
+            price: formatMoney(line.poUnitPrice, order.currency),
+          })}
         </Text>
+        {line.quotedAt ? (
+          <Text variant="caption">
+            {joinParts(line.supplier?.name, t('cart.quotedOn', { date: formatDate(line.quotedAt) }))}
+          </Text>
+        ) : null}
       </View>
       {stockHint && (
         <InlineMessage
