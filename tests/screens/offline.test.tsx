@@ -1,17 +1,24 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 
 import { queryClient } from '@/api/query-client';
-import { MAX_DRAFTS_BYTES, MAX_QUERY_CACHE_BYTES } from '@/constants/storage-limits';
+import {
+  MAX_CART_BYTES,
+  MAX_DRAFTS_BYTES,
+  MAX_OUTBOX_BYTES,
+  MAX_QUERY_CACHE_BYTES,
+} from '@/constants/storage-limits';
 import { ApiError } from '@/lib/api-error';
 import { createCartLine } from '@/lib/cart-lines';
 import { updateCart, useCartStore } from '@/stores/cart-store';
 import { saveCartAsDraft } from '@/stores/drafts-store';
+import { useStockOutboxStore } from '@/stores/stock-outbox-store';
 
 import accounts from '../../dev/accounts.json';
 import { buildItem, buildOrder, buildProfile, HOME_STORE } from '../../dev/in-memory-server/records';
 import { sendError } from '../../dev/in-memory-server/state';
+import { getLatestSocket } from '../support/mock-web-socket';
 import {
   fillField,
   launchSignedInApp,
@@ -160,6 +167,18 @@ describe('caches', () => {
   });
 });
 
+describe('search', () => {
+  test('clearing a search without results empties the field and lists the parts again', async () => {
+    await launchSignedInApp('catalog');
+    await fillField(SEARCH_LABEL, 'turbine');
+
+    await pressControl('Clear search and filters');
+
+    expect(await screen.findByText('V-belt A42')).toBeOnTheScreen();
+    expect(screen.getByLabelText(SEARCH_LABEL)).toHaveDisplayValue('');
+  });
+});
+
 describe('sessions', () => {
   test('sign-out deletes the caches', async () => {
     await launchWithCaches();
@@ -289,6 +308,71 @@ describe('drafts', () => {
     updateCart({ note: 'x'.repeat(MAX_DRAFTS_BYTES) });
 
     await expect(saveDraft('WO-48230')).rejects.toMatchObject({ code: 'draft_limit_reached' });
+  });
+});
+
+describe('size limits of unsent work', () => {
+  test('a part is not added to a full cart', async () => {
+    await launchSignedInApp('catalog');
+    updateCart({ lines: [createCartLine(buildItem({ name: 'x'.repeat(MAX_CART_BYTES) }), 1)] });
+
+    await pressControl('Add V-belt A42 to cart');
+
+    expect(await screen.findByText(/The cart is full/)).toBeOnTheScreen();
+    expect(useCartStore.getState().lines).toHaveLength(1);
+  });
+
+  test('a use that does not fit in the outbox stays in its form', async () => {
+    server.state.items[0].name = 'x'.repeat(MAX_OUTBOX_BYTES);
+    await launchSignedInApp(`stock/items/${server.state.items[0].id}/use`);
+    await fillField('Work order', 'WO-48213');
+
+    await pressControl('Use 1');
+
+    expect(await screen.findByText(/no room for another unsent entry/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Work order')).toHaveDisplayValue('WO-48213');
+    expect(useStockOutboxStore.getState().entries).toEqual([]);
+  });
+});
+
+describe('a stock event in a paged list', () => {
+  function sendOnePartPage({ query }, response) {
+    const partNo = Number(query.cursor ?? 1);
+    const item = buildItem({ id: `part-${partNo}`, name: `Part ${partNo}` });
+    response.json({ items: [item], nextCursor: String(partNo + 1), correctedQuery: null });
+  }
+
+  function scrollToEnd() {
+    fireEvent(screen.getByText('Part 1'), 'endReached');
+  }
+
+  test('the next page loads when the end was reached during the refetch', async () => {
+    server.overrides.get('/items', (request, response) => {
+      const isRefetch = server.findRequests('GET /items').length === 2;
+      if (isRefetch) scrollToEnd();
+      sendOnePartPage(request, response);
+    });
+    await launchSignedInApp('catalog');
+
+    getLatestSocket().emitMessage({ type: 'stock', ids: [] });
+
+    expect(await screen.findByText('Part 2')).toBeOnTheScreen();
+  });
+
+  test('a list of nine pages is not refetched', async () => {
+    server.overrides.get('/items', sendOnePartPage);
+    await launchSignedInApp('catalog');
+    await screen.findByText('Part 1');
+    for (let partNo = 2; partNo <= 9; partNo++) {
+      scrollToEnd();
+      await screen.findByText(`Part ${partNo}`);
+    }
+
+    getLatestSocket().emitMessage({ type: 'stock', ids: [] });
+
+    await waitFor(() => expect(server.findRequests('GET /items/facets')).toHaveLength(2));
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+    expect(server.findRequests('GET /items')).toHaveLength(9);
   });
 });
 
