@@ -24,6 +24,11 @@ function getPunchoutQueryKey(punchoutId: string): string[] {
   return ['punchout', 'detail', punchoutId];
 }
 
+/** After a refusal the user can correct the cart and check out again. */
+function isAwaitingCart(punchout: PunchoutReview | undefined): boolean {
+  return punchout?.status === 'open' || punchout?.status === 'refused';
+}
+
 export function usePunchoutSuppliersQuery(): PagedQuery<SupplierSummary> {
   return usePagedQuery({
     queryKey: ['punchout', 'suppliers'],
@@ -42,7 +47,7 @@ export function usePunchoutQuery(punchoutId: string): UseQueryResult<PunchoutRev
   return useQuery({
     queryKey: getPunchoutQueryKey(punchoutId),
     queryFn: ({ signal }) => readBody(getPunchout({ path: { punchout_id: punchoutId }, signal })),
-    refetchInterval: ({ state }) => state.data?.status === 'open' && OPEN_PUNCHOUT_POLL_INTERVAL_MS,
+    refetchInterval: ({ state }) => isAwaitingCart(state.data) && OPEN_PUNCHOUT_POLL_INTERVAL_MS,
   });
 }
 

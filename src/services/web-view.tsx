@@ -48,7 +48,11 @@ export function DeviceWebView({
       onLoadProgress={({ nativeEvent }) => onProgress(nativeEvent.progress)}
       onNavigationStateChange={({ canGoBack }) => onHistoryChange(canGoBack)}
       onMessage={({ nativeEvent }) => onMessage(nativeEvent.data)}
-      onError={onLoadError}
+      onError={(event) => {
+        // By default the library covers the page with its own untranslated error view.
+        event.preventDefault();
+        onLoadError();
+      }}
       onHttpError={({ nativeEvent }) => onHttpError(nativeEvent.statusCode)}
       onContentProcessDidTerminate={onLoadError}
       onRenderProcessGone={() => setProcessExitCount(processExitCount + 1)}

@@ -12,6 +12,7 @@ import { mockWebViewHandle } from '../support/mock-web-view';
 import { fillField, launchSignedInApp, pressControl, server } from '../support/render-app';
 
 const RETURN_SIGNAL = { nativeEvent: { data: '{"type":"punchout_return"}' } };
+const LOAD_ERROR = { preventDefault: jest.fn() };
 
 /** Returns the web view, and the punchout that the server reports, which the test can change. */
 async function openShop() {
@@ -41,6 +42,8 @@ async function reorderPastOrder(reorder: Partial<ReorderResponse>) {
   await pressControl('Reorder');
 }
 
+beforeEach(() => mockWebViewHandle.goBack.mockClear());
+
 test('Back returns to the previous page of the shop', async () => {
   const { webView } = await openShop();
   fireEvent(webView, 'navigationStateChange', { canGoBack: true });
@@ -52,11 +55,32 @@ test('Back returns to the previous page of the shop', async () => {
 
 test('a shop page that failed to load can be reloaded', async () => {
   const { webView } = await openShop();
-  fireEvent(webView, 'error');
+  fireEvent(webView, 'error', LOAD_ERROR);
 
   await pressControl('Retry');
 
   expect(mockWebViewHandle.reload).toHaveBeenCalled();
+});
+
+test('Back leaves a page with a server error for the previous page of the shop', async () => {
+  const { webView } = await openShop();
+  fireEvent(webView, 'navigationStateChange', { canGoBack: true });
+  fireEvent(webView, 'httpError', { nativeEvent: { statusCode: 500 } });
+  await screen.findByText("The shop didn't load");
+
+  await pressControl('Back');
+
+  expect(mockWebViewHandle.goBack).toHaveBeenCalled();
+  expect(screen.getByLabelText('Supplier shop')).toBeVisible();
+});
+
+test('closing the shop after a failed load needs a confirmation', async () => {
+  const { webView } = await openShop();
+  fireEvent(webView, 'error', LOAD_ERROR);
+
+  await pressControl('Close shop');
+
+  expect(await screen.findByText('Leave the shop?')).toBeOnTheScreen();
 });
 
 test('an expired punchout is reported', async () => {

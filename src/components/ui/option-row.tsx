@@ -33,7 +33,7 @@ export function SelectionMark({ isSelected }: { isSelected: boolean }) {
 interface OptionRowProps extends Omit<Option, 'value'> {
   isSelected: boolean;
   onPress: () => void;
-  /** A figure at the end of the row, such as a price. */
+  /** A figure opposite the label, such as a price. */
   amount?: string;
   /** Omits the outline, for dense lists. */
   isPlain?: boolean;
@@ -64,14 +64,18 @@ export function OptionRow({
     >
       <SelectionMark isSelected={isSelected} />
       <View className="flex-1">
-        <Text variant="strong">{label}</Text>
+        <View className="flex-row items-center justify-between gap-2">
+          <Text variant="strong" className="shrink">
+            {label}
+          </Text>
+          {amount ? (
+            <Text variant="amount" className="text-base">
+              {amount}
+            </Text>
+          ) : null}
+        </View>
         {description ? <Text variant="caption">{description}</Text> : null}
       </View>
-      {amount ? (
-        <Text variant="amount" className="text-base">
-          {amount}
-        </Text>
-      ) : null}
     </Pressable>
   );
 }

@@ -37,6 +37,7 @@ export function ShopSession({ session, title, onRestart }: ShopSessionProps) {
   const { data: punchout, error, refetch } = usePunchoutQuery(session.id);
   const shop = useShopState(punchout, webViewRef);
   const isCartReturned = punchout?.status === 'returned';
+  const hasSessionEnded = shop.interruption === 'empty' || shop.interruption === 'expired';
   const isPageVisible = shop.interruption === null;
 
   useEffect(() => {
@@ -49,8 +50,8 @@ export function ShopSession({ session, title, onRestart }: ShopSessionProps) {
     navigation.goBack();
   }
 
-  const requestClose = isPageVisible ? closeSheet.open : closeShop;
-  const goBack = isPageVisible && shop.canGoBack ? () => webViewRef.current?.goBack() : requestClose;
+  const requestClose = hasSessionEnded ? closeShop : closeSheet.open;
+  const goBack = shop.canGoBack ? shop.openPreviousPage : requestClose;
   useAndroidBackButton(goBack);
 
   return (

@@ -19,6 +19,7 @@ export interface ShopState {
   webViewKey: number;
   webViewHandlers: Omit<WebViewProps, 'ref' | 'url' | 'label'>;
   reloadPage: () => void;
+  openPreviousPage: () => void;
   openStartPage: () => void;
 }
 
@@ -28,7 +29,7 @@ export function useShopState(
   webViewRef: RefObject<WebViewHandle | null>,
 ): ShopState {
   const [progress, setProgress] = useState(0);
-  const [canGoBack, setCanGoBack] = useState(false);
+  const [hasHistory, setHasHistory] = useState(false);
   const [pageFailure, setPageFailure] = useState<'tooLarge' | 'loadFailed' | null>(null);
   // The status stays `refused` while the user corrects the cart.
   const [isRefusalDismissed, setIsRefusalDismissed] = useState(false);
@@ -63,28 +64,35 @@ export function useShopState(
     webViewRef.current?.reload();
   }
 
+  function openPreviousPage(): void {
+    setPageFailure(null);
+    webViewRef.current?.goBack();
+  }
+
   /** The previous history entry would post the refused cart again, so the web view is replaced. */
   function openStartPage(): void {
     setPageFailure(null);
     setIsRefusalDismissed(true);
     setProgress(0);
-    setCanGoBack(false);
+    setHasHistory(false);
     setWebViewKey(webViewKey + 1);
   }
 
+  const interruption = getInterruption();
   return {
     progress,
-    canGoBack,
-    interruption: getInterruption(),
+    canGoBack: hasHistory && (interruption === null || interruption === 'loadFailed'),
+    interruption,
     webViewKey,
     webViewHandlers: {
       onProgress: setProgress,
-      onHistoryChange: setCanGoBack,
+      onHistoryChange: setHasHistory,
       onMessage: handleMessage,
       onLoadError: handleLoadError,
       onHttpError: handleHttpError,
     },
     reloadPage,
+    openPreviousPage,
     openStartPage,
   };
 }
