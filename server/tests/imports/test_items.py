@@ -98,6 +98,14 @@ def test_description_replaces_only_a_default_name(
     assert item.name == expected_name
 
 
+def test_description_that_repeats_the_name_keeps_the_description(import_client, db_session, business_unit):
+    create_item(db_session, business_unit, sku="A", name="V-belt", description="Heat-resistant cover.")
+
+    job = import_client.preview_file("SKU,Description\nA,V-belt\n")
+
+    assert job["counts"]["unchanged"] == 1
+
+
 def test_default_unit_of_measure_is_not_translated(create_import_client, db_session, business_unit):
     admin = create_user(db_session, business_unit, role=Role.ADMIN, language=Language.CANADIAN_FRENCH)
 

@@ -92,7 +92,7 @@ def _describe_layout(table: Table) -> ImportLayout:
     columns = []
     for index, header in enumerate(table.headers):
         texts = [str(row.cells[index])[:MAX_DISPLAY_LENGTH] for row in rows if index < len(row.cells)]
-        sample_values = [text for text in texts if text][:SAMPLE_VALUE_COUNT]
+        sample_values = [text for text in dict.fromkeys(texts) if text][:SAMPLE_VALUE_COUNT]
         columns.append(
             ImportColumn(index=index, header=header[:MAX_DISPLAY_LENGTH], sample_values=sample_values)
         )

@@ -18,6 +18,7 @@ from partrun.imports.messages import MESSAGES, describe_refusal
 from partrun.imports.models import ImportJob, ImportRow, RowAction
 from partrun.imports.pipeline import BATCH_SIZE, RowResult
 from partrun.imports.reading.fields import IMPORT_FORMATS, ImportField, ImportKind
+from partrun.imports.reading.item_names import add_default_name
 from partrun.imports.reading.refusals import RowRefusal
 from partrun.imports.reading.tables import Table, open_table
 from partrun.imports.schemas import ImportFieldChange, ImportLayout, ImportRowResponse, RowRefusalResponse
@@ -33,7 +34,7 @@ def save_preview_rows(db_session: Session, job: ImportJob, results: Sequence[Row
     key_name = IMPORT_FORMATS[job.kind].key_field.attribute_name
     records = []
     for result in results:
-        values = result.row.values | result.change.new_values
+        values = add_default_name(result.row.values) | result.change.new_values
         records.append(
             {
                 "import_id": job.id,

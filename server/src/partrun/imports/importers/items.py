@@ -20,7 +20,7 @@ from partrun.imports.reading.fields import (
     ImportField,
     ImportKind,
 )
-from partrun.imports.reading.item_names import add_default_name, derive_name
+from partrun.imports.reading.item_names import add_default_name, reconcile_name
 from partrun.imports.reading.refusals import RefusalCause, RowError
 from partrun.imports.reading.rows import ParsedRow, require_currency, require_values, resolve_row_prices
 from partrun.organization.scope import select_subtree_ids
@@ -71,9 +71,7 @@ class ItemImporter(Importer):
         item = self._items.get(row.values["sku"])
         if item is None:
             return self._plan_creation(add_default_name(row.values))
-        # A description never replaces a name that was entered or imported as a name.
-        has_default_name = item["name"] == derive_name(item["description"])
-        return self._plan_update(item, add_default_name(row.values) if has_default_name else row.values)
+        return self._plan_update(item, reconcile_name(row.values, item))
 
     def write_batch(self) -> None:
         insert_records(self._db_session, get_table(Supplier), self._new_suppliers)

@@ -14,3 +14,16 @@ def add_default_name(values: JsonObject) -> JsonObject:
     if "name" in values or "description" not in values:
         return values
     return values | {"name": derive_name(values["description"])}
+
+
+def reconcile_name(values: JsonObject, item: JsonObject) -> JsonObject:
+    """Return the values that update `item`. A description never replaces a name that was given as one."""
+    if "name" in values or "description" not in values:
+        return values
+    has_default_name = item["name"] == derive_name(item["description"])
+    if has_default_name:
+        return add_default_name(values)
+    # A description that only repeats the name must not replace the item's own description.
+    if item["name"] == derive_name(values["description"]):
+        return values | {"description": item["description"]}
+    return values
