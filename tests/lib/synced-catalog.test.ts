@@ -56,6 +56,17 @@ test.each([
   expect(findItemsByCode(catalog, code)).toMatchObject([{ id: ITEM_ID }]);
 });
 
+test.each([
+  ['04252614', '042100005264'],
+  ['01234531', '012300000451'],
+  ['01234543', '012340000053'],
+  ['01234565', '012345000065'],
+])('the UPC-E %s matches the barcode %s', (code, barcode) => {
+  const catalog = createCatalog(buildPartition([buildSyncedItem({ id: ITEM_ID, barcode })]));
+
+  expect(findItemsByCode(catalog, code)).toMatchObject([{ id: ITEM_ID }]);
+});
+
 test('a SKU takes precedence over an equal barcode', () => {
   const items = [buildSyncedItem({ barcode: '4711' }), buildSyncedItem({ id: ITEM_ID, sku: '4711' })];
 

@@ -39,6 +39,21 @@ def test_gtin_matches_in_any_length(technician_client, db_session, business_unit
     assert get_body(look_up_code(technician_client, code))["id"] == str(item.id)
 
 
+@pytest.mark.parametrize(
+    ("barcode", "code"),
+    [
+        ("042100005264", "04252614"),
+        ("012300000451", "01234531"),
+        ("012340000053", "01234543"),
+        ("012345000065", "01234565"),
+    ],
+)
+def test_upc_e_matches_its_gtin_12(technician_client, db_session, business_unit, barcode, code):
+    item = create_item(db_session, business_unit, barcode=barcode)
+
+    assert get_body(look_up_code(technician_client, code))["id"] == str(item.id)
+
+
 def test_leading_zeros_are_significant_outside_a_gtin(technician_client, db_session, business_unit):
     create_item(db_session, business_unit, sku="00123", barcode="0123")
 

@@ -1,5 +1,6 @@
 /** The device's copy of the parts stocked at the user's home site. See docs/offline.md. */
 import type { CatalogSyncResponse, ItemResponse, SourceOption, SyncedItem } from '@/api/generated';
+import { expandUpcE } from '@/lib/upc-e';
 
 const PARTITION_COUNT = 256;
 const LABEL_CODE_PATTERN = /^partrun:\/\/items\/([\da-f-]{36})$/;
@@ -101,7 +102,12 @@ function normalizeBarcode(barcode: string | null): string | null {
   return barcode && GTIN_PATTERN.test(barcode) ? barcode.padStart(14, '0') : barcode;
 }
 
-/** Resolves `code` as a Partrun label, else as a SKU, else as a barcode, which several items can share. */
+function findItemsByBarcode(catalog: SyncedCatalog, code: string): ItemResponse[] {
+  const barcode = normalizeBarcode(code);
+  return findItems(catalog, (item) => normalizeBarcode(item[ITEM_FIELD.barcode]) === barcode);
+}
+
+/** Resolves `code` as a Partrun label, a SKU, a barcode or a UPC-E, in that order. Items can share a barcode. */
 export function findItemsByCode(catalog: SyncedCatalog, code: string): ItemResponse[] {
   const lowercaseCode = code.toLowerCase();
   const labelItemId = LABEL_CODE_PATTERN.exec(lowercaseCode)?.[1];
@@ -110,6 +116,9 @@ export function findItemsByCode(catalog: SyncedCatalog, code: string): ItemRespo
   const skuMatches = findItems(catalog, (item) => item[ITEM_FIELD.sku].toLowerCase() === lowercaseCode);
   if (skuMatches.length > 0) return skuMatches;
 
-  const barcode = normalizeBarcode(code);
-  return findItems(catalog, (item) => normalizeBarcode(item[ITEM_FIELD.barcode]) === barcode);
+  const barcodeMatches = findItemsByBarcode(catalog, code);
+  if (barcodeMatches.length > 0) return barcodeMatches;
+
+  const expandedCode = expandUpcE(code);
+  return expandedCode ? findItemsByBarcode(catalog, expandedCode) : [];
 }
