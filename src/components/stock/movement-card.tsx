@@ -39,6 +39,12 @@ function UndoButton({ movement }: { movement: StockMovementResponse }) {
     formatQtyDelta(movement.qtyDelta),
     movement.item.name,
   );
+  const commonReasons = [
+    t('stock.undo.reasons.qty'),
+    t('stock.undo.reasons.item'),
+    ...(movement.workOrderNo ? [t('stock.undo.reasons.workOrder')] : []),
+    t('stock.undo.reasons.duplicate'),
+  ];
 
   function handleSuccess(): void {
     sheet.close();
@@ -60,7 +66,7 @@ function UndoButton({ movement }: { movement: StockMovementResponse }) {
         onClose={sheet.close}
         title={t('stock.undo.title')}
         description={summary}
-        suggestions={Object.values(t('stock.undo.reasons', { returnObjects: true }))}
+        suggestions={commonReasons}
         confirmLabel={t('stock.undo.confirm')}
         cancelLabel={t('stock.keep')}
         isPending={reverseMutation.isPending}

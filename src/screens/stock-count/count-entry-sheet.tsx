@@ -9,6 +9,7 @@ import { useSubmitEntryMutation } from '@/api/stock-outbox';
 import { ItemHeading } from '@/components/catalog/item-heading';
 import { presentEntryToast } from '@/components/stock/movement-toasts';
 import { QuantityRow } from '@/components/stock/quantity-row';
+import { UnsentEntriesHint } from '@/components/stock/unsent-entries-hint';
 import { Button } from '@/components/ui/button';
 import { Divider } from '@/components/ui/card';
 import { DetailRow } from '@/components/ui/detail-row';
@@ -118,6 +119,7 @@ function CountEntryForm({ store, item, countId, onClose }: CountEntryProps) {
         onChange={setEnteredQty}
       />
       {stock && <CountDifference stock={stock} countedQty={qty} />}
+      {stock && <UnsentEntriesHint storeId={store.id} itemId={item.id} />}
       <ErrorNotice error={submitMutation.error} />
       {canRetryAsSpotCount(submitMutation.error) ? (
         <Button label={t('stock.count.postAlone')} onPress={() => submitCount(null)} />

@@ -71,7 +71,7 @@ function StoreCountsScreen({ store }: { store: StoreResponse }) {
   const navigation = useNavigation();
   const sheets = useCountSheets();
   const startMutation = useSubmitEntryMutation();
-  const { control, handleSubmit } = useForm<BinRange>({ defaultValues: { binFrom: '', binTo: '' } });
+  const { control, handleSubmit, reset } = useForm<BinRange>({ defaultValues: { binFrom: '', binTo: '' } });
 
   function startCount({ binFrom, binTo }: BinRange): void {
     const id = randomUUID();
@@ -84,7 +84,12 @@ function StoreCountsScreen({ store }: { store: StoreResponse }) {
         binFrom: binFrom.trim(),
         binTo: binTo.trim(),
       },
-      { onSuccess: () => navigation.navigate('StockCount', { countId: id }) },
+      {
+        onSuccess: () => {
+          reset();
+          navigation.navigate('StockCount', { countId: id });
+        },
+      },
     );
   }
 
