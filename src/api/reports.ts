@@ -30,6 +30,8 @@ import { type PagedQuery, usePagedQuery } from './paged-query';
 import { queryClient } from './query-client';
 
 const OVERVIEW_QUERY_KEY = ['reports', 'overview'];
+// A report's duration is proportional to its sites and months.
+const REPORT_TIMEOUT_MS = 60_000;
 
 const EMPLOYEE_REPORTS = {
   site: { listRows: listSiteReportRows, exportPdf: exportSiteReport },
@@ -70,7 +72,8 @@ export function useReportSitesQuery(): PagedQuery<SiteSummary> {
 export function useOverviewQuery(filters: OverviewFilters): UseQueryResult<OverviewResponse> {
   return useQuery({
     queryKey: [...OVERVIEW_QUERY_KEY, filters],
-    queryFn: ({ signal }) => readBody(getReportOverview({ query: filters, signal })),
+    queryFn: ({ signal }) =>
+      readBody(getReportOverview({ query: filters, signal, timeout: REPORT_TIMEOUT_MS })),
   });
 }
 
@@ -89,7 +92,12 @@ export function useSpendGroupsQuery(
   const groupsQuery = usePagedQuery({
     queryKey: ['reports', 'spend', dimension, filters],
     fetchPage: (cursor, signal) =>
-      listSpendGroups({ path: { dimension }, query: { ...filters, cursor }, signal }),
+      listSpendGroups({
+        path: { dimension },
+        query: { ...filters, cursor },
+        signal,
+        timeout: REPORT_TIMEOUT_MS,
+      }),
   });
   return addOverviewRefetch(groupsQuery);
 }
@@ -98,7 +106,8 @@ export function useFigureRowsQuery(selection: FigureSelection): PagedQuery<Figur
   const { path, query } = createFigureParameters(selection);
   const rowsQuery = usePagedQuery({
     queryKey: ['reports', 'figure', path.figure, query],
-    fetchPage: (cursor, signal) => listFigureRows({ path, query: { ...query, cursor }, signal }),
+    fetchPage: (cursor, signal) =>
+      listFigureRows({ path, query: { ...query, cursor }, signal, timeout: REPORT_TIMEOUT_MS }),
   });
   return addOverviewRefetch(rowsQuery);
 }

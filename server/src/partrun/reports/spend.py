@@ -2,8 +2,20 @@
 
 from datetime import datetime
 from decimal import Decimal
+from typing import TypeVar
+from uuid import UUID
 
-from sqlalchemy import ColumnElement, FromClause, Subquery, Text, func, literal, select, union_all
+from sqlalchemy import (
+    ColumnElement,
+    FromClause,
+    SQLColumnExpression,
+    Subquery,
+    Text,
+    func,
+    literal,
+    select,
+    union_all,
+)
 from sqlalchemy.dialects.postgresql import array
 from sqlalchemy.orm import Bundle, Session
 
@@ -19,11 +31,21 @@ from partrun.reports.overview_scope import ReportScope
 TOP_GROUP_COUNT = 5
 MONTH_KEY_FORMAT = "%Y-%m"
 
+ValueT = TypeVar("ValueT")
+
+
+def _select_item_value(
+    column: SQLColumnExpression[ValueT], item_id: ColumnElement[UUID]
+) -> ColumnElement[ValueT]:
+    """Look an item's column up. For a join, PostgreSQL hashes the whole catalog, which can take seconds."""
+    return select(column).where(Item.id == item_id).correlate_except(Item).scalar_subquery()
+
 
 def select_spend_rows(scope: ReportScope) -> Subquery:
     charges = select_charges()
+    item_id = charges.c.item_id
     # A part that came from stock is attributed to the supplier from which the item is bought.
-    supplier_id = func.coalesce(charges.c.supplier_id, Item.supplier_id)
+    supplier_id = func.coalesce(charges.c.supplier_id, _select_item_value(Item.supplier_id, item_id))
     return (
         select(
             charges.c.id.cast(Text).label("id"),
@@ -32,10 +54,10 @@ def select_spend_rows(scope: ReportScope) -> Subquery:
             Order.ref_order_no,
             charges.c.work_order_no,
             Store.name.label("store_name"),
-            charges.c.item_id,
-            Item.sku,
-            func.coalesce(charges.c.description, Item.name).label("description"),
-            Item.category,
+            item_id,
+            _select_item_value(Item.sku, item_id).label("sku"),
+            func.coalesce(charges.c.description, _select_item_value(Item.name, item_id)).label("description"),
+            _select_item_value(Item.category, item_id).label("category"),
             supplier_id.label("supplier_id"),
             Supplier.name.label("supplier_name"),
             charges.c.qty,
@@ -45,14 +67,13 @@ def select_spend_rows(scope: ReportScope) -> Subquery:
         # PostgreSQL skips an outer join whose columns the enclosing query does not use.
         .outerjoin(Order, Order.id == charges.c.order_id)
         .outerjoin(Store, Store.id == charges.c.store_id)
-        .outerjoin(Item, Item.id == charges.c.item_id)
         .outerjoin(Supplier, Supplier.id == supplier_id)
         .where(charges.c.store_id.in_(scope.store_ids), scope.is_in_period(charges.c.charged_at))
         .subquery()
     )
 
 
-def get_group_key(column: ColumnElement[object]) -> ColumnElement[str]:
+def get_group_key(column: ColumnElement[ValueT]) -> ColumnElement[str]:
     return func.coalesce(column.cast(Text), "")
 
 
@@ -64,14 +85,27 @@ def _get_month_key(timestamp: ColumnElement[datetime], scope: ReportScope) -> Co
     return month_keys[func.width_bucket(timestamp, month_starts)]
 
 
+def _select_item_totals(rows: FromClause) -> Subquery:
+    """Sum by item, so that a category is looked up once per item instead of once per charge."""
+    category = _select_item_value(Item.category, rows.c.item_id)
+    return (
+        select(category.label("category"), func.sum(rows.c.amount).label("amount"))
+        .group_by(rows.c.item_id)
+        .subquery()
+    )
+
+
 def _select_groups(rows: FromClause, dimension: SpendDimension, scope: ReportScope) -> Subquery:
-    month = _get_month_key(rows.c.occurred_at, scope)
-    key, name = {
-        SpendDimension.MONTH: (month, month),
-        SpendDimension.CATEGORY: (rows.c.category, rows.c.category),
-        SpendDimension.SUPPLIER: (rows.c.supplier_id, rows.c.supplier_name),
-        SpendDimension.WORK_ORDER: (rows.c.work_order_no, rows.c.work_order_no),
-    }[dimension]
+    match dimension:
+        case SpendDimension.MONTH:
+            key = name = _get_month_key(rows.c.occurred_at, scope)
+        case SpendDimension.CATEGORY:
+            rows = _select_item_totals(rows)
+            key = name = rows.c.category
+        case SpendDimension.SUPPLIER:
+            key, name = rows.c.supplier_id, rows.c.supplier_name
+        case SpendDimension.WORK_ORDER:
+            key = name = rows.c.work_order_no
     return (
         select(
             get_group_key(key).label("key"),
@@ -100,7 +134,7 @@ def list_spend_groups(
 
 def summarize_spend(db_session: Session, scope: ReportScope) -> SpendSummary:
     """Compute every month and the top groups of the other dimensions from one scan of the charges."""
-    column_names = ("occurred_at", "category", "supplier_id", "supplier_name", "work_order_no", "amount")
+    column_names = ("occurred_at", "item_id", "supplier_id", "supplier_name", "work_order_no", "amount")
     rows = select(*select_spend_rows(scope).c[column_names]).cte()
     statements = []
     for dimension in SpendDimension:
