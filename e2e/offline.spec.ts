@@ -2,7 +2,7 @@ import { expect, type Page, test } from '@playwright/test';
 
 import { createApiClient, signIn, TECHNICIAN } from './support/accounts';
 import { API_URL } from './support/addresses';
-import { restartOffline, setWorkOrderSystemAvailability, waitForCache } from './support/offline';
+import { reconnect, restartOffline, setWorkOrderSystemAvailability, waitForCache } from './support/offline';
 import {
   addItemToCart,
   getHomeStockLevel,
@@ -76,7 +76,7 @@ test('a submission repeated after a lost response and a restart makes one order'
   expect(await listNewOrders()).toHaveLength(1);
 });
 
-test('an order held while the work order system is down is submitted on reconnect once it is back', async ({
+test('an order held while the work order system is down survives an offline start, and is submitted on reconnect', async ({
   page,
 }) => {
   const listNewOrders = await trackNewOrders();
@@ -86,12 +86,12 @@ test('an order held while the work order system is down is submitted on reconnec
   await openCartWithBelt(page);
   await page.getByRole('button', { name: 'Submit order' }).click();
   await expect(heldDraft).toBeVisible();
-  await page.context().setOffline(true);
-  await expect(page.getByRole('status').filter({ hasText: 'Offline' })).toBeVisible();
+  await restartOffline(page, '/orders');
+  await expect(heldDraft).toBeVisible();
   expect(await listNewOrders()).toEqual([]);
 
   await setWorkOrderSystemAvailability(true);
-  await page.context().setOffline(false);
+  await reconnect(page);
 
   await expect(page.getByText(/sent for approval|submitted and approved/)).toBeVisible();
   await expect(heldDraft).toBeHidden();

@@ -11,14 +11,20 @@ export async function waitForCache(page: Page, name: string, text = '') {
   await expect.poll(async () => (await readEntry())?.[1].includes(text)).toBe(true);
 }
 
-/**
- * Starts the app anew at `path` without a network. Its own files still load, as they do on a phone.
- * A page that was loaded this way does not reach the API after `setOffline(false)`.
- */
+/** Starts the app anew at `path` without a network. Its own files still load, as they do on a phone. */
 export async function restartOffline(page: Page, path: string) {
+  // Chromium treats a document from route.fulfill as public, so its requests to loopback need this permission.
+  await page.context().grantPermissions(['local-network-access'], { origin: APP_URL });
   await page.route(`${APP_URL}/**`, async (route) => route.fulfill({ response: await route.fetch() }));
   await page.context().setOffline(true);
   await page.goto(path);
+}
+
+export async function reconnect(page: Page) {
+  await page.context().setOffline(false);
+  await page.waitForFunction(() => navigator.onLine);
+  // NetInfo listens for this event, which Chromium's emulation omits in a page that was loaded offline.
+  await page.evaluate("navigator.connection.dispatchEvent(new Event('change'))");
 }
 
 export async function setWorkOrderSystemAvailability(available: boolean) {
