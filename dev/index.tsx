@@ -6,6 +6,7 @@ import { registerRootComponent } from 'expo';
 import { DevSettings, Platform } from 'react-native';
 
 import { PORT_OFFSETS } from './ports';
+import { forwardNetworkEvents } from './services/browser-network';
 import { browserServices } from './services/browser-services';
 import { createFakePushService } from './services/fake-push-service';
 
@@ -14,6 +15,7 @@ const push = createFakePushService(deviceServices.push);
 const services = { ...deviceServices, ...(isBrowser && browserServices), push };
 
 if (isBrowser) {
+  forwardNetworkEvents();
   Object.assign(window, { fireTestPush: push.fireTestMessage });
 } else {
   DevSettings.addMenuItem('Fire a test push', () => push.fireTestMessage());
