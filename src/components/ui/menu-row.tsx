@@ -70,8 +70,8 @@ export function SwitchRow({ isOn, onChange, disabled, ...rowProps }: SwitchRowPr
       <RowContent {...rowProps} />
       <View
         className={twJoin(
-          'h-[30px] w-[50px] justify-center rounded-full px-[3px]',
-          isOn ? 'items-end bg-banner' : 'bg-muted/40',
+          'h-[30px] w-[50px] justify-center rounded-full',
+          isOn ? 'items-end border border-muted/60 bg-banner px-[2px]' : 'bg-muted/40 px-[3px]',
           disabled && 'opacity-40',
         )}
       >

@@ -14,7 +14,6 @@ import { EmptyState, NoResultsState } from '@/components/ui/empty-state';
 import { IconTile } from '@/components/ui/icon-tile';
 import { QueryList } from '@/components/ui/query-list';
 import { Screen } from '@/components/ui/screen';
-import { joinParts } from '@/lib/text';
 
 function SiteCard({ site }: { site: AdminSiteResponse }) {
   const { t } = useTranslation();
@@ -23,7 +22,8 @@ function SiteCard({ site }: { site: AdminSiteResponse }) {
     <RecordCard
       leading={<IconTile icon="site" tint={site.active ? 'green' : 'grey'} />}
       title={site.name}
-      description={joinParts(t('admin.stores.count', { count: site.storeCount }), site.businessUnitName)}
+      description={site.businessUnitName}
+      detail={t('admin.stores.count', { count: site.storeCount })}
       badge={!site.active && <StatusBadge status="cancelled" label={t('admin.inactive')} />}
       onPress={() => navigation.navigate('Site', { siteId: site.id })}
     />

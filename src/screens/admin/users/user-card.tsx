@@ -8,6 +8,11 @@ import { StatusBadge } from '@/components/orders/status-badge';
 import { InitialsBadge } from '@/components/ui/initials-badge';
 import { joinParts } from '@/lib/text';
 
+/** Inserts a zero-width space, so that a long email wraps at its @ and not inside the domain. */
+function addEmailWrapPoint(email: string): string {
+  return email.replace('@', '\u200B@');
+}
+
 export function UserCard({ user }: { user: AdminUserResponse }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -23,7 +28,7 @@ export function UserCard({ user }: { user: AdminUserResponse }) {
     <RecordCard
       leading={<InitialsBadge fullName={user.fullName} />}
       title={user.fullName}
-      description={user.email}
+      description={addEmailWrapPoint(user.email)}
       detail={joinParts(
         t(`common.roles.${user.role}`),
         user.employeeId && t('profile.employeeId', { employeeId: user.employeeId }),
