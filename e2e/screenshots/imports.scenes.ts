@@ -5,7 +5,7 @@ import { defineScenes } from './scene';
 import type { ImportResponse } from '../../src/api/generated';
 import { ADMIN } from '../support/accounts';
 import { API_URL } from '../support/addresses';
-import { pickFile } from '../support/files';
+import { createCsvFile, pickFile } from '../support/files';
 
 const START = { account: ADMIN, path: '/admin/imports' };
 
@@ -41,6 +41,16 @@ defineScenes('imports', [
   },
   { ...START, name: 'preview-created', prepare: (page, t) => openPreview(page, t, 'created') },
   { ...START, name: 'preview-updated', prepare: (page, t) => openPreview(page, t, 'updated') },
+  {
+    ...START,
+    name: 'preview-long-text',
+    prepare: async (page, t) => {
+      const lines = ['SKU;Name;Description;Price', 'BLT-A42;V-belt A42;Cogged belt for small pulleys.;9.10'];
+      await pickFile(page, t('imports.chooseFile'), createCsvFile('belts.csv', lines));
+      await page.getByRole('button', { name: t('imports.mapping.submit') }).click();
+      await page.getByRole('tab', { name: t('imports.actions.updated') }).waitFor();
+    },
+  },
   { ...START, name: 'preview-refused', prepare: (page, t) => openPreview(page, t, 'refused') },
   {
     ...START,

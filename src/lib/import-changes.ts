@@ -7,10 +7,29 @@ import { formatPriceInput } from './number-input';
 import { translateUnit } from './units';
 
 const HEADING_FIELDS: ImportField[] = ['sku', 'name', 'email', 'fullName'];
+const MAX_INLINE_CHANGE_LENGTH = 40;
 
-/** Omits the initial values that the row's heading already shows. */
-export function listDisplayedChanges({ changes }: ImportRowResponse): ImportFieldChange[] {
-  return changes.filter(({ field, oldValue }) => oldValue !== null || !HEADING_FIELDS.includes(field));
+function isRedundantChange(
+  row: ImportRowResponse,
+  { field, oldValue, newValue }: ImportFieldChange,
+): boolean {
+  // The pack price of an item that is sold singly is its unit price.
+  if (field === 'packPrice')
+    return row.changes.some(
+      (other) => other.field === 'unitPrice' && other.oldValue === oldValue && other.newValue === newValue,
+    );
+  if (oldValue !== null) return false;
+  return HEADING_FIELDS.includes(field) || (field === 'description' && newValue === row.name);
+}
+
+/** Omits the changes that repeat the row's heading or another change. */
+export function listDisplayedChanges(row: ImportRowResponse): ImportFieldChange[] {
+  return row.changes.filter((change) => !isRedundantChange(row, change));
+}
+
+/** A long change does not fit beside its label. */
+export function isLongChange({ oldValue, newValue }: ImportFieldChange): boolean {
+  return (oldValue ?? '').length + newValue.length > MAX_INLINE_CHANGE_LENGTH;
 }
 
 function findLabel(labels: Record<string, string>, value: string): string {

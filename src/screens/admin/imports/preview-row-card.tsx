@@ -1,17 +1,34 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { ImportFieldOption, ImportRowResponse } from '@/api/generated';
+import type { ImportFieldChange, ImportFieldOption, ImportRowResponse } from '@/api/generated';
 import { Card, Divider } from '@/components/ui/card';
 import { DetailRow } from '@/components/ui/detail-row';
 import { InlineMessage } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { useLocaleFormat } from '@/hooks/use-locale-format';
-import { describeChange, listDisplayedChanges } from '@/lib/import-changes';
+import { describeChange, isLongChange, listDisplayedChanges } from '@/lib/import-changes';
+
+function ChangeRow({ label, change }: { label: string; change: ImportFieldChange }) {
+  const { t } = useTranslation();
+  const { locale } = useLocaleFormat();
+  if (!isLongChange(change)) return <DetailRow label={label} value={describeChange(t, locale, change)} />;
+
+  return (
+    <View className="gap-0.5">
+      <Text tone="muted">{label}</Text>
+      {change.oldValue ? (
+        <Text variant="caption" numberOfLines={3} className="line-through">
+          {change.oldValue}
+        </Text>
+      ) : null}
+      <Text numberOfLines={4}>{change.newValue}</Text>
+    </View>
+  );
+}
 
 export function PreviewRowCard({ row, fields }: { row: ImportRowResponse; fields: ImportFieldOption[] }) {
   const { t } = useTranslation();
-  const { locale } = useLocaleFormat();
   const changes = listDisplayedChanges(row);
 
   return (
@@ -29,10 +46,10 @@ export function PreviewRowCard({ row, fields }: { row: ImportRowResponse; fields
       </View>
       {changes.length > 0 && <Divider />}
       {changes.map((change) => (
-        <DetailRow
+        <ChangeRow
           key={change.field}
           label={fields.find(({ field }) => field === change.field)?.label ?? ''}
-          value={describeChange(t, locale, change)}
+          change={change}
         />
       ))}
       {row.refusals.map(({ message }) => (
