@@ -16,8 +16,8 @@ export function ApprovalLine({ order, line }: { order: Approval; line: Approval[
   return (
     <View className="gap-1.5">
       <View>
-        <View className="flex-row gap-3">
-          <Text numberOfLines={4} className="flex-1 text-[14px]">
+        <View className="flex-row flex-wrap justify-end gap-x-3">
+          <Text numberOfLines={4} className="min-w-32 flex-1 text-[14px]">
             {line.description}
           </Text>
           <Text variant="amount" className="text-base">
