@@ -41,11 +41,23 @@ test('a use is undone from its toast', async ({ page }) => {
   expect(await item.getOnHand()).toBe(10);
 });
 
-test('a transfer is undone from the history', async ({ page }) => {
-  const item = await openStockedItem(page, 10);
+async function startTransferToVan(page: Page) {
   await pressButton(page, 'Transfer');
   await pressButton(page, /^Send to/);
   await page.getByRole('radio', { name: /Van 12/ }).click();
+}
+
+test("the transfer form previews both stores' quantities", async ({ page }) => {
+  await openStockedItem(page, 10);
+
+  await startTransferToVan(page);
+
+  await expect(page.getByText('→')).toHaveText(['10 → 9', '0 → 1']);
+});
+
+test('a transfer is undone from the history', async ({ page }) => {
+  const item = await openStockedItem(page, 10);
+  await startTransferToVan(page);
   await pressButton(page, 'Transfer 1');
 
   await pressButton(page, /^Undo: Sent to Van 12/);

@@ -78,7 +78,16 @@ defineScenes('stock', [
     prepare: (page, t) => submitIssue(page, t, 900),
   },
   { name: 'return', account: TECHNICIAN, path: createItemPathGetter('/return') },
-  { name: 'transfer', account: TECHNICIAN, path: createItemPathGetter('/transfer'), states: ['offline'] },
+  {
+    name: 'transfer',
+    account: TECHNICIAN,
+    path: createItemPathGetter('/transfer'),
+    prepare: async (page, t) => {
+      await pressButton(page, new RegExp(`^${t('stock.transfer.toStore')}`));
+      await page.getByRole('radio', { name: /Van 12/ }).click();
+    },
+    states: ['offline'],
+  },
   { name: 'count', account: TECHNICIAN, path: createCountPath },
   {
     name: 'count-entry',

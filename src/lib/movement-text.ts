@@ -8,6 +8,11 @@ export function formatQtyDelta(qtyDelta: number): string {
   return qtyDelta > 0 ? `+${qtyDelta}` : `−${-qtyDelta}`;
 }
 
+/** Gives `formattedAmount`, the text of `amount`, the same signs as formatQtyDelta. */
+export function formatValueDelta(amount: string, formattedAmount: string): string {
+  return Number(amount) > 0 ? `+${formattedAmount}` : formattedAmount.replace('-', '−');
+}
+
 export function describeMovement(t: TFunction, movement: StockMovementResponse): string {
   if (movement.isCountOffset) return t('stock.movements.countOffset');
   if (movement.kind === 'count' && movement.qtyDelta === 0) return t('stock.movements.countMatched');

@@ -11,6 +11,7 @@ import {
   server,
   setOnline,
 } from '../support/render-app';
+import { buildReplenishmentSuggestion } from '../support/replenishment-records';
 
 jest.mock('expo-camera', () => ({ CameraView: 'CameraView', useCameraPermissions: jest.fn() }));
 
@@ -120,6 +121,22 @@ describe('outbox', () => {
     expect(correctedRequest.body).toEqual({ ...refusedRequest.body, qty: 2 });
   });
 
+  test('a use refused for insufficient stock offers a spot count of its item', async () => {
+    server.overrides.post('/stock/spot-counts', (_request, response) =>
+      response.json({ movement: { id: 'movement-2' } }),
+    );
+    await openRefusedIssue();
+
+    await pressControl('Count this part');
+    await fillField('Quantity of V-belt A42', '3');
+    await pressControl('Set stock to 3');
+
+    await screen.findByText('V-belt A42: counted 3');
+    expect(server.findRequests('POST /stock/spot-counts')).toMatchObject([
+      { body: { itemId: server.state.items[0].id, countedQty: 3 } },
+    ]);
+  });
+
   test('a refused entry can be discarded', async () => {
     await openRefusedIssue();
 
@@ -128,6 +145,23 @@ describe('outbox', () => {
     await pressControl('Discard');
 
     expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
+  });
+
+  test('a count says that the recorded quantity excludes an unsent use', async () => {
+    const [item] = server.state.items;
+    const stock = { ...buildReplenishmentSuggestion().stock, item };
+    server.overrides.get(`/stores/store-1/stock/${item.id}`, (_request, response) => response.json(stock));
+    await launchSignedInApp(`stock/items/${item.id}`);
+    await screen.findByText('On hand');
+    setOnline(false);
+    await pressControl('Use');
+    await fillField('Work order', 'WO-48213');
+    await pressControl('Use 1');
+
+    await pressControl('Count');
+
+    const countSheet = await screen.findByLabelText('How many are there?');
+    expect(countSheet).toHaveTextContent(/This doesn't include your unsent entries/);
   });
 
   test("a second user's session does not send the first user's entries", async () => {

@@ -81,13 +81,17 @@ interface MovementCardProps {
   movement: StockMovementResponse;
   /** The store's business unit, in which the work order number is unique. */
   businessUnitId: string | undefined;
+  /** False in one item's history, where the kind of movement is the title. */
+  showsItemName: boolean;
 }
 
-export function MovementCard({ movement, businessUnitId }: MovementCardProps) {
+export function MovementCard({ movement, businessUnitId, showsItemName }: MovementCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDayAndTime } = useLocaleFormat();
   const { order, workOrderNo, isReversed, qtyDelta } = movement;
+  const description = describeMovement(t, movement);
+  const caption = joinParts(showsItemName && description, movement.reason);
   const flag = describeMovementFlag(t, movement);
   const reversedClasses = twJoin(isReversed && 'text-muted line-through');
 
@@ -98,7 +102,7 @@ export function MovementCard({ movement, businessUnitId }: MovementCardProps) {
         <View className="flex-1">
           <View className="flex-row gap-3">
             <Text variant="strong" numberOfLines={2} className={twJoin('flex-1', reversedClasses)}>
-              {movement.item.name}
+              {showsItemName ? movement.item.name : description}
             </Text>
             <Text variant="amount" tone={qtyDelta > 0 ? 'success' : 'content'} className={reversedClasses}>
               {formatQtyDelta(qtyDelta)}
@@ -106,9 +110,11 @@ export function MovementCard({ movement, businessUnitId }: MovementCardProps) {
           </View>
           <View className="flex-row items-center gap-2">
             <View className="flex-1 flex-row flex-wrap gap-x-2">
-              <Text variant="caption" tone="content">
-                {joinParts(describeMovement(t, movement), movement.reason)}
-              </Text>
+              {caption ? (
+                <Text variant="caption" tone="content">
+                  {caption}
+                </Text>
+              ) : null}
               <View className="flex-row flex-wrap gap-x-8 gap-y-1">
                 {workOrderNo ? (
                   <LinkButton

@@ -17,7 +17,7 @@ import { ErrorNotice, Notice } from '@/components/ui/notice';
 import { Sheet } from '@/components/ui/sheet';
 import { useLocaleFormat } from '@/hooks/use-locale-format';
 import { calculateTotal } from '@/lib/money';
-import { formatQtyDelta, getDifferenceTone } from '@/lib/movement-text';
+import { formatQtyDelta, formatValueDelta, getDifferenceTone } from '@/lib/movement-text';
 import { canRetryAsSpotCount, type CountEntry } from '@/lib/outbox-entries';
 import { describeBin } from '@/lib/stock-level-text';
 import { joinParts } from '@/lib/text';
@@ -31,18 +31,19 @@ function CountDifference({ stock, countedQty }: { stock: StoreStockResponse; cou
   const { t } = useTranslation();
   const { formatMoney, formatNumber } = useLocaleFormat();
   const qtyDelta = countedQty - stock.onHand;
-  const value = formatMoney(
-    calculateTotal([{ qty: qtyDelta, poUnitPrice: stock.unitCost }]),
-    stock.item.currency,
-  );
+  const value = calculateTotal([{ qty: qtyDelta, poUnitPrice: stock.unitCost }]);
   return (
     <>
       <Divider />
       <DetailRow label={t('stock.count.recorded')} value={formatNumber(stock.onHand)} />
       <DetailRow
         label={t('stock.count.difference')}
-        value={qtyDelta === 0 ? t('stock.count.noDifference') : joinParts(formatQtyDelta(qtyDelta), value)}
+        value={qtyDelta === 0 ? t('stock.count.noDifference') : formatQtyDelta(qtyDelta)}
         tone={getDifferenceTone(qtyDelta)}
+      />
+      <DetailRow
+        label={t('stock.count.value')}
+        value={formatValueDelta(value, formatMoney(value, stock.item.currency))}
       />
     </>
   );

@@ -3,11 +3,12 @@ import { View } from 'react-native';
 
 import type { StockCountLine } from '@/api/generated';
 import { ItemHeading } from '@/components/catalog/item-heading';
-import { Card } from '@/components/ui/card';
+import { Card, Divider } from '@/components/ui/card';
+import { SplitRow } from '@/components/ui/detail-row';
 import { Icon } from '@/components/ui/icon';
 import { Text, type Tone } from '@/components/ui/text';
 import { useLocaleFormat } from '@/hooks/use-locale-format';
-import { formatQtyDelta, getDifferenceTone } from '@/lib/movement-text';
+import { formatQtyDelta, formatValueDelta, getDifferenceTone } from '@/lib/movement-text';
 import type { CountEntry } from '@/lib/outbox-entries';
 import { describeBin } from '@/lib/stock-level-text';
 import { joinParts } from '@/lib/text';
@@ -68,17 +69,27 @@ export function UnsentCountCard({ entry, onSelect }: SelectionProps & { entry: C
 export function DifferenceCard({ line, onSelect }: SelectionProps & { line: StockCountLine }) {
   const { t } = useTranslation();
   const { formatMoney } = useLocaleFormat();
-  const { item, countedQty, expectedQty, differenceQty } = line;
+  const { item, countedQty, expectedQty, differenceQty, differenceValue } = line;
+  const tone = getDifferenceTone(differenceQty);
   return (
-    <CountCard
-      item={item}
-      caption={joinParts(line.bin, t('stock.count.comparison', { countedQty, expectedQty }))}
-      result={{
-        figure: formatQtyDelta(differenceQty),
-        note: formatMoney(line.differenceValue, item.currency),
-        tone: getDifferenceTone(differenceQty),
-      }}
-      onSelect={onSelect}
-    />
+    <Card onPress={() => onSelect(item)} className="p-3">
+      <ItemHeading
+        name={item.name}
+        thumbnailUrl={item.thumbnailUrl}
+        caption={describeBin(t, line.bin)}
+        trailing={
+          <Text variant="amount" tone={tone}>
+            {formatQtyDelta(differenceQty)}
+          </Text>
+        }
+      />
+      <Divider />
+      <SplitRow>
+        <Text variant="caption">{t('stock.count.comparison', { countedQty, expectedQty })}</Text>
+        <Text variant="strong">
+          {formatValueDelta(differenceValue, formatMoney(differenceValue, item.currency))}
+        </Text>
+      </SplitRow>
+    </Card>
   );
 }

@@ -15,6 +15,7 @@ import { SectionTitle } from '@/components/ui/section-title';
 import { Text } from '@/components/ui/text';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useLocaleFormat } from '@/hooks/use-locale-format';
+import { formatValueDelta } from '@/lib/movement-text';
 import { belongsToCount } from '@/lib/outbox-entries';
 import { describeBinRange } from '@/lib/stock-level-text';
 import { presentToast } from '@/stores/active-toast';
@@ -35,7 +36,7 @@ function CountTotals({ count }: { count: StockCountResponse }) {
           {t('stock.count.netValue')}
         </Text>
         <Text variant="title" tone="on-accent">
-          {formatMoney(count.netValue, count.currency)}
+          {formatValueDelta(count.netValue, formatMoney(count.netValue, count.currency))}
         </Text>
         <Text variant="caption" tone="on-accent">
           {t('stock.count.gainAndLoss', {

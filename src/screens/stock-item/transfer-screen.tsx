@@ -11,6 +11,7 @@ import { SelectField } from '@/components/ui/select-field';
 
 import { MovementFormScreen } from './movement-form-screen';
 import { type StockItem, StockItemLoader } from './stock-item-loader';
+import { TransferPreview } from './transfer-preview';
 
 function TransferForm({ stockItem }: { stockItem: StockItem }) {
   const { t } = useTranslation();
@@ -55,6 +56,9 @@ function TransferForm({ stockItem }: { stockItem: StockItem }) {
         valueLabel={storeField.value?.name}
         error={fieldState.error?.message}
       />
+      {storeField.value && (
+        <TransferPreview itemId={item.id} fromStore={store} toStore={storeField.value} qty={qtyField.value} />
+      )}
     </MovementFormScreen>
   );
 }

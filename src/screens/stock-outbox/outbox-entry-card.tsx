@@ -9,7 +9,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { useLocaleFormat } from '@/hooks/use-locale-format';
-import { ApiError } from '@/lib/api-error';
+import { ApiError, hasErrorCode } from '@/lib/api-error';
 import {
   canRetryAsSpotCount,
   describeEntry,
@@ -22,10 +22,11 @@ import { replaceOutboxEntry } from '@/stores/stock-outbox-store';
 interface OutboxEntryCardProps {
   entry: OutboxEntry;
   onCorrect: () => void;
+  onCount: () => void;
   onDiscard: () => void;
 }
 
-export function OutboxEntryCard({ entry, onCorrect, onDiscard }: OutboxEntryCardProps) {
+export function OutboxEntryCard({ entry, onCorrect, onCount, onDiscard }: OutboxEntryCardProps) {
   const { t } = useTranslation();
   const { formatDayAndTime } = useLocaleFormat();
   const { title, detail } = describeEntry(t, entry);
@@ -70,6 +71,9 @@ export function OutboxEntryCard({ entry, onCorrect, onDiscard }: OutboxEntryCard
       {error && (
         <>
           <Notice tone="danger" message={translateStockError(t, error)} />
+          {hasErrorCode(error, 'insufficient_stock') && (
+            <Button variant="secondary" icon="count" label={t('stock.outbox.countItem')} onPress={onCount} />
+          )}
           <ButtonRow>
             <Button
               variant="dangerSecondary"

@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/text';
 import { type Disclosure, useDisclosure } from '@/hooks/use-disclosure';
 import { describeEntry, type OutboxEntry } from '@/lib/outbox-entries';
 import { joinParts } from '@/lib/text';
+import { CountEntrySheet } from '@/screens/stock-count/count-entry-sheet';
 import { removeOutboxEntries, useOutboxEntries } from '@/stores/stock-outbox-store';
 
 import { IssueCorrectionSheet } from './issue-correction-sheet';
@@ -46,6 +47,7 @@ export function OutboxScreen() {
   const navigation = useNavigation();
   const entries = useOutboxEntries();
   const correctionSheet = useDisclosure();
+  const countSheet = useDisclosure();
   const discardSheet = useDisclosure();
   const [selectedEntry, setSelectedEntry] = useState<OutboxEntry | null>(null);
   const refusedEntries = entries.filter((entry) => entry.refusal);
@@ -65,6 +67,7 @@ export function OutboxScreen() {
           <OutboxEntryCard
             entry={entry}
             onCorrect={() => openSheet(correctionSheet, entry)}
+            onCount={() => openSheet(countSheet, entry)}
             onDiscard={() => openSheet(discardSheet, entry)}
           />
         )}
@@ -84,11 +87,20 @@ export function OutboxScreen() {
       />
       {selectedEntry && <DiscardEntrySheet entry={selectedEntry} sheet={discardSheet} />}
       {selectedEntry?.kind === 'issue' && (
-        <IssueCorrectionSheet
-          entry={selectedEntry}
-          isOpen={correctionSheet.isOpen}
-          onClose={correctionSheet.close}
-        />
+        <>
+          <IssueCorrectionSheet
+            entry={selectedEntry}
+            isOpen={correctionSheet.isOpen}
+            onClose={correctionSheet.close}
+          />
+          <CountEntrySheet
+            isOpen={countSheet.isOpen}
+            onClose={countSheet.close}
+            store={selectedEntry.store}
+            item={selectedEntry.item}
+            countId={null}
+          />
+        </>
       )}
     </Screen>
   );

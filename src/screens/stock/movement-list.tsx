@@ -26,7 +26,9 @@ export function MovementList({ storeId, itemId, header }: MovementListProps) {
     <QueryList
       query={query}
       getKey={(movement) => movement.id}
-      renderItem={(movement) => <MovementCard movement={movement} businessUnitId={businessUnitId} />}
+      renderItem={(movement) => (
+        <MovementCard movement={movement} businessUnitId={businessUnitId} showsItemName={!itemId} />
+      )}
       extraData={businessUnitId}
       header={
         <>
