@@ -75,6 +75,23 @@ def test_row_numbers_include_titles_and_empty_rows(validate_content):
     assert list_causes(validate_content("Title\n\nSKU,Price\n\nA,free\n")) == [(5, "invalid_number")]
 
 
+def test_unquoted_delimiter_before_empty_last_column_refuses_its_row(validate_content):
+    content = "SKU,Name,Category,Manufacturer\nA,Filter, pleated,HVAC,\nB,Belt,HVAC,\n"
+
+    assert list_causes(validate_content(content)) == [(2, "extra_cells")]
+
+
+def test_delimiter_after_every_data_row_is_ignored(validate_content):
+    assert list_causes(validate_content("SKU,Name\nA,Filter,\nB,Belt,\n")) == []
+
+
+def test_number_format_with_dashes_gives_the_displayed_sku(validate_content):
+    workbook = create_workbook(Parts=[HEADER, [12345, "Filter", 1]])
+    workbook["Parts"]["A2"].number_format = r"000\-0000"
+
+    assert validate_content(workbook)["rows"][0]["sku"] == "001-2345"
+
+
 def test_unquoted_delimiter_refuses_its_row(validate_content):
     assert list_causes(validate_content("SKU,Name,Price\nA,Filter,12,50\n")) == [(2, "extra_cells")]
 

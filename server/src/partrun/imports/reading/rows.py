@@ -2,6 +2,7 @@
 
 from collections.abc import Iterable, Iterator, Sequence
 from dataclasses import dataclass
+from itertools import islice
 
 from partrun.catalog_admin.errors import PackPriceRequiredError
 from partrun.catalog_admin.prices import ItemPrices, resolve_prices
@@ -12,7 +13,7 @@ from partrun.imports.reading.columns import ColumnParser
 from partrun.imports.reading.fields import IMPORT_FORMATS, ImportField, ImportKind
 from partrun.imports.reading.mapping import ColumnMapping
 from partrun.imports.reading.refusals import DuplicateDetector, RefusalCause, RowError, RowRefusal
-from partrun.imports.reading.sheets import SourceRow
+from partrun.imports.reading.sheets import HEADER_SEARCH_ROW_COUNT, SourceRow
 from partrun.imports.reading.tables import Table
 
 
@@ -66,6 +67,12 @@ def _require_consistent_prices(values: JsonObject) -> None:
             )
 
 
+def _require_unshifted_cells(row: SourceRow, *, column_count: int, usual_cell_count: int) -> None:
+    """Refuse a row in which an unquoted delimiter has moved the later cells into the wrong columns."""
+    if any(row.cells[column_count:]) or len(row.cells) > max(column_count, usual_cell_count):
+        raise RowError(RefusalCause.EXTRA_CELLS, None, next(filter(None, reversed(row.cells))))
+
+
 def _parse_cells(source_row: SourceRow, columns: list[ColumnParser]) -> ParsedRow:
     row = ParsedRow(source_row.number, {}, [])
     for column in columns:
@@ -92,12 +99,13 @@ def parse_rows(table: Table, mapping: ColumnMapping) -> Iterator[ParsedRow]:
         if (mapped_fields := [field for field in group if field in mapping])
     ]
     column_count = len(table.headers)
+    # Some programs end every data row, but not the header, with a delimiter.
+    usual_cell_count = min(len(row.cells) for row in islice(table.read_rows(), HEADER_SEARCH_ROW_COUNT))
     duplicate_detector = DuplicateDetector(key_field)
 
     def validate_row(source_row: SourceRow, values: JsonObject) -> None:
-        # An unquoted delimiter shifts the cells after it into the wrong columns.
-        if table.sheet.is_delimited_text and any(extra_cells := source_row.cells[column_count:]):
-            raise RowError(RefusalCause.EXTRA_CELLS, None, next(filter(None, extra_cells)))
+        if table.sheet.is_delimited_text:
+            _require_unshifted_cells(source_row, column_count=column_count, usual_cell_count=usual_cell_count)
         require_values(values, mapped_required_groups)
         # A stock file lists a SKU once per store, and only the database resolves stores.
         if table.kind != ImportKind.STOCK:

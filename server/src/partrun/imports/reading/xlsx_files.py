@@ -34,7 +34,8 @@ UNREAD_PART_PREFIXES = ("xl/calcChain", "xl/externalLinks/", "xl/media/", "xl/pi
 
 # Matches the end of a row that has a value: its last filled cell, any empty cells, and the end tag.
 FILLED_ROW_END_PATTERN = re.compile(rb"c>(?:<c [^<>]*/>)*</(?:\w+:)?row>")
-ZERO_PADDED_FORMAT_PATTERN = re.compile(r"00+")
+# Formats for part numbers, such as 00000 and 000-0000.
+ZERO_PADDED_FORMAT_PATTERN = re.compile(r"0[0 -]*0")
 
 
 @contextmanager
@@ -88,6 +89,13 @@ def _inspect_archive(file: IO[bytes]) -> int:
     return row_count
 
 
+def _apply_zero_padded_format(number: int, number_format: str) -> str:
+    """Fill each 0 of `number_format` with one digit. The first 0 also takes any excess digits."""
+    digit_count = number_format.count("0")
+    digits = str(number).zfill(digit_count)
+    return number_format.replace("0", "{}").format(digits[: 1 - digit_count], *digits[1 - digit_count :])
+
+
 def _convert_cell(cell: WorksheetCell | MergedCell) -> Cell:
     value = cell.value
     if value is None:
@@ -99,8 +107,9 @@ def _convert_cell(cell: WorksheetCell | MergedCell) -> Cell:
     if value % 1:
         # Excel keeps 15 significant digits; further digits are binary rounding error.
         return Decimal(f"{value:.15g}")
-    if ZERO_PADDED_FORMAT_PATTERN.fullmatch(cell.number_format):
-        return str(int(value)).zfill(len(cell.number_format))
+    number_format = cell.number_format.replace("\\", "")
+    if ZERO_PADDED_FORMAT_PATTERN.fullmatch(number_format):
+        return _apply_zero_padded_format(int(value), number_format)
     return Decimal(int(value))
 
 
