@@ -48,7 +48,7 @@ async function openUnsentOrder(page: Page, t: TFunction) {
   Object.assign(order.purchaseOrders[0], { needsAttention: true, failure: 'unreachable', sentAt: null });
   await page.route(API_URL + orderPath, (route) => route.fulfill({ json: order }));
   await page.goto(orderPath);
-  await page.getByText(t('purchasing.failures.unreachable')).waitFor();
+  await page.getByRole('button', { name: t('common.retry') }).scrollIntoViewIfNeeded();
 }
 
 async function getSupplierPath(api: APIRequestContext) {

@@ -12,13 +12,13 @@ import { joinParts } from '@/lib/text';
 export function UnreviewedCarts({ maxCount = 1 }: { maxCount?: number }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatMoney } = useLocaleFormat();
+  const { formatMoney, formatDayAndTime } = useLocaleFormat();
   const punchouts = flattenPages(useUnreviewedPunchoutsQuery().data).slice(0, maxCount);
   if (punchouts.length === 0) return null;
 
   return (
     <RowGroup>
-      {punchouts.map(({ id, supplier, lineCount, supplierTotal }) => (
+      {punchouts.map(({ id, supplier, lineCount, supplierTotal, returnedAt }) => (
         <MenuRow
           key={id}
           icon="cart"
@@ -28,6 +28,7 @@ export function UnreviewedCarts({ maxCount = 1 }: { maxCount?: number }) {
             supplier.name,
             t('punchout.lineCount', { count: lineCount }),
             formatMoney(supplierTotal),
+            returnedAt && formatDayAndTime(returnedAt),
           )}
           onPress={() => navigation.navigate('PunchoutReview', { punchoutId: id })}
         />

@@ -68,11 +68,12 @@ export function FavoriteCard({ favorite }: { favorite: FavoriteResponse }) {
       />
       <Divider />
       <SplitRow>
-        <View>
+        {/* The total takes the spare width, so the button grows only when it wraps to its own row. */}
+        <View className="grow-[100]">
           <Text variant="amount">{formatMoney(favorite.total, favorite.currency)}</Text>
           <Text variant="caption">{t('punchout.lineCount', { count: lineCount })}</Text>
         </View>
-        <ReorderButton source={{ favoriteId: favorite.id }} className="min-h-12" />
+        <ReorderButton source={{ favoriteId: favorite.id }} className="min-h-12 grow" />
       </SplitRow>
     </Card>
   );

@@ -13,6 +13,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { QueryList } from '@/components/ui/query-list';
 import { Screen } from '@/components/ui/screen';
 import { GroupTitle } from '@/components/ui/section-title';
+import { CardListSkeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { useOpenTab } from '@/hooks/use-open-tab';
 
@@ -55,6 +56,7 @@ export function SuppliersScreen() {
             {hasSuppliers && <GroupTitle title={t('punchout.shops')} />}
           </>
         }
+        skeleton={<CardListSkeleton cardCount={3} hasImage />}
         emptyState={
           <EmptyState
             icon="supplier"
