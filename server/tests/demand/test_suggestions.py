@@ -143,6 +143,17 @@ def test_dismissal_lasts_ninety_days(
     assert len(list_suggestions(create_client(approver), store)) == expected_count
 
 
+def test_expired_dismissal_does_not_restore_stale_suggestion(
+    time_machine, create_client, approver, store, suggested_level
+):
+    body = {"itemIds": [str(suggested_level.item_id)]}
+    create_client(approver).post(f"/stores/{store.id}/suggestions/dismiss", json=body)
+
+    time_machine.shift(timedelta(days=91))
+
+    assert list_suggestions(create_client(approver), store) == []
+
+
 def test_only_approver_sees_suggestion_with_usage(technician_client, approver_client, suggested_level):
     path = f"/stores/{suggested_level.store_id}/items/{suggested_level.item_id}/usage"
 

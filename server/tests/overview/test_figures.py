@@ -3,9 +3,17 @@ from decimal import Decimal
 
 import pytest
 
+from partrun.orders.line_closing import close_line_remainder
 from partrun.reports.overview_schemas import ReportFigure
 from partrun.stock.models import MovementKind
-from tests.factories import create_item, create_stock_level
+from tests.factories import (
+    create_business_unit,
+    create_item,
+    create_site,
+    create_stock_level,
+    create_store,
+    create_user,
+)
 from tests.history_factories import build_line, build_stock_line, create_past_receipt
 from tests.pdf_text import extract_text
 
@@ -61,6 +69,67 @@ def test_postponed_expected_date_does_not_improve_on_time_rate(db_session, get_f
     create_past_receipt(db_session, order.lines[0], received_at=datetime.fromisoformat("2026-12-19T18:00Z"))
 
     assert get_figures()["onTime"]["rate"] == 0
+
+
+@pytest.fixture
+def create_closed_line(db_session, approver, create_order, item):
+    """Return a function that creates a line of 10 units whose remainder is closed today."""
+
+    def create_closed_line(*, promised_date, received_qty):
+        line = build_line(item, qty=10, promised_date=promised_date)
+        order = create_order(line)
+        if received_qty:
+            received_at = datetime.fromisoformat("2026-12-05T18:00Z")
+            create_past_receipt(db_session, line, received_at=received_at, qty=received_qty)
+        close_line_remainder(
+            db_session, order_id=order.id, order_line_id=line.id, user=approver, reason="Not delivered"
+        )
+        db_session.flush()
+
+    return create_closed_line
+
+
+@pytest.mark.parametrize("received_qty", [0, 1])
+def test_overdue_line_is_late_until_its_remainder_is_closed(
+    time_machine, create_client, approver, create_closed_line, received_qty
+):
+    create_closed_line(promised_date=date(2027, 1, 7), received_qty=received_qty)
+    time_machine.move_to("2027-01-20T18:00Z")
+
+    [row] = create_client(approver).get("/reports/figures/on_time").json()["items"]
+
+    assert (row["daysLate"], row["receivedDate"]) == (3, None)
+
+
+def test_line_closed_by_its_due_date_is_not_rated(get_figures, create_closed_line):
+    create_closed_line(promised_date=date(2027, 1, 10), received_qty=1)
+
+    assert get_figures()["onTime"]["lineCount"] == 0
+
+
+@pytest.fixture
+def pacific_user(db_session, business_unit):
+    child_unit = create_business_unit(db_session, parent_id=business_unit.id, time_zone="America/Los_Angeles")
+    store = create_store(db_session, create_site(db_session, child_unit))
+    return create_user(db_session, child_unit, home_store=store)
+
+
+def test_receipt_date_follows_time_zone_of_order(db_session, admin_client, create_order, item, pacific_user):
+    [line] = create_order(build_line(item, promised_date=DUE_DATE), user=pacific_user).lines
+    create_past_receipt(db_session, line, received_at=datetime.fromisoformat("2026-12-08T23:00-08:00"))
+
+    [row] = admin_client.get("/reports/figures/on_time").json()["items"]
+
+    assert (row["daysLate"], row["receivedDate"]) == (0, "2026-12-08")
+
+
+def test_order_is_not_late_before_its_own_midnight(
+    time_machine, create_client, admin, create_order, item, pacific_user
+):
+    create_order(build_line(item, expected_date=date(2027, 1, 10)), user=pacific_user)
+    time_machine.move_to("2027-01-11T07:00Z")
+
+    assert create_client(admin).get("/reports/figures/late_orders").json()["items"] == []
 
 
 def test_late_orders_sum_outstanding_value_of_late_lines(get_figures, create_order, item):

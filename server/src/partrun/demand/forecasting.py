@@ -18,7 +18,6 @@ from partrun.demand.evaluation import evaluate_policy, forecast_weekly_usage
 from partrun.demand.lead_times import get_lead_time, measure_lead_times
 from partrun.demand.models import StockSuggestion
 from partrun.demand.policy import Forecast, StockPolicy, suggest_policy
-from partrun.demand.suggestions import is_dismissed
 from partrun.demand.usage import load_daily_usage, sum_by_week
 from partrun.organization.models import BusinessUnit, Site, Store
 from partrun.organization.stores import IS_ACTIVE_STORE
@@ -104,21 +103,18 @@ def _build_suggestion_values(
 def _replace_suggestions(
     db_session: Session, batch: ForecastBatch, suggestions: Sequence[dict[str, object]]
 ) -> None:
-    """Replace the batch's suggestions. A dismissed row is updated in place and keeps dismissed_until."""
+    """Replace the batch's suggestions. A dismissed row is kept until dismissed_until."""
+    is_dismissed = (StockSuggestion.dismissed_until > get_current_time()).is_(True)
     db_session.execute(
         delete(StockSuggestion).where(
             StockSuggestion.store_id == batch.store_id,
             StockSuggestion.item_id.in_(batch.item_ids),
-            ~is_dismissed(),
+            ~is_dismissed,
         )
     )
     if suggestions:
-        statement = insert(StockSuggestion)
-        upsert = statement.on_conflict_do_update(
-            index_elements=[StockSuggestion.store_id, StockSuggestion.item_id],
-            set_={name: statement.excluded[name] for name in suggestions[0]},
-        )
-        db_session.execute(upsert.execution_options(render_nulls=True), suggestions)
+        statement = insert(StockSuggestion).on_conflict_do_nothing()
+        db_session.execute(statement.execution_options(render_nulls=True), suggestions)
 
 
 def refresh_forecasts(db_session: Session, batch: ForecastBatch) -> None:

@@ -4,7 +4,7 @@ from collections.abc import Collection, Sequence
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, func, select, update
+from sqlalchemy import Select, func, select, update
 from sqlalchemy.orm import Session, contains_eager
 
 from partrun.catalog.models import Item
@@ -19,10 +19,6 @@ from partrun.stock.models import StockKey, StockLevel
 DISMISSAL_DURATION = timedelta(days=90)
 
 
-def is_dismissed() -> ColumnElement[bool]:
-    return (StockSuggestion.dismissed_until > get_current_time()).is_(True)
-
-
 def select_open_suggestions(store_id: UUID) -> Select[StockSuggestion]:
     """Select the undismissed suggestions whose evidence still describes the level's settings."""
     return (
@@ -35,7 +31,8 @@ def select_open_suggestions(store_id: UUID) -> Select[StockSuggestion]:
             StockSuggestion.current_reorder_point == StockLevel.reorder_point,
             StockSuggestion.current_max == StockLevel.max,
             ~Item.archived,
-            ~is_dismissed(),
+            # The nightly job replaces a row whose dismissal has expired.
+            StockSuggestion.dismissed_until.is_(None),
         )
     )
 

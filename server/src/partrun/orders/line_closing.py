@@ -6,6 +6,7 @@ from sqlalchemy.orm import Session
 
 from partrun.catalog.items import get_visible_item
 from partrun.core.errors import NotFoundError
+from partrun.core.models import get_current_time
 from partrun.orders.errors import NothingToCloseError
 from partrun.orders.models import Order, OrderAction, OrderLine
 from partrun.orders.queries import lock_visible_order
@@ -36,6 +37,7 @@ def close_line_remainder(
 
     release_reservations(db_session, [line])
     line.qty_closed += closed_qty
+    line.closed_at = get_current_time()
     transition_order(order, OrderAction.CLOSE_REMAINDER, actor=user, qty=closed_qty, note=reason)
     return order
 

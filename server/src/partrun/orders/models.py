@@ -182,6 +182,8 @@ class OrderLine(Base):
     qty_delivered: Mapped[int] = mapped_column(default=0)
     # The remainder that will not be delivered.
     qty_closed: Mapped[int] = mapped_column(default=0)
+    # The time at which the remainder was last closed.
+    closed_at: Mapped[datetime | None]
     # This line's share of StockLevel.reserved at source_store_id.
     qty_reserved: Mapped[int] = mapped_column(default=0)
     # The quantity on the purchase order, set when that is sent or marked as ordered.

@@ -1,11 +1,14 @@
 """The rows behind savings, approval time, the on-time rate and late orders. Labels are FigureRow fields."""
 
-from sqlalchemy import Double, Subquery, Text, case, func, literal, select
+from datetime import date
+
+from sqlalchemy import ColumnElement, Date, Double, Subquery, Text, case, func, literal, select
 
 from partrun.catalog.models import Supplier
+from partrun.core.models import get_current_time
 from partrun.orders.models import RECEIVABLE_STATUSES, Order, OrderLine, OrderStatus, Receipt, ReceiptLine
-from partrun.organization.models import Store, User
-from partrun.reports.overview_scope import ReportScope
+from partrun.organization.models import BusinessUnit, Store, User
+from partrun.reports.overview_scope import ReportScope, Timestamp
 from partrun.stock.schemas import LineSource
 
 SECONDS_PER_HOUR = 3600
@@ -19,6 +22,11 @@ ORDER_COLUMNS = (
 )
 LINE_COLUMNS = (OrderLine.id.cast(Text).label("id"), OrderLine.item_id, OrderLine.description, *ORDER_COLUMNS)
 UNCLOSED_QTY = OrderLine.qty - OrderLine.qty_closed
+
+
+def _convert_to_order_date(timestamp: Timestamp) -> ColumnElement[date]:
+    """Convert to the time zone of the order's due dates. The query must join Order.business_unit."""
+    return func.timezone(BusinessUnit.time_zone, timestamp).cast(Date)
 
 
 def select_savings_rows(scope: ReportScope) -> Subquery:
@@ -56,24 +64,28 @@ def select_approval_time_rows(scope: ReportScope) -> Subquery:
 
 
 def select_on_time_rows(scope: ReportScope) -> Subquery:
-    """Select the supplier lines that are complete or overdue. A line with days_late=0 was on time."""
+    """Select the supplier lines that were received in full, or were outstanding after their due date.
+
+    A line with days_late=0 was on time. A line whose remainder was closed is late until its closing date.
+    """
     last_received_at = (
         select(func.max(Receipt.created_at))
         .join_from(ReceiptLine, Receipt)
         .where(ReceiptLine.order_line_id == OrderLine.id, ReceiptLine.reversed_at.is_(None))
         .scalar_subquery()
     )
-    today = scope.get_today()
-    is_complete = OrderLine.qty_outstanding <= 0
+    is_received = OrderLine.qty_delivered == OrderLine.qty
     due_date = func.coalesce(OrderLine.promised_date, OrderLine.expected_date)
-    received_date = case((is_complete, scope.convert_to_local_date(last_received_at)))
+    received_date = case((is_received, _convert_to_order_date(last_received_at)))
+    last_outstanding_date = _convert_to_order_date(
+        case((OrderLine.qty_outstanding > 0, get_current_time()), else_=OrderLine.closed_at)
+    )
     # The lines of an order that was delivered in time need no lookup of their receipts.
     is_order_on_time = (Order.status == OrderStatus.DELIVERED) & (
-        scope.convert_to_local_date(Order.delivered_at) <= due_date
+        _convert_to_order_date(Order.delivered_at) <= due_date
     )
-    days_late = case(
-        (is_order_on_time, 0), else_=func.greatest(func.coalesce(received_date, today) - due_date, 0)
-    )
+    end_date = func.coalesce(received_date, last_outstanding_date)
+    days_late = case((is_order_on_time, 0), else_=func.greatest(end_date - due_date, 0))
     return (
         select(
             *LINE_COLUMNS,
@@ -85,13 +97,13 @@ def select_on_time_rows(scope: ReportScope) -> Subquery:
         )
         .join_from(Order, OrderLine)
         .join(OrderLine.supplier)
+        .join(Order.business_unit)
         .outerjoin(Order.delivery_store)
         .where(
             Order.delivery_store_id.in_(scope.store_ids),
             scope.is_in_period(Order.approved_at),
-            OrderLine.qty != OrderLine.qty_closed,
             due_date.is_not(None),
-            is_complete | (due_date < today),
+            is_received | (due_date < last_outstanding_date),
         )
         .subquery()
     )
@@ -99,7 +111,7 @@ def select_on_time_rows(scope: ReportScope) -> Subquery:
 
 def select_late_order_rows(scope: ReportScope) -> Subquery:
     """Select the orders for which Order.is_late holds. amount is the outstanding value of the late lines."""
-    today = scope.get_today()
+    today = _convert_to_order_date(literal(get_current_time()))
     due_date = func.min(OrderLine.expected_date)
     return (
         select(
@@ -108,11 +120,12 @@ def select_late_order_rows(scope: ReportScope) -> Subquery:
             User.full_name.label("requester_name"),
             func.string_agg(Supplier.name.distinct(), ", ").label("supplier_name"),
             due_date.label("due_date"),
-            (literal(today) - due_date).label("days_late"),
+            (today - due_date).label("days_late"),
             func.sum(OrderLine.qty_outstanding * OrderLine.po_unit_price).label("amount"),
         )
         .join_from(Order, OrderLine)
         .join(Order.requester)
+        .join(Order.business_unit)
         .join(Order.delivery_store)
         .outerjoin(OrderLine.supplier)
         .where(
@@ -121,6 +134,6 @@ def select_late_order_rows(scope: ReportScope) -> Subquery:
             OrderLine.qty_outstanding > 0,
             OrderLine.expected_date < today,
         )
-        .group_by(Order.id, Store.id, User.id)
+        .group_by(Order.id, Store.id, User.id, BusinessUnit.id)
         .subquery()
     )

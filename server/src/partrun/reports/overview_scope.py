@@ -5,7 +5,7 @@ from dataclasses import dataclass, replace
 from datetime import date, datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Date, SQLColumnExpression, func, select
+from sqlalchemy import ColumnElement, SQLColumnExpression, func, select
 from sqlalchemy.orm import Session
 
 from partrun.core.errors import NotFoundError
@@ -34,16 +34,13 @@ def _get_month_start(month_index: int) -> date:
 
 @dataclass(frozen=True)
 class ReportScope:
-    # The user's business unit, whose time zone defines the dates.
+    # The user's business unit, whose time zone defines the period.
     business_unit: BusinessUnit
     date_from: date
     date_to: date
     site: Site | None
     currency: str
     store_ids: Sequence[UUID]
-
-    def get_today(self) -> date:
-        return self.business_unit.get_local_date(get_current_time())
 
     def list_months(self) -> list[date]:
         month_indexes = range(_get_month_index(self.date_from), _get_month_index(self.date_to) + 1)
@@ -57,9 +54,6 @@ class ReportScope:
         return timestamp.between(
             self.business_unit.get_day_start(self.date_from), self.business_unit.get_day_end(self.date_to)
         )
-
-    def convert_to_local_date(self, timestamp: Timestamp) -> ColumnElement[date]:
-        return func.timezone(self.business_unit.time_zone, timestamp).cast(Date)
 
 
 def _resolve_period(filters: OverviewFilters, business_unit: BusinessUnit) -> tuple[date, date]:
