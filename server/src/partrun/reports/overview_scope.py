@@ -11,7 +11,7 @@ from sqlalchemy.orm import Session
 from partrun.core.errors import NotFoundError
 from partrun.core.models import get_current_time
 from partrun.core.pagination import PageRequest, RowPage, paginate_rows
-from partrun.core.planner import prefer_index_scans
+from partrun.core.planner import configure_report_planner
 from partrun.organization.business_units import get_visible_site
 from partrun.organization.models import BusinessUnit, Site, Store, User
 from partrun.organization.scope import is_in_scope
@@ -74,7 +74,7 @@ def list_report_sites(db_session: Session, *, user: User, page: PageRequest) -> 
 
 def list_report_scopes(db_session: Session, filters: OverviewFilters, *, user: User) -> list[ReportScope]:
     """Return at least one scope, and one per currency, starting with the user's own."""
-    prefer_index_scans(db_session)
+    configure_report_planner(db_session)
     business_unit = user.business_unit
     date_from, date_to = _resolve_period(filters, business_unit)
     site = get_visible_site(db_session, site_id=filters.site_id, user=user) if filters.site_id else None
