@@ -11,7 +11,6 @@ import { useLocaleFormat } from '@/hooks/use-locale-format';
 import { formatQtyDelta, formatValueDelta, getDifferenceTone } from '@/lib/movement-text';
 import type { CountEntry } from '@/lib/outbox-entries';
 import { describeBin } from '@/lib/stock-level-text';
-import { joinParts } from '@/lib/text';
 
 interface CountCardProps {
   item: CountEntry['item'];
