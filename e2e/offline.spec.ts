@@ -2,7 +2,7 @@ import { expect, type Page, test } from '@playwright/test';
 
 import { createApiClient, signIn, TECHNICIAN } from './support/accounts';
 import { API_URL } from './support/addresses';
-import { reconnect, restartOffline, setWorkOrderSystemAvailability, waitForCache } from './support/offline';
+import { restartOffline, setWorkOrderSystemAvailability, waitForCache } from './support/offline';
 import {
   addItemToCart,
   getHomeStockLevel,
@@ -91,7 +91,7 @@ test('an order held while the work order system is down survives an offline star
   expect(await listNewOrders()).toEqual([]);
 
   await setWorkOrderSystemAvailability(true);
-  await reconnect(page);
+  await page.context().setOffline(false);
 
   await expect(page.getByText(/sent for approval|submitted and approved/)).toBeVisible();
   await expect(heldDraft).toBeHidden();
