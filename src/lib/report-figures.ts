@@ -35,6 +35,8 @@ export type FigureSelection = ReportScope & {
   supplier?: string;
   workOrder?: string;
   groupName?: string;
+  /** The spend of the group, for use when it is not among the largest, which the overview lists. */
+  groupAmount?: string;
 };
 
 export function describePeriod({ formatDate }: LocaleFormat, { dateFrom, dateTo }: ReportPeriod): string {
@@ -64,11 +66,11 @@ export function formatDuration(t: TFunction, { formatNumber }: LocaleFormat, hou
 function findSpendAmount(spend: SpendSummary, selection: FigureSelection): string | undefined {
   const breakdown = Object.values(BREAKDOWNS).find(({ filterName }) => selection[filterName] !== undefined);
   if (!breakdown) return spend.total;
-  return spend[breakdown.summaryField].groups.find(({ key }) => key === selection[breakdown.filterName])
-    ?.amount;
+  const { groups } = spend[breakdown.summaryField];
+  return groups.find(({ key }) => key === selection[breakdown.filterName])?.amount ?? selection.groupAmount;
 }
 
-/** Returns null for a median or rate of no rows, and for a group that `overview` does not list. */
+/** Returns null for a median or rate of no rows, and for a group whose amount is unknown. */
 export function formatFigure(
   t: TFunction,
   format: LocaleFormat,

@@ -85,6 +85,29 @@ test('the group without a supplier requests its rows with an empty key', async (
   expect(server.findRequests('GET /reports/figures/spend')[0].query).toMatchObject({ supplier: '' });
 });
 
+test('a group that the overview omits shows its total above its rows', async () => {
+  const byCategory = { groups: [{ key: 'HVAC', name: 'HVAC', amount: '90.00' }], otherAmount: '12.00' };
+  server.overrides.get('/reports/spend/category', (_request, response) =>
+    response.json(buildPage([{ key: 'Paint', name: 'Paint', amount: '12.00' }])),
+  );
+  await openOverview(buildOverview('USD', { total: '102.00', byCategory }));
+  await pressControl(/See all/);
+
+  await pressControl('Paint, $12');
+
+  expect(await screen.findByRole('heading', { name: '$12' })).toBeOnTheScreen();
+});
+
+test('a group larger than the total has no share of spend', async () => {
+  const groups = [
+    { key: 'WO-1', name: 'WO-1', amount: '90.00' },
+    { key: 'WO-2', name: 'WO-2', amount: '-30.00' },
+  ];
+  await openOverview(buildOverview('USD', { total: '60.00', byWorkOrder: { groups, otherAmount: '0.00' } }));
+
+  expect(await screen.findByText('Returns offset some or all spend in this period.')).toBeOnTheScreen();
+});
+
 test('a bulk approval explains each order that it skipped', async () => {
   const results = [
     { orderId: 'order-1', outcome: 'approved' },

@@ -33,7 +33,13 @@ export function SpendGroupRow({ group, largestGroup, dimension, scope }: SpendGr
       value={Number(group.amount)}
       maxValue={Number(largestGroup.amount)}
       onPress={() =>
-        navigation.navigate('FigureRows', { ...scope, figure: 'spend', [filterName]: group.key, groupName })
+        navigation.navigate('FigureRows', {
+          ...scope,
+          figure: 'spend',
+          [filterName]: group.key,
+          groupName,
+          groupAmount: group.amount,
+        })
       }
     />
   );

@@ -47,7 +47,7 @@ export function describeFigureRow(
     case 'on_time': {
       const receipt = row.receivedDate
         ? t('reports.row.received', { date: formatDate(row.receivedDate) })
-        : t('reports.row.outstanding');
+        : t('reports.row.notReceived');
       return {
         title,
         ...lateness,

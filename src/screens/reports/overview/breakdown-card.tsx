@@ -29,8 +29,9 @@ export function BreakdownCard({ dimension, overview: { spend }, scope }: Breakdo
 
   const name = getGroupName(t, largestGroup, dimension);
   const share = calculateRatio(largestGroup.amount, spend.total);
+  // Returns to other groups can make the total smaller than the largest group, or negative.
   const summary =
-    share === null
+    share === null || share > 1
       ? t('reports.returnsOffsetSpend')
       : t('reports.largestShare', { name, percent: formatPercent(share) });
 
