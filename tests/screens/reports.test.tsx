@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 
 import type { CurrencyOverview, SpendSummary } from '@/api/generated';
 
@@ -118,9 +118,9 @@ test('a bulk approval explains each order that it skipped', async () => {
 
   await pressControl('Approve 2 orders');
 
-  expect(await screen.findByText('1 order approved')).toBeOnTheScreen();
-  expect(screen.getByText('RIV-0002')).toBeOnTheScreen();
-  expect(screen.getByText('Priya Nair got there first. This order is now: Rejected.')).toBeOnTheScreen();
+  const resultSheet = within(await screen.findByLabelText('1 order approved'));
+  expect(resultSheet.getByText('RIV-0002')).toBeOnTheScreen();
+  expect(resultSheet.getByText('Priya Nair got there first. This order is now: Rejected.')).toBeOnTheScreen();
 });
 
 test('the selection survives a failed request', async () => {
