@@ -62,7 +62,7 @@ def parse_order(root: Element) -> ReceivedOrder:
     )
 
 
-def _serialize(*children: Element, dtd_name: str = "cXML.dtd") -> bytes:
+def _serialize_document(*children: Element, dtd_name: str = "cXML.dtd") -> bytes:
     payload_id = f"{uuid4()}@northfield.example.com"
     return serialize_document(
         *children, payload_id=payload_id, timestamp=get_current_time(), dtd_name=dtd_name
@@ -74,7 +74,7 @@ def _format_future_time(days: int) -> str:
 
 
 def build_response(status: HTTPStatus, *children: Element) -> bytes:
-    return _serialize(E.Response(E.Status(code=str(status.value), text=status.phrase), *children))
+    return _serialize_document(E.Response(E.Status(code=str(status.value), text=status.phrase), *children))
 
 
 def _build_cart_item(product: Product, qty: int) -> Element:
@@ -100,7 +100,7 @@ def build_cxml_cart_form(quantities: Mapping[Product, int], *, buyer_cookie: str
         ),
         *(_build_cart_item(product, qty) for product, qty in quantities.items()),
     )
-    document = _serialize(build_header(SUPPLIER_CREDENTIALS), E.Message(message))
+    document = _serialize_document(build_header(SUPPLIER_CREDENTIALS), E.Message(message))
     return {"cxml-base64": b64encode(document).decode()}
 
 
@@ -126,7 +126,7 @@ def _build_reference(order: ReceivedOrder) -> Element:
 
 
 def serialize_fulfillment_request(request: Element) -> bytes:
-    return _serialize(build_header(SUPPLIER_CREDENTIALS), E.Request(request), dtd_name="Fulfill.dtd")
+    return _serialize_document(build_header(SUPPLIER_CREDENTIALS), E.Request(request), dtd_name="Fulfill.dtd")
 
 
 def build_confirmation(order: ReceivedOrder, *, status_type: str, delivery_days: int) -> bytes:

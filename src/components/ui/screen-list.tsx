@@ -42,6 +42,8 @@ export function ScreenList<Item>({
   const scrollProps = useScreenScroll();
   const refreshProps = usePullToRefresh(onRefresh);
   const keyboardClearance = useKeyboardClearance();
+  // Legend List keeps the height of its last rows when it empties, so the footer then follows the header.
+  const isEmpty = items.length === 0;
   useScrollToTop(listRef);
 
   useEffect(() => {
@@ -63,10 +65,11 @@ export function ScreenList<Item>({
         // The empty last child adds the gap below the header only when the header renders something.
         <View className="gap-3">
           {header}
+          {isEmpty && footer}
           <View />
         </View>
       }
-      ListFooterComponent={<View className="gap-3">{footer}</View>}
+      ListFooterComponent={<View className="gap-3">{!isEmpty && footer}</View>}
       onEndReached={onEndReached}
       renderScrollComponent={
         ListScrollView &&
