@@ -2,7 +2,9 @@
 
 from decimal import Decimal
 
-from partrun.orders.models import Order, OrderKind, OrderLine, OrderStatus, Receipt, ReceiptLine
+from partrun.orders.enums import OrderKind, OrderStatus
+from partrun.orders.models import Order, OrderLine
+from partrun.orders.receipt_models import Receipt, ReceiptLine
 from partrun.stock.models import MovementKind, StockMovement
 from partrun.stock.schemas import LineSource
 from tests.factories import insert_row, sequence

@@ -8,7 +8,8 @@ import time_machine
 from dev.seed.context import SeedContext
 from partrun.orders.approval import approve_order, mark_order_as_ordered, reject_order
 from partrun.orders.cancellation import cancel_order
-from partrun.orders.models import Order, OrderStatus
+from partrun.orders.enums import OrderStatus
+from partrun.orders.models import Order
 from partrun.orders.receiving import receive_order
 from partrun.orders.schemas import OrderRequest, ReceiptLineRequest, ReceiptRequest
 from partrun.orders.submission import submit_order

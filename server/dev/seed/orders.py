@@ -8,7 +8,7 @@ from dev.seed.order_replay import OrderScenario, replay_order
 from dev.seed.stock import has_fixed_levels
 from dev.seed.work_orders import DESCRIPTIONS_BY_COUNTRY, choose_past_work_order_no
 from partrun.catalog.models import Item
-from partrun.orders.models import OrderKind, OrderStatus
+from partrun.orders.enums import OrderKind, OrderStatus
 from partrun.orders.schemas import OrderLineRequest, OrderRequest
 from partrun.organization.models import Store
 from partrun.stock.schemas import LineSource

@@ -13,7 +13,8 @@ from dev.seed.context import SeedContext
 from partrun.catalog.models import Supplier
 from partrun.core.money import round_total
 from partrun.core.settings import Settings
-from partrun.orders.models import Order, OrderStatus
+from partrun.orders.enums import OrderStatus
+from partrun.orders.models import Order
 from partrun.orders.pricing import record_replaced_quote
 from partrun.orders.purchase_orders import finish_purchase_order
 from partrun.orders.supplier_models import PurchaseOrderStatus, Shipment

@@ -12,7 +12,8 @@ from partrun.favorites.models import FavoriteOrder
 from partrun.imports.models import ImportJob
 from partrun.imports.tasks import run_import
 from partrun.notifications.models import Notification
-from partrun.orders.models import OrderStatus, Receipt
+from partrun.orders.enums import OrderStatus
+from partrun.orders.receipt_models import Receipt
 from partrun.orders.supplier_models import PurchaseOrder
 from partrun.organization.models import Role
 from partrun.punchout.models import PunchoutLine, PunchoutSession

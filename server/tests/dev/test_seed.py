@@ -17,7 +17,8 @@ from partrun.core.runtime import create_runtime
 from partrun.dashboard.summary import get_dashboard
 from partrun.demand.models import StockSuggestion
 from partrun.notifications.models import Notification
-from partrun.orders.models import Order, OrderEvent, OrderLine, OrderStatus
+from partrun.orders.enums import OrderStatus
+from partrun.orders.models import Order, OrderEvent, OrderLine
 from partrun.organization.models import User
 from partrun.organization.sessions import USER_PROFILE_QUERY
 from partrun.reports.overview import get_overview

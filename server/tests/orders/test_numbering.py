@@ -2,8 +2,7 @@ from datetime import date, datetime
 
 import pytest
 
-from partrun.orders.models import OrderNumberCounter
-from partrun.orders.numbering import allocate_order_number
+from partrun.orders.numbering import OrderNumberCounter, allocate_order_number
 from tests.factories import create_business_unit, insert_row
 
 

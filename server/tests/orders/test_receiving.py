@@ -1,7 +1,7 @@
 import pytest
 from sqlalchemy import func, select
 
-from partrun.orders.models import Receipt
+from partrun.orders.receipt_models import Receipt
 from partrun.stock.models import StockMovement
 from tests.order_requests import (
     OPEN_WORK_ORDER_NO,

@@ -1,6 +1,6 @@
 import pytest
 
-from partrun.orders.models import OrderKind, OrderStatus
+from partrun.orders.enums import OrderKind, OrderStatus
 from partrun.stock.models import MovementKind
 from tests.factories import create_business_unit, create_item, create_site, create_store, create_user
 from tests.history_factories import build_line, build_stock_line, create_past_reversal

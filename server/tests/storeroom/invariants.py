@@ -1,6 +1,7 @@
 from sqlalchemy import func, select
 
-from partrun.orders.models import OPEN_STATUSES, Order, OrderLine
+from partrun.orders.enums import OPEN_STATUSES
+from partrun.orders.models import Order, OrderLine
 from partrun.stock.models import StockLevel, StockMovement
 
 MOVEMENT_SUM = select(func.coalesce(func.sum(StockMovement.qty_delta), 0)).where(

@@ -9,7 +9,8 @@ from sqlalchemy.orm import Session
 
 from partrun.core.models import get_current_time
 from partrun.demand.models import LeadTimeSource
-from partrun.orders.models import Order, OrderLine, Receipt, ReceiptLine
+from partrun.orders.models import Order, OrderLine
+from partrun.orders.receipt_models import Receipt, ReceiptLine
 from partrun.stock.models import StockLevel
 
 MEASUREMENT_PERIOD = timedelta(days=365)

@@ -12,7 +12,8 @@ from partrun.core.spreadsheets import CellValue, SpreadsheetRows
 from partrun.imports.messages import MESSAGES
 from partrun.imports.reading.fields import IMPORT_FORMATS, ITEM_FIELD_TYPES, ImportField, ImportKind
 from partrun.imports.reading.vocabulary import get_field_label
-from partrun.orders.models import Order, OrderLine, OrderStatus
+from partrun.orders.enums import OrderStatus
+from partrun.orders.models import Order, OrderLine
 from partrun.orders.queries import is_submitted_between, is_visible_order
 from partrun.organization.models import BusinessUnit, Language, Site, Store, User
 from partrun.organization.scope import is_in_scope

@@ -5,8 +5,9 @@ from sqlalchemy.orm import Session
 
 from partrun.core.errors import ForbiddenError
 from partrun.core.pagination import PageRequest, RowPage, paginate_rows
+from partrun.orders.enums import OrderAction, OrderStatus
 from partrun.orders.errors import SelfApprovalError
-from partrun.orders.models import Order, OrderAction, OrderStatus
+from partrun.orders.models import Order
 from partrun.orders.purchase_orders import (
     create_purchase_orders,
     finish_purchase_order,

@@ -9,8 +9,8 @@ from partrun.core.errors import NotFoundError
 from partrun.core.pagination import MAX_PAGE_SIZE
 from partrun.core.schemas import ApiModel
 from partrun.orders.approval import approve_order
+from partrun.orders.enums import OrderStatus
 from partrun.orders.errors import OrderStatusConflictError, SelfApprovalError
-from partrun.orders.models import OrderStatus
 from partrun.organization.models import User
 
 

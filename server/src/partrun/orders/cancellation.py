@@ -3,7 +3,8 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from partrun.core.errors import ForbiddenError
-from partrun.orders.models import Order, OrderAction
+from partrun.orders.enums import OrderAction
+from partrun.orders.models import Order
 from partrun.orders.queries import lock_visible_order
 from partrun.orders.reservations import release_reservations
 from partrun.orders.transitions import transition_order

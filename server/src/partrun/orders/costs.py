@@ -14,7 +14,8 @@ from sqlalchemy import Subquery, Text, Uuid, cast, func, null, select, union_all
 from sqlalchemy.orm import Session
 
 from partrun.core.money import round_total
-from partrun.orders.models import Order, OrderKind, OrderLine
+from partrun.orders.enums import OrderKind
+from partrun.orders.models import Order, OrderLine
 from partrun.organization.models import Site, Store
 from partrun.stock.models import StockMovement
 

@@ -4,7 +4,8 @@ from sqlalchemy import Subquery, func, select
 from sqlalchemy.orm import Session
 
 from partrun.catalog.models import Item
-from partrun.orders.models import Order, OrderKind, OrderLine
+from partrun.orders.enums import OrderKind
+from partrun.orders.models import Order, OrderLine
 from partrun.orders.schemas import RecentWorkOrder
 from partrun.organization.models import User
 

@@ -7,8 +7,9 @@ from sqlalchemy.orm import Session
 from partrun.catalog.items import get_visible_item
 from partrun.core.errors import NotFoundError
 from partrun.core.models import get_current_time
+from partrun.orders.enums import OrderAction
 from partrun.orders.errors import NothingToCloseError
-from partrun.orders.models import Order, OrderAction, OrderLine
+from partrun.orders.models import Order, OrderLine
 from partrun.orders.queries import lock_visible_order
 from partrun.orders.reservations import lock_line_levels, release_reservations
 from partrun.orders.responses import create_order_response

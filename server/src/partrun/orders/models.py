@@ -1,6 +1,5 @@
 from datetime import date, datetime
 from decimal import Decimal
-from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import (
@@ -19,46 +18,12 @@ from sqlalchemy.orm import Mapped, mapped_column, relationship
 
 from partrun.catalog.models import Item, Supplier
 from partrun.core.models import Base, CreatedAt, PrimaryKey, get_current_time
+from partrun.orders.enums import OPEN_STATUSES, RECEIVABLE_STATUSES, OrderAction, OrderKind, OrderStatus
 from partrun.orders.supplier_models import PurchaseOrder, Shipment
 from partrun.organization.models import BusinessUnit, Store, User
 from partrun.punchout.models import PunchoutLine
-from partrun.stock.models import StockKey, StockMovement
+from partrun.stock.models import StockKey
 from partrun.stock.schemas import LineSource
-
-
-class OrderStatus(StrEnum):
-    DRAFT = "draft"
-    PENDING_APPROVAL = "pending_approval"
-    APPROVED = "approved"
-    REJECTED = "rejected"
-    ORDERED = "ordered"
-    PARTIALLY_DELIVERED = "partially_delivered"
-    DELIVERED = "delivered"
-    CANCELLED = "cancelled"
-
-
-RECEIVABLE_STATUSES = (OrderStatus.APPROVED, OrderStatus.ORDERED, OrderStatus.PARTIALLY_DELIVERED)
-OPEN_STATUSES = (OrderStatus.PENDING_APPROVAL, *RECEIVABLE_STATUSES)
-
-
-class OrderKind(StrEnum):
-    WORK_ORDER = "work_order"
-    REPLENISHMENT = "replenishment"
-
-
-class OrderAction(StrEnum):
-    SUBMIT = "submit"
-    APPROVE = "approve"
-    AUTO_APPROVE = "auto_approve"
-    SELF_APPROVE = "self_approve"
-    REJECT = "reject"
-    CANCEL = "cancel"
-    MARK_ORDERED = "mark_ordered"
-    RECEIVE_PART = "receive_part"
-    RECEIVE_ALL = "receive_all"
-    REVERSE_RECEIPT = "reverse_receipt"
-    CLOSE_REMAINDER = "close_remainder"
-    CLOSE_SHORTFALL = "close_shortfall"
 
 
 class Order(Base):
@@ -298,36 +263,3 @@ class OrderEvent(Base):
     created_at: Mapped[CreatedAt]
 
     actor: Mapped[User | None] = relationship(lazy="raise_on_sql")
-
-
-class OrderNumberCounter(Base):
-    __tablename__ = "order_number_counters"
-
-    business_unit_id: Mapped[UUID] = mapped_column(ForeignKey("business_units.id"), primary_key=True)
-    local_date: Mapped[date] = mapped_column(primary_key=True)
-    last_sequence: Mapped[int]
-
-
-class Receipt(Base):
-    __tablename__ = "receipts"
-
-    id: Mapped[PrimaryKey]
-    order_id: Mapped[UUID] = mapped_column(ForeignKey("orders.id"), index=True)
-    user_id: Mapped[UUID] = mapped_column(ForeignKey("users.id"))
-    created_at: Mapped[CreatedAt]
-
-    user: Mapped[User] = relationship(lazy="raise_on_sql")
-    lines: Mapped[list["ReceiptLine"]] = relationship(lazy="raise_on_sql")
-
-
-class ReceiptLine(Base):
-    __tablename__ = "receipt_lines"
-
-    receipt_id: Mapped[UUID] = mapped_column(ForeignKey("receipts.id"), primary_key=True)
-    order_line_id: Mapped[UUID] = mapped_column(ForeignKey("order_lines.id"), primary_key=True, index=True)
-    qty: Mapped[int]
-    # Null when a supplier delivers directly to a work order, which changes no stock.
-    movement_id: Mapped[UUID | None] = mapped_column(ForeignKey("stock_movements.id"), index=True)
-    reversed_at: Mapped[datetime | None]
-
-    movement: Mapped[StockMovement | None] = relationship(lazy="raise_on_sql")

@@ -8,7 +8,8 @@ from partrun.notifications.inbox import add_inbox_entries
 from partrun.notifications.outbox import queue_email
 from partrun.notifications.recipients import find_nearest_approvers
 from partrun.notifications.schemas import EventType
-from partrun.orders.models import Order, OrderAction, OrderEvent, OrderStatus
+from partrun.orders.enums import OrderAction, OrderStatus
+from partrun.orders.models import Order, OrderEvent
 from partrun.organization.models import APPROVER_ROLES
 
 

@@ -1,10 +1,20 @@
-from datetime import datetime
+from datetime import date, datetime
+from uuid import UUID
 
+from sqlalchemy import ForeignKey
 from sqlalchemy.dialects.postgresql import insert
-from sqlalchemy.orm import Session
+from sqlalchemy.orm import Mapped, Session, mapped_column
 
-from partrun.orders.models import OrderNumberCounter
+from partrun.core.models import Base
 from partrun.organization.models import BusinessUnit
+
+
+class OrderNumberCounter(Base):
+    __tablename__ = "order_number_counters"
+
+    business_unit_id: Mapped[UUID] = mapped_column(ForeignKey("business_units.id"), primary_key=True)
+    local_date: Mapped[date] = mapped_column(primary_key=True)
+    last_sequence: Mapped[int]
 
 
 def allocate_order_number(db_session: Session, business_unit: BusinessUnit, submitted_at: datetime) -> str:

@@ -3,7 +3,8 @@
 from datetime import timedelta
 
 from partrun.core.models import get_current_time
-from partrun.orders.models import Order, OrderAction, OrderLine
+from partrun.orders.enums import OrderAction
+from partrun.orders.models import Order, OrderLine
 from partrun.orders.supplier_models import PurchaseOrder, PurchaseOrderStatus
 from partrun.orders.transitions import can_transition, transition_order
 from partrun.organization.models import User

@@ -1,7 +1,8 @@
 from sqlalchemy import select
 from sqlalchemy.orm import Session, joinedload
 
-from partrun.orders.models import Order, Receipt
+from partrun.orders.models import Order
+from partrun.orders.receipt_models import Receipt
 from partrun.orders.schemas import ReceiptResponse
 from partrun.organization.models import User
 from partrun.stock.reversal_policy import can_reverse

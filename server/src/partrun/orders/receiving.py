@@ -4,9 +4,11 @@ from uuid import UUID
 from sqlalchemy.orm import Session
 
 from partrun.core.errors import NotFoundError
+from partrun.orders.enums import OrderAction
 from partrun.orders.errors import QtyExceedsOutstandingError
-from partrun.orders.models import Order, OrderAction, OrderLine, Receipt, ReceiptLine
+from partrun.orders.models import Order, OrderLine
 from partrun.orders.queries import lock_visible_order
+from partrun.orders.receipt_models import Receipt, ReceiptLine
 from partrun.orders.reservations import lock_line_levels, release_line_reservation
 from partrun.orders.schemas import ReceiptRequest
 from partrun.orders.transitions import require_transition, transition_order

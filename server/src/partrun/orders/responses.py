@@ -1,6 +1,7 @@
 from sqlalchemy.orm import Session
 
-from partrun.orders.models import Order, OrderAction
+from partrun.orders.enums import OrderAction
+from partrun.orders.models import Order
 from partrun.orders.receipt_history import list_receipts
 from partrun.orders.schemas import OrderPermissions, OrderResponse
 from partrun.orders.transitions import can_transition

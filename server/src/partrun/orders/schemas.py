@@ -7,7 +7,7 @@ from pydantic import Field, model_validator
 from partrun.catalog.schemas import SupplierSummary
 from partrun.core.money import Money, Price
 from partrun.core.schemas import ApiModel, Note, Quantity, Reason, SearchText
-from partrun.orders.models import OrderAction, OrderKind, OrderStatus
+from partrun.orders.enums import OrderAction, OrderKind, OrderStatus
 from partrun.orders.supplier_schemas import PurchaseOrderResponse, ShipmentResponse, StockHint
 from partrun.organization.schemas import StoreSummary, UserSummary
 from partrun.stock.schemas import ItemResponse, LineSource

@@ -9,7 +9,8 @@ from sqlalchemy.orm import Session, contains_eager, joinedload
 from partrun.core.models import get_current_time
 from partrun.notifications.contents import ReservationShortfallContent
 from partrun.notifications.inbox import add_inbox_entries
-from partrun.orders.models import OPEN_STATUSES, Order, OrderLine
+from partrun.orders.enums import OPEN_STATUSES
+from partrun.orders.models import Order, OrderLine
 from partrun.orders.notifications import publish_order_change
 from partrun.orders.reservations import extend_line_reservation, release_line_reservation
 from partrun.organization.models import Store, User

@@ -8,7 +8,8 @@ from sqlalchemy.orm import Session
 
 from partrun.core.bulk import is_any_of
 from partrun.core.money import round_total
-from partrun.orders.models import Order, OrderKind, OrderLine
+from partrun.orders.enums import OrderKind
+from partrun.orders.models import Order, OrderLine
 from partrun.orders.supplier_schemas import StockHint
 from partrun.organization.models import Store
 from partrun.organization.stores import IS_ACTIVE_STORE

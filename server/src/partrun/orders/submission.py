@@ -5,7 +5,8 @@ from sqlalchemy.orm import Session
 from partrun.core.models import get_current_time
 from partrun.core.money import round_total
 from partrun.orders.approval import apply_approval, is_auto_approvable
-from partrun.orders.models import Order, OrderAction, OrderKind, OrderStatus
+from partrun.orders.enums import OrderAction, OrderKind, OrderStatus
+from partrun.orders.models import Order
 from partrun.orders.notifications import request_approval
 from partrun.orders.numbering import allocate_order_number
 from partrun.orders.pricing import create_priced_lines, require_unchanged_prices

@@ -6,15 +6,9 @@ from typing import NamedTuple
 from sqlalchemy.orm import object_session
 
 from partrun.core.models import get_current_time
+from partrun.orders.enums import OPEN_STATUSES, RECEIVABLE_STATUSES, OrderAction, OrderStatus
 from partrun.orders.errors import OrderStatusConflictError
-from partrun.orders.models import (
-    OPEN_STATUSES,
-    RECEIVABLE_STATUSES,
-    Order,
-    OrderAction,
-    OrderEvent,
-    OrderStatus,
-)
+from partrun.orders.models import Order, OrderEvent
 from partrun.orders.notifications import report_transition
 from partrun.organization.models import User
 

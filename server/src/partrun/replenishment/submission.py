@@ -7,7 +7,7 @@ from sqlalchemy.orm import Session
 
 from partrun.catalog.models import Item
 from partrun.core.errors import InvalidRequestError
-from partrun.orders.models import OrderKind
+from partrun.orders.enums import OrderKind
 from partrun.orders.responses import create_order_response
 from partrun.orders.schemas import OrderLineRequest, OrderRequest, OrderResponse
 from partrun.orders.submission import submit_order

@@ -6,7 +6,9 @@ from sqlalchemy import ColumnElement, Date, Double, Subquery, Text, case, func, 
 
 from partrun.catalog.models import Supplier
 from partrun.core.models import get_current_time
-from partrun.orders.models import RECEIVABLE_STATUSES, Order, OrderLine, OrderStatus, Receipt, ReceiptLine
+from partrun.orders.enums import RECEIVABLE_STATUSES, OrderStatus
+from partrun.orders.models import Order, OrderLine
+from partrun.orders.receipt_models import Receipt, ReceiptLine
 from partrun.organization.models import BusinessUnit, Store, User
 from partrun.reports.overview_scope import ReportScope, Timestamp
 from partrun.stock.schemas import LineSource

@@ -6,7 +6,8 @@ from sqlalchemy import ColumnElement, Select, select
 from sqlalchemy.orm import Session, contains_eager, joinedload
 
 from partrun.core.pagination import Page, PageRequest, RowPage, paginate_rows
-from partrun.orders.models import RECEIVABLE_STATUSES, Order, OrderLine
+from partrun.orders.enums import RECEIVABLE_STATUSES
+from partrun.orders.models import Order, OrderLine
 from partrun.orders.queries import ORDER_SUMMARY_QUERY, is_visible_order
 from partrun.organization.models import Store, User
 from partrun.stock.models import StockLevel

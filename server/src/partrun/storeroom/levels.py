@@ -11,7 +11,8 @@ from partrun.catalog.items import get_visible_item
 from partrun.catalog.models import Item
 from partrun.core.errors import NotFoundError
 from partrun.core.pagination import Page, PageRequest, paginate_rows
-from partrun.orders.models import OPEN_STATUSES, Order, OrderKind, OrderLine
+from partrun.orders.enums import OPEN_STATUSES, OrderKind
+from partrun.orders.models import Order, OrderLine
 from partrun.organization.business_units import lock_business_unit
 from partrun.organization.models import Store, User
 from partrun.search.matching import create_tier_conditions

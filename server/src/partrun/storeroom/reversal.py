@@ -10,9 +10,11 @@ from sqlalchemy.orm import Session, contains_eager, selectinload
 from partrun.core.errors import NotFoundError
 from partrun.core.models import get_current_time
 from partrun.orders.costs import WorkOrderKey
-from partrun.orders.models import Order, OrderAction, Receipt, ReceiptLine
+from partrun.orders.enums import OrderAction
+from partrun.orders.models import Order
 from partrun.orders.purchase_orders import requeue_cancelled_purchase_orders
 from partrun.orders.queries import lock_visible_order
+from partrun.orders.receipt_models import Receipt, ReceiptLine
 from partrun.orders.reservations import extend_line_reservation, lock_line_levels
 from partrun.orders.shortfalls import restore_reservations
 from partrun.orders.transitions import transition_order

@@ -9,7 +9,8 @@ from sqlalchemy.orm import Session, contains_eager
 from partrun.catalog.models import Item
 from partrun.core.money import round_total
 from partrun.orders.costs import WorkOrderKey, select_charges
-from partrun.orders.models import Order, OrderLine, OrderStatus
+from partrun.orders.enums import OrderStatus
+from partrun.orders.models import Order, OrderLine
 from partrun.orders.queries import LINE_DETAILS_OPTIONS, is_visible_order
 from partrun.organization.business_units import get_visible_business_unit
 from partrun.organization.models import User
