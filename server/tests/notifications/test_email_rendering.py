@@ -17,6 +17,7 @@ FIELD_VALUES = {
     "business_unit_name": "Riverside",
     "currency": "CAD",
     "email": "lee@example.com",
+    "expires_at": "2999-01-01T00:00Z",
     "first_line_description": "Filter, pleated 20x25x2",
     "full_name": "Lee Park",
     "inviter_name": "Priya Nair",

@@ -33,3 +33,7 @@ class LastAdminError(ApiError):
 
 class InvitationNotPendingError(ApiError):
     code = "invitation_not_pending"
+
+
+class RecipientInactiveError(ApiError):
+    code = "recipient_inactive"

@@ -2,10 +2,10 @@ from sqlalchemy import exists, func, select
 from sqlalchemy.orm import Session
 
 from partrun.administration.business_unit_queries import HAS_STOCK
+from partrun.administration.failed_emails import select_failed_emails
 from partrun.administration.schemas import AdminOverview, SetupChecklist
 from partrun.auth.models import AccessRequest, AccessRequestStatus
 from partrun.catalog.models import Item, Supplier
-from partrun.notifications.failed_emails import select_failed_emails
 from partrun.organization.models import BusinessUnit, Site, Store, User
 from partrun.organization.scope import is_in_scope
 

@@ -2,7 +2,14 @@ from typing import Annotated
 
 from fastapi import APIRouter, Query
 
-from partrun.administration import audit, business_unit_router, overview, site_router, user_router
+from partrun.administration import (
+    audit,
+    business_unit_router,
+    failed_email_router,
+    overview,
+    site_router,
+    user_router,
+)
 from partrun.administration.schemas import AdminOverview, AuditEntryResponse, AuditFilters
 from partrun.core.database import DatabaseSession
 from partrun.core.pagination import Page, RequestedPage
@@ -10,6 +17,7 @@ from partrun.organization.dependencies import CurrentAdmin
 
 router = APIRouter(tags=["administration"])
 router.include_router(business_unit_router.router)
+router.include_router(failed_email_router.router)
 router.include_router(site_router.router)
 router.include_router(user_router.router)
 

@@ -8,6 +8,7 @@ from pydantic import ConfigDict, Field, StringConstraints, WithJsonSchema
 from partrun.administration.models import AuditCategory, AuditEntityType, AuditField
 from partrun.administration.regions import CountryCode, CurrencyCode, TimeZoneName
 from partrun.core.schemas import ApiModel, Email, Name, Note, SearchText, constrain_text
+from partrun.notifications.models import NotificationStatus
 from partrun.organization.models import Language, Role, StoreKind
 from partrun.organization.schemas import (
     BusinessUnitSummary,
@@ -173,6 +174,19 @@ class AdminOverview(ApiModel):
     pending_access_request_count: int
     failed_email_count: int
     checklist: SetupChecklist
+
+
+class FailedEmail(ApiModel):
+    """An email whose last attempt failed. With status queued, it is retried at nextAttemptAt."""
+
+    id: UUID
+    email: str
+    subject: str
+    status: NotificationStatus
+    attempts: int
+    last_error: str | None
+    next_attempt_at: datetime | None
+    created_at: datetime
 
 
 class AuditEntryResponse(ApiModel):

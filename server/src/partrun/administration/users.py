@@ -57,8 +57,7 @@ def invite_user(db_session: Session, settings: Settings, body: UserInviteRequest
 
 def resend_invitation(db_session: Session, settings: Settings, *, user_id: UUID, admin: User) -> None:
     user = get_visible_user(db_session, user_id=user_id, admin=admin)
-    if not user.is_invitation_pending:
-        raise InvitationNotPendingError(f"user_id={user_id} is deactivated or already has credentials")
+    require_pending_invitation(user)
     require_active_business_unit(db_session, user.business_unit_id, admin=admin)
     invitations.send_invitation(db_session, settings, user=user, inviter=admin)
 
@@ -88,6 +87,11 @@ def update_user(db_session: Session, changes: UserUpdateRequest, *, user_id: UUI
             user.home_store = get_orderable_store(db_session, store_id=user.home_store_id, user=user)
     db_session.flush()
     return get_visible_user(db_session, user_id=user_id, admin=admin)
+
+
+def require_pending_invitation(user: User) -> None:
+    if not user.is_invitation_pending:
+        raise InvitationNotPendingError(f"user_id={user.id} is deactivated or already has credentials")
 
 
 def require_not_last_admin(db_session: Session, user: User) -> None:

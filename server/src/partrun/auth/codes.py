@@ -8,8 +8,10 @@ from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session
 
 from partrun.auth.models import PasswordCode, PasswordCodePurpose
+from partrun.core.encryption import encrypt_secret
 from partrun.core.models import get_current_time
 from partrun.core.settings import Settings
+from partrun.notifications.contents import PasswordCodeContent
 from partrun.organization.models import User
 
 # Excludes the characters that look alike: 0 and O; 1, I and L; U and V.
@@ -33,13 +35,14 @@ def hash_password_code(settings: Settings, code: str) -> str:
 
 def issue_password_code(
     db_session: Session, settings: Settings, *, user: User, purpose: PasswordCodePurpose, lifetime: timedelta
-) -> str:
-    """Return a new code, which replaces the user's earlier code for `purpose`."""
+) -> PasswordCodeContent:
+    """Store the hash of a new code, which replaces the user's earlier code for `purpose`."""
     code = f"{_generate_code_group()}-{_generate_code_group()}"
-    values = {"code_hash": hash_password_code(settings, code), "expires_at": get_current_time() + lifetime}
+    expires_at = get_current_time() + lifetime
+    values = {"code_hash": hash_password_code(settings, code), "expires_at": expires_at}
     db_session.execute(
         insert(PasswordCode)
         .values(user_id=user.id, purpose=purpose, **values)
         .on_conflict_do_update(index_elements=[PasswordCode.user_id, PasswordCode.purpose], set_=values)
     )
-    return code
+    return PasswordCodeContent(encrypted_code=encrypt_secret(settings, code), expires_at=expires_at)

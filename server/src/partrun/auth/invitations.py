@@ -7,7 +7,6 @@ from sqlalchemy.orm import Session
 from partrun.auth.codes import issue_password_code
 from partrun.auth.errors import AccountExistsError
 from partrun.auth.models import PasswordCodePurpose
-from partrun.core.encryption import encrypt_secret
 from partrun.core.settings import Settings
 from partrun.notifications.contents import InvitationContent
 from partrun.notifications.outbox import queue_email
@@ -26,17 +25,23 @@ def insert_user(db_session: Session, user: User) -> None:
         raise
 
 
-def send_invitation(db_session: Session, settings: Settings, *, user: User, inviter: User) -> None:
-    """Email `user` a code with which to set a first password."""
+def issue_invitation_code(
+    db_session: Session, settings: Settings, *, user: User, inviter: User
+) -> InvitationContent:
     code = issue_password_code(
         db_session, settings, user=user, purpose=PasswordCodePurpose.INVITATION, lifetime=INVITATION_LIFETIME
     )
-    content = InvitationContent(
-        encrypted_code=encrypt_secret(settings, code),
+    return InvitationContent(
+        encrypted_code=code.encrypted_code,
+        expires_at=code.expires_at,
         lifetime_days=INVITATION_LIFETIME.days,
         inviter_name=inviter.full_name,
     )
-    queue_email(db_session, user, content)
+
+
+def send_invitation(db_session: Session, settings: Settings, *, user: User, inviter: User) -> None:
+    """Email `user` a code with which to set a first password."""
+    queue_email(db_session, user, issue_invitation_code(db_session, settings, user=user, inviter=inviter))
 
 
 def invite_user(db_session: Session, settings: Settings, user: User, *, inviter: User) -> None:

@@ -4,7 +4,6 @@ from sqlalchemy.orm import Session
 
 from partrun.auth.codes import issue_password_code
 from partrun.auth.models import PasswordCodePurpose
-from partrun.core.encryption import encrypt_secret
 from partrun.core.errors import RateLimitedError
 from partrun.core.rate_limit import RateLimit, consume_attempt
 from partrun.core.settings import Settings
@@ -16,6 +15,17 @@ from partrun.organization.sessions import USER_PROFILE_QUERY
 RESET_CODE_LIFETIME = timedelta(hours=1)
 RESET_EMAIL_LIMIT = RateLimit("reset_email", max_attempts=5, window=timedelta(hours=1))
 RESET_ADDRESS_LIMIT = RateLimit("reset_address", max_attempts=200, window=timedelta(hours=1))
+
+
+def issue_reset_code(db_session: Session, settings: Settings, *, user: User) -> PasswordResetContent:
+    code = issue_password_code(
+        db_session, settings, user=user, purpose=PasswordCodePurpose.RESET, lifetime=RESET_CODE_LIFETIME
+    )
+    return PasswordResetContent(
+        encrypted_code=code.encrypted_code,
+        expires_at=code.expires_at,
+        lifetime_minutes=RESET_CODE_LIFETIME // timedelta(minutes=1),
+    )
 
 
 def request_password_reset(
@@ -33,11 +43,4 @@ def request_password_reset(
     if user is None or not user.business_unit.active:
         return
 
-    code = issue_password_code(
-        db_session, settings, user=user, purpose=PasswordCodePurpose.RESET, lifetime=RESET_CODE_LIFETIME
-    )
-    content = PasswordResetContent(
-        encrypted_code=encrypt_secret(settings, code),
-        lifetime_minutes=RESET_CODE_LIFETIME // timedelta(minutes=1),
-    )
-    queue_email(db_session, user, content)
+    queue_email(db_session, user, issue_reset_code(db_session, settings, user=user))

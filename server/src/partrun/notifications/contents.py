@@ -1,5 +1,6 @@
 """The payload of each kind of notification. The app and the email templates turn it into text."""
 
+from datetime import datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
@@ -99,6 +100,7 @@ class AccessRejectedContent(ApiModel):
 
 class PasswordCodeContent(ApiModel):
     encrypted_code: str
+    expires_at: datetime
 
 
 class InvitationContent(PasswordCodeContent):

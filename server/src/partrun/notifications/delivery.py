@@ -9,8 +9,9 @@ from sqlalchemy.orm import Session, joinedload
 
 from partrun.core.models import get_current_time
 from partrun.core.runtime import Runtime
+from partrun.notifications.contents import PasswordCodeContent
 from partrun.notifications.models import Notification, NotificationStatus
-from partrun.notifications.rendering import render_email
+from partrun.notifications.rendering import CONTENT_ADAPTER, render_email
 from partrun.notifications.smtp import SMTP_TIMEOUT_SECONDS, EmailDeliveryError, send_email
 
 # If the worker dies during an attempt, the email is due again after this time.
@@ -21,6 +22,10 @@ MAX_RETRY_DELAY_SECONDS = 15 * 60
 MAX_ATTEMPTS = 100
 
 logger = logging.getLogger(__name__)
+
+
+class CodeExpiredError(Exception):
+    """The email's invitation or reset code no longer works."""
 
 
 def _lease_due_email(db_session: Session) -> Notification | None:
@@ -37,6 +42,12 @@ def _lease_due_email(db_session: Session) -> Notification | None:
         notification.attempts += 1
         notification.next_attempt_at = now + LEASE_DURATION
     return notification
+
+
+def _require_unexpired_code(notification: Notification) -> None:
+    content = CONTENT_ADAPTER.validate_python(notification.payload)
+    if isinstance(content, PasswordCodeContent) and content.expires_at <= get_current_time():
+        raise CodeExpiredError
 
 
 def _record_success(notification: Notification) -> None:
@@ -71,10 +82,13 @@ def attempt_next_email(runtime: Runtime) -> bool:
 
     is_outage = False
     try:
+        _require_unexpired_code(notification)
         send_email(runtime.settings, render_email(runtime.settings, notification))
     except EmailDeliveryError as error:
         _record_failure(notification, str(error), is_permanent=error.is_permanent)
         is_outage = error.is_outage
+    except CodeExpiredError:
+        _record_failure(notification, "The code expired before the email was delivered", is_permanent=True)
     except InvalidToken:
         _record_failure(notification, "The code was encrypted with another secret_key", is_permanent=True)
     else:

@@ -1,19 +1,12 @@
 from http import HTTPStatus
-from uuid import UUID
 
 from fastapi import APIRouter
 
 from partrun.core.database import DatabaseSession
 from partrun.core.pagination import Page, RequestedPage
-from partrun.notifications import failed_emails, inbox, push_tokens
-from partrun.notifications.schemas import (
-    FailedEmail,
-    InboxEntry,
-    MarkReadRequest,
-    PushTokenRequest,
-    UnreadCount,
-)
-from partrun.organization.dependencies import CurrentAdmin, CurrentUser
+from partrun.notifications import inbox, push_tokens
+from partrun.notifications.schemas import InboxEntry, MarkReadRequest, PushTokenRequest, UnreadCount
+from partrun.organization.dependencies import CurrentUser
 
 router = APIRouter(tags=["notifications"])
 
@@ -47,15 +40,3 @@ def mark_all_entries_as_read(db_session: DatabaseSession, user: CurrentUser) -> 
 @router.put("/me/push-token", status_code=HTTPStatus.NO_CONTENT)
 def register_push_token(body: PushTokenRequest, db_session: DatabaseSession, user: CurrentUser) -> None:
     push_tokens.register_push_token(db_session, user=user, token=body.token)
-
-
-@router.get("/admin/failed-emails")
-def list_failed_emails(
-    page: RequestedPage, db_session: DatabaseSession, admin: CurrentAdmin
-) -> Page[FailedEmail]:
-    return failed_emails.list_failed_emails(db_session, admin=admin, page=page)
-
-
-@router.post("/admin/failed-emails/{notification_id}/retry", status_code=HTTPStatus.NO_CONTENT)
-def retry_failed_email(notification_id: UUID, db_session: DatabaseSession, admin: CurrentAdmin) -> None:
-    failed_emails.retry_failed_email(db_session, notification_id=notification_id, admin=admin)

@@ -8,7 +8,6 @@ from pydantic import Field, RootModel
 from partrun.core.pagination import MAX_PAGE_SIZE
 from partrun.core.schemas import ApiModel, constrain_text
 from partrun.notifications.contents import InboxContent
-from partrun.notifications.models import NotificationStatus
 
 
 class InboxEntry(ApiModel):
@@ -30,19 +29,6 @@ class PushTokenRequest(ApiModel):
     """A null token removes the registration."""
 
     token: Annotated[str, constrain_text(min_length=1, max_length=500)] | None
-
-
-class FailedEmail(ApiModel):
-    """An email whose last attempt failed. With status queued, it is retried at nextAttemptAt."""
-
-    id: UUID
-    email: str
-    subject: str
-    status: NotificationStatus
-    attempts: int
-    last_error: str | None
-    next_attempt_at: datetime | None
-    created_at: datetime
 
 
 class EventType(StrEnum):
