@@ -5,6 +5,7 @@ import type { IconName } from '@/constants/icons';
 import type { TileTint } from '@/constants/palettes';
 
 import type { LocaleFormat } from './locale-format';
+import { describeLines } from './order-text';
 import { joinParts } from './text';
 
 export interface EntryDescription {
@@ -27,12 +28,7 @@ export function describeInboxEntry(
         icon: payload.urgent ? 'urgent' : 'approval',
         tint: payload.urgent ? 'rose' : 'orange',
         title: t(payload.urgent ? 'inbox.submitted.urgentTitle' : 'inbox.submitted.title', options),
-        detail: joinParts(
-          formatMoney(payload.total, payload.currency),
-          payload.lineCount > 1
-            ? `${payload.firstLineDescription} ${t('orders.otherLines', { count: payload.lineCount - 1 })}`
-            : payload.firstLineDescription,
-        ),
+        detail: joinParts(formatMoney(payload.total, payload.currency), describeLines(t, payload)),
       };
     case 'order_approved':
       return {

@@ -38,8 +38,10 @@ export function setCartLines(lines: CartLine[]): boolean {
   return true;
 }
 
-export function addCartLines(newLines: CartLine[]): boolean {
-  return setCartLines([...useCartStore.getState().lines, ...newLines]);
+/** Inserts `line` at `lineIndex`, by default at the end. Returns false when the cart is full. */
+export function insertCartLine(line: CartLine, lineIndex = Infinity): boolean {
+  const { lines } = useCartStore.getState();
+  return setCartLines([...lines.slice(0, lineIndex), line, ...lines.slice(lineIndex)]);
 }
 
 export function updateCartLine(lineId: string, changes: Partial<CartLine>): void {
@@ -55,7 +57,7 @@ export function removeCartLine(lineId: string): void {
 /** Sets the cart's quantity of `item`, in its unit of measure. Returns false when the cart is full. */
 export function setItemQty(item: SourcedItem, unitQty: number): boolean {
   const line = findItemLine(useCartStore.getState(), item.id);
-  if (!line) return addCartLines([createCartLine(item, unitQty)]);
+  if (!line) return insertCartLine(createCartLine(item, unitQty));
   updateCartLine(line.id, resizeCartLine(item, line, unitQty));
   return true;
 }

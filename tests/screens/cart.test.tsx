@@ -1,5 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { type CartLine, createCartLine } from '@/lib/cart-lines';
+import { updateCart } from '@/stores/cart-store';
+
+import { buildCatalogSource, buildItem } from '../../dev/in-memory-server/records';
 import { sendError } from '../../dev/in-memory-server/state';
 import {
   fillField,
@@ -15,6 +19,17 @@ async function openCartWithBelt() {
   await pressControl('Add V-belt A42 to cart');
   await pressControl('Cart, 1');
   await fillField('Work order', 'WO-48213');
+}
+
+function buildCartLines(lineCount: number) {
+  return Array.from({ length: lineCount }, (_, index) =>
+    createCartLine(buildItem({ name: `Part ${index + 1}` }), 1),
+  );
+}
+
+async function openCartWithLines(lines: CartLine[]) {
+  await launchSignedInApp('cart');
+  act(() => updateCart({ lines }));
 }
 
 test('the cart survives a restart', async () => {
@@ -68,4 +83,35 @@ test('Submit is disabled offline', async () => {
   setOnline(false);
 
   expect(screen.getByRole('button', { name: 'Submit order' })).toBeDisabled();
+});
+
+test('a line total is rounded to cents while its unit price keeps four decimals', async () => {
+  await openCartWithLines([createCartLine(buildItem({ sources: [buildCatalogSource('0.0355')] }), 10)]);
+
+  // The line and the footer show the same total.
+  expect(await screen.findAllByText('$0.36')).toHaveLength(2);
+  expect(screen.getByText(/\$0\.0355 \/ each/)).toBeOnTheScreen();
+});
+
+test('Undo returns a removed line to its index', async () => {
+  await openCartWithLines(buildCartLines(3));
+  await pressControl('Remove Part 2');
+
+  await pressControl('Undo');
+
+  expect(screen.getAllByText(/^Part \d$/).map((name) => name.props.children)).toEqual([
+    'Part 1',
+    'Part 2',
+    'Part 3',
+  ]);
+});
+
+test('a cart of 200 lines submits the lines that are not mounted', async () => {
+  await openCartWithLines(buildCartLines(200));
+  await fillField('Work order', 'WO-48213');
+  expect(screen.queryByText('Part 200')).toBeNull();
+
+  await pressControl('Submit order');
+
+  await waitFor(() => expect(server.findRequests('POST /orders')[0]?.body.lines).toHaveLength(200));
 });

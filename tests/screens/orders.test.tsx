@@ -1,5 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import type { OrderLineResponse } from '@/api/generated';
+
 import { buildOrder, buildOrderLine, buildProfile, NO_PERMISSIONS } from '../../dev/in-memory-server/records';
 import { fillField, launchSignedInApp, pressControl, server, setOnline } from '../support/render-app';
 
@@ -7,6 +9,12 @@ async function openApprovals(requester = buildProfile({ id: 'user-2' })) {
   server.state.profile.role = 'approver';
   server.state.orders = [buildOrder({ requester })];
   await launchSignedInApp('approvals');
+}
+
+async function openReceive(lines: OrderLineResponse[]) {
+  const order = buildOrder({ lines, permissions: { ...NO_PERMISSIONS, canReceive: true } });
+  server.state.orders = [order];
+  await launchSignedInApp(`orders/${order.id}/receive`);
 }
 
 test('Orders without an order points to the catalog', async () => {
@@ -38,13 +46,29 @@ test('a pending order is cancelled after confirmation', async () => {
 });
 
 test('Receive is prefilled with the outstanding quantity', async () => {
-  const lines = [buildOrderLine({ qty: 12, qtyDelivered: 5 })];
-  const order = buildOrder({ lines, permissions: { ...NO_PERMISSIONS, canReceive: true } });
-  server.state.orders = [order];
-
-  await launchSignedInApp(`orders/${order.id}/receive`);
+  await openReceive([buildOrderLine({ qty: 12, qtyDelivered: 5 })]);
 
   expect(await screen.findByLabelText('Quantity of V-belt A42')).toHaveDisplayValue('7');
+});
+
+test('Receive counts the lines that are not mounted', async () => {
+  await openReceive(
+    Array.from({ length: 200 }, (_, index) => buildOrderLine({ description: `Part ${index + 1}` })),
+  );
+  expect(screen.queryByText('Part 200')).toBeNull();
+
+  await fillField('Quantity of Part 1', '0');
+
+  expect(screen.getByRole('button', { name: 'Receive 199 items' })).toBeEnabled();
+});
+
+test('leaving Receive with entered quantities needs a confirmation', async () => {
+  await openReceive([buildOrderLine({ qty: 12 })]);
+  await fillField('Quantity of V-belt A42', '5');
+
+  await pressControl('Back');
+
+  expect(await screen.findByRole('button', { name: 'Keep editing' })).toBeOnTheScreen();
 });
 
 test('a receipt repeated after a lost response and a refetch has the same Idempotency-Key', async () => {

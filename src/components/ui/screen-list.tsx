@@ -1,15 +1,29 @@
 import { LegendList, type LegendListRef } from '@legendapp/list/react-native';
 import { useScrollToTop } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type PropsWithChildren, type ReactElement, type ReactNode, useEffect, useMemo, useRef } from 'react';
 import { View } from 'react-native';
+import { twJoin } from 'tailwind-merge';
 
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 import { useScreenScroll } from '@/hooks/use-screen-scroll';
 import { useServices } from '@/providers/services-context';
 
+import { Divider } from './card';
 import { useKeyboardClearance } from './screen-scroll-view';
 
 const ESTIMATED_ROW_HEIGHT = 120;
+
+/** One row's part of the card that a grouped list draws. */
+function GroupedRow({ isFirst, isLast, children }: PropsWithChildren<{ isFirst: boolean; isLast: boolean }>) {
+  return (
+    <View className={twJoin(isLast && 'pb-3')}>
+      <View className={twJoin('bg-surface px-4', isFirst && 'rounded-t-card', isLast && 'rounded-b-card')}>
+        {!isFirst && <Divider />}
+        {children}
+      </View>
+    </View>
+  );
+}
 
 export interface ScreenListProps<Item> {
   items: Item[];
@@ -19,6 +33,8 @@ export interface ScreenListProps<Item> {
   extraData?: unknown;
   /** The list scrolls to the top when this value changes, such as the search text. */
   scrollResetKey?: string;
+  /** Joins the rows into one card with dividers, as RowGroup does. */
+  isGrouped?: boolean;
   header?: ReactNode;
   footer?: ReactNode;
   onRefresh?: () => Promise<unknown>;
@@ -32,6 +48,7 @@ export function ScreenList<Item>({
   renderItem,
   extraData,
   scrollResetKey,
+  isGrouped,
   header,
   footer,
   onRefresh,
@@ -44,6 +61,9 @@ export function ScreenList<Item>({
   const keyboardClearance = useKeyboardClearance();
   // Legend List keeps the height of its last rows when it empties, so the footer then follows the header.
   const isEmpty = items.length === 0;
+  // A grouped row's corners depend on its index, which changes when a row is added or removed.
+  const groupedRowCount = isGrouped ? items.length : 0;
+  const rowDependencies = useMemo(() => [extraData, groupedRowCount], [extraData, groupedRowCount]);
   useScrollToTop(listRef);
 
   useEffect(() => {
@@ -51,13 +71,22 @@ export function ScreenList<Item>({
       void listRef.current.scrollToOffset({ offset: 0, animated: false });
   }, [scrollResetKey]);
 
+  function renderRow({ item, index }: { item: Item; index: number }): ReactElement {
+    if (!isGrouped) return <View className="pb-3">{renderItem(item)}</View>;
+    return (
+      <GroupedRow isFirst={index === 0} isLast={index === items.length - 1}>
+        {renderItem(item)}
+      </GroupedRow>
+    );
+  }
+
   return (
     <LegendList
       ref={listRef}
       data={items}
       keyExtractor={getKey}
-      renderItem={({ item }) => <View className="pb-3">{renderItem(item)}</View>}
-      extraData={extraData}
+      renderItem={renderRow}
+      extraData={rowDependencies}
       estimatedItemSize={ESTIMATED_ROW_HEIGHT}
       recycleItems={false}
       maintainVisibleContentPosition={false}

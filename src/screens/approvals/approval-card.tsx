@@ -89,7 +89,7 @@ export function ApprovalCard({ order, selection }: ApprovalCardProps) {
   const visibleLines = allLines.isOpen ? order.lines : order.lines.slice(0, COLLAPSED_LINE_COUNT);
   const priority = joinParts(
     order.urgent && t('orders.urgent'),
-    order.neededBy && `${t('orders.neededBy')} ${formatDate(order.neededBy)}`,
+    order.neededBy && t('orders.neededByDate', { date: formatDate(order.neededBy) }),
   );
 
   return (

@@ -5,6 +5,7 @@ import type { Approval } from '@/api/approvals';
 import { InlineMessage } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { useLocaleFormat } from '@/hooks/use-locale-format';
+import { roundAmount } from '@/lib/money';
 import { joinParts } from '@/lib/text';
 import { describePacks, translateUnit } from '@/lib/units';
 
@@ -21,7 +22,7 @@ export function ApprovalLine({ order, line }: { order: Approval; line: Approval[
             {line.description}
           </Text>
           <Text variant="amount" className="text-base">
-            {formatMoney(line.lineTotal, order.currency)}
+            {formatMoney(roundAmount(line.lineTotal), order.currency)}
           </Text>
         </View>
         <Text variant="caption">

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { type Approval, useApprovalsQuery } from '@/api/approvals';
 import { useDashboardQuery } from '@/api/dashboard';
 import { flattenPages } from '@/api/paged-query';
+import { useViewOrdersAction } from '@/components/orders/use-view-orders-action';
 import { SplitRow } from '@/components/ui/detail-row';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
@@ -10,7 +11,6 @@ import { LinkButton } from '@/components/ui/link-button';
 import { QueryList } from '@/components/ui/query-list';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
-import { useOpenTab } from '@/hooks/use-open-tab';
 import { joinParts } from '@/lib/text';
 
 import { ApprovalCard } from './approval-card';
@@ -58,7 +58,7 @@ function ListHeader({
 
 export function ApprovalsScreen() {
   const { t } = useTranslation();
-  const openTab = useOpenTab();
+  const viewOrdersAction = useViewOrdersAction();
   const approvalsQuery = useApprovalsQuery();
   const pendingOrders = flattenPages(approvalsQuery.data);
   const bulkApproval = useBulkApproval(pendingOrders);
@@ -89,11 +89,7 @@ export function ApprovalsScreen() {
             icon="checkAll"
             title={t('approvals.empty')}
             message={t('approvals.emptyHint')}
-            action={{
-              label: t('cart.resubmission.viewOrders'),
-              variant: 'secondary',
-              onPress: () => openTab('Orders'),
-            }}
+            action={viewOrdersAction}
           />
         }
       />

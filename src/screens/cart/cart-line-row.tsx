@@ -11,11 +11,11 @@ import { Text } from '@/components/ui/text';
 import { useIsNarrowLayout } from '@/hooks/use-is-narrow-layout';
 import { useLocaleFormat } from '@/hooks/use-locale-format';
 import { type CartLine, exceedsAvailableStock } from '@/lib/cart-lines';
-import { calculateLineTotal } from '@/lib/money';
+import { calculateTotal } from '@/lib/money';
 import { joinParts } from '@/lib/text';
 import { describePacks, describePriceUnit } from '@/lib/units';
 import { presentToast } from '@/stores/active-toast';
-import { addCartLines, removeCartLine, updateCartLine } from '@/stores/cart-store';
+import { insertCartLine, removeCartLine, updateCartLine, useCartStore } from '@/stores/cart-store';
 
 import { CartLineNotes } from './cart-line-notes';
 
@@ -61,11 +61,12 @@ export const CartLineRow = memo(function CartLineRow({ line, onChangeSource }: C
   const { formatMoney } = useLocaleFormat();
 
   function removeLine(): void {
+    const lineIndex = useCartStore.getState().lines.findIndex(({ id }) => id === line.id);
     removeCartLine(line.id);
     presentToast({
       message: t('cart.lineRemoved'),
       tone: 'info',
-      action: { label: t('common.undo'), onPress: () => addCartLines([line]) },
+      action: { label: t('common.undo'), onPress: () => insertCartLine(line, lineIndex) },
     });
   }
 
@@ -84,7 +85,7 @@ export const CartLineRow = memo(function CartLineRow({ line, onChangeSource }: C
             onRemove={removeLine}
           />
           <View className="grow items-end">
-            <Text variant="amount">{formatMoney(calculateLineTotal(line))}</Text>
+            <Text variant="amount">{formatMoney(calculateTotal([line]))}</Text>
             {line.packSize > 1 && <Text variant="caption">{describePacks(t, line)}</Text>}
           </View>
         </SplitRow>

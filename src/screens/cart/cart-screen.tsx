@@ -2,19 +2,18 @@ import { type ReactNode, type Ref, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type TextInput, View } from 'react-native';
 
+import { useSearchCatalogAction } from '@/components/catalog/use-search-catalog-action';
 import { useStoreOptions } from '@/components/stores/use-store-options';
 import { Button } from '@/components/ui/button';
-import { RowGroup } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
 import { SelectField } from '@/components/ui/select-field';
 import { WorkOrderField } from '@/components/work-orders/work-order-field';
 import { useDisclosure } from '@/hooks/use-disclosure';
-import { useOpenTab } from '@/hooks/use-open-tab';
 import { updateCart, useCartStore } from '@/stores/cart-store';
 
-import { CartLineRow } from './cart-line-row';
+import { CartLineList } from './cart-line-list';
 import { CartMenu } from './cart-menu';
 import { CartScannerSheet } from './cart-scanner-sheet';
 import { CheckoutFooter } from './checkout-footer';
@@ -26,33 +25,18 @@ import { type Checkout, useCheckout } from './use-checkout';
 
 function EmptyCartScreen({ scanButton }: { scanButton: ReactNode }) {
   const { t } = useTranslation();
-  const openTab = useOpenTab();
+  const searchCatalogAction = useSearchCatalogAction();
   return (
     <Screen title={t('cart.title')}>
       <ScreenScrollView>
-        <EmptyState
-          title={t('cart.empty')}
-          message={t('cart.emptyHint')}
-          action={{ label: t('catalog.searchAction'), icon: 'search', onPress: () => openTab('Catalog') }}
-        />
+        <EmptyState title={t('cart.empty')} message={t('cart.emptyHint')} action={searchCatalogAction} />
         <View className="-mt-8 items-center">{scanButton}</View>
       </ScreenScrollView>
     </Screen>
   );
 }
 
-// The lines and the work order subscribe to the cart themselves, so that an edit does not render the screen.
-function CartLines({ onChangeSource }: { onChangeSource: (lineId: string) => void }) {
-  const lines = useCartStore((cart) => cart.lines);
-  return (
-    <RowGroup>
-      {lines.map((line) => (
-        <CartLineRow key={line.id} line={line} onChangeSource={onChangeSource} />
-      ))}
-    </RowGroup>
-  );
-}
-
+/** It subscribes to the number itself, so that typing does not render the screen. */
 function CartWorkOrderField({ checkout, ref }: { checkout: Checkout; ref: Ref<TextInput> }) {
   const workOrderNo = useCartStore((cart) => cart.workOrderNo);
   return (
@@ -79,8 +63,7 @@ function CartContent({ scanButton }: { scanButton: ReactNode }) {
 
   return (
     <Screen title={t('cart.title')} actions={<CartMenu />} footer={<CheckoutFooter checkout={checkout} />}>
-      <ScreenScrollView>
-        <CartLines onChangeSource={checkout.setSourceLineId} />
+      <CartLineList onChangeSource={checkout.setSourceLineId}>
         {scanButton}
         <CartWorkOrderField ref={workOrderInputRef} checkout={checkout} />
         <SelectField
@@ -91,7 +74,7 @@ function CartContent({ scanButton }: { scanButton: ReactNode }) {
           error={checkout.fieldErrors.deliveryStore}
         />
         <OrderOptions />
-      </ScreenScrollView>
+      </CartLineList>
       <SourceSheet line={sourceLine} onClose={() => checkout.setSourceLineId(null)} />
       <PriceChangeSheet checkout={checkout} />
       <ResubmissionSheet checkout={checkout} />

@@ -1,9 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 import { useTranslation } from 'react-i18next';
 
+import { useViewOrdersAction } from '@/components/orders/use-view-orders-action';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
-import { useOpenTab } from '@/hooks/use-open-tab';
 import { hasErrorCode } from '@/lib/api-error';
 import { updateCart } from '@/stores/cart-store';
 
@@ -12,7 +12,7 @@ import type { Checkout } from './use-checkout';
 /** Opens when a submission succeeded, its response was lost, and the user edited the cart afterwards. */
 export function ResubmissionSheet({ checkout }: { checkout: Checkout }) {
   const { t } = useTranslation();
-  const openTab = useOpenTab();
+  const viewOrdersAction = useViewOrdersAction();
 
   function submitAsNewOrder(): void {
     updateCart({ id: randomUUID() });
@@ -26,7 +26,7 @@ export function ResubmissionSheet({ checkout }: { checkout: Checkout }) {
       title={t('cart.resubmission.title')}
       description={t('cart.resubmission.description')}
     >
-      <Button label={t('cart.resubmission.viewOrders')} onPress={() => openTab('Orders')} />
+      <Button {...viewOrdersAction} variant="primary" />
       <Button variant="secondary" label={t('cart.resubmission.submitAgain')} onPress={submitAsNewOrder} />
     </Sheet>
   );

@@ -6,18 +6,18 @@ import { usePendingDeliveriesQuery } from '@/api/fulfillment';
 import type { SourcedItem } from '@/api/generated';
 import { flattenPages } from '@/api/paged-query';
 import { OrderCard } from '@/components/orders/order-card';
+import { useViewOrdersAction } from '@/components/orders/use-view-orders-action';
 import { ScanButton } from '@/components/scanner/scan-button';
 import { StoreScreen } from '@/components/stores/store-screen';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { EmptyState, NoResultsState } from '@/components/ui/empty-state';
 import { QueryList } from '@/components/ui/query-list';
 import { Text } from '@/components/ui/text';
-import { useOpenTab } from '@/hooks/use-open-tab';
 
 export function DeliveriesScreen({ route }: StaticScreenProps<{ storeId: string }>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const openTab = useOpenTab();
+  const viewOrdersAction = useViewOrdersAction();
   const { storeId } = route.params;
   const [scannedItem, setScannedItem] = useState<SourcedItem | null>(null);
   const query = usePendingDeliveriesQuery(storeId, scannedItem?.id);
@@ -58,11 +58,7 @@ export function DeliveriesScreen({ route }: StaticScreenProps<{ storeId: string 
               icon="truck"
               title={t('fulfillment.deliveries.empty')}
               message={t('fulfillment.deliveries.emptyHint')}
-              action={{
-                label: t('fulfillment.seeOrders'),
-                variant: 'secondary',
-                onPress: () => openTab('Orders'),
-              }}
+              action={viewOrdersAction}
             />
           )
         }

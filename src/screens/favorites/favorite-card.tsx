@@ -13,6 +13,7 @@ import { OverflowMenu } from '@/components/ui/overflow-menu';
 import { Text } from '@/components/ui/text';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { useLocaleFormat } from '@/hooks/use-locale-format';
+import { describeLines } from '@/lib/order-text';
 import { presentErrorToast, presentToast } from '@/stores/active-toast';
 
 function FavoriteMenu({ favorite }: { favorite: FavoriteResponse }) {
@@ -55,15 +56,14 @@ function FavoriteMenu({ favorite }: { favorite: FavoriteResponse }) {
 export function FavoriteCard({ favorite }: { favorite: FavoriteResponse }) {
   const { t } = useTranslation();
   const { formatMoney } = useLocaleFormat();
-  const { name, lineCount, firstLineDescription } = favorite;
-  const otherLines = t('orders.otherLines', { count: lineCount - 1 });
+  const { name, lineCount } = favorite;
 
   return (
     <Card role="group" aria-label={name}>
       <ItemHeading
         name={name}
         thumbnailUrl={favorite.thumbnailUrl}
-        caption={lineCount > 1 ? `${firstLineDescription} ${otherLines}` : firstLineDescription}
+        caption={describeLines(t, favorite)}
         trailing={<FavoriteMenu favorite={favorite} />}
       />
       <Divider />

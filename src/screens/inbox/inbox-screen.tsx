@@ -1,18 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
 import { useInboxQuery, useMarkAllReadMutation, useUnreadCount } from '@/api/inbox';
+import { useViewOrdersAction } from '@/components/orders/use-view-orders-action';
 import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { QueryList } from '@/components/ui/query-list';
 import { Screen } from '@/components/ui/screen';
-import { useOpenTab } from '@/hooks/use-open-tab';
 import { presentErrorToast, presentToast } from '@/stores/active-toast';
 
 import { InboxEntryCard } from './inbox-entry-card';
 
 export function InboxScreen() {
   const { t } = useTranslation();
-  const openTab = useOpenTab();
+  const viewOrdersAction = useViewOrdersAction();
   const inboxQuery = useInboxQuery();
   const unreadCount = useUnreadCount();
   const markAllReadMutation = useMarkAllReadMutation();
@@ -43,11 +43,7 @@ export function InboxScreen() {
             icon="bell"
             title={t('inbox.empty')}
             message={t('inbox.emptyHint')}
-            action={{
-              label: t('cart.resubmission.viewOrders'),
-              variant: 'secondary',
-              onPress: () => openTab('Orders'),
-            }}
+            action={viewOrdersAction}
           />
         }
       />

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDashboardQuery } from '@/api/dashboard';
 import { useOrdersQuery } from '@/api/orders';
+import { useSearchCatalogAction } from '@/components/catalog/use-search-catalog-action';
 import { OrderCard } from '@/components/orders/order-card';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { ANY_DATE, DateFilterButton, DateFilterChip } from '@/components/ui/date-filter';
@@ -11,7 +12,6 @@ import { DebouncedSearchField } from '@/components/ui/debounced-search-field';
 import { EmptyState, NoResultsState } from '@/components/ui/empty-state';
 import { QueryList } from '@/components/ui/query-list';
 import { Screen } from '@/components/ui/screen';
-import { useOpenTab } from '@/hooks/use-open-tab';
 
 import { ApprovalsShortcut } from './approvals-shortcut';
 import { DraftList } from './draft-list';
@@ -20,7 +20,7 @@ import { STATUS_FILTERS, type StatusFilter } from './status-filters';
 export function OrdersScreen({ route }: StaticScreenProps<{ status?: StatusFilter } | undefined>) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const openTab = useOpenTab();
+  const searchCatalogAction = useSearchCatalogAction();
   const [q, setQ] = useState('');
   const [dateRange, setDateRange] = useState(ANY_DATE);
   const statusFilter = STATUS_FILTERS.find(({ name }) => name === route.params?.status) ?? STATUS_FILTERS[0];
@@ -84,7 +84,7 @@ export function OrdersScreen({ route }: StaticScreenProps<{ status?: StatusFilte
             <EmptyState
               title={t('orders.empty')}
               message={t('orders.emptyHint')}
-              action={{ label: t('catalog.searchAction'), icon: 'search', onPress: () => openTab('Catalog') }}
+              action={searchCatalogAction}
             />
           )
         }

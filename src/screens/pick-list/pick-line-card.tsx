@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -20,13 +19,19 @@ import { describeBin } from '@/lib/stock-level-text';
 import { joinParts } from '@/lib/text';
 import { presentErrorToast } from '@/stores/active-toast';
 
-export function PickLineCard({ line }: { line: PickListLine }) {
+interface PickLineCardProps {
+  line: PickListLine;
+  /** The quantity to pick, at most the line's. */
+  qty: number;
+  onChangeQty: (qty: number) => void;
+}
+
+export function PickLineCard({ line, qty, onChangeQty }: PickLineCardProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
   const { formatDate } = useLocaleFormat();
   const pickMutation = usePickLineMutation(line);
-  const [qty, setQty] = useState(line.qty);
   const { item, order } = line;
 
   function pickLine(): void {
@@ -60,7 +65,7 @@ export function PickLineCard({ line }: { line: PickListLine }) {
         <Text variant="caption">
           {joinParts(
             t('fulfillment.pickList.destination', { storeName: order.deliveryStore.name }),
-            order.neededBy && `${t('orders.neededBy')} ${formatDate(order.neededBy)}`,
+            order.neededBy && t('orders.neededByDate', { date: formatDate(order.neededBy) }),
           )}
         </Text>
       </View>
@@ -73,7 +78,7 @@ export function PickLineCard({ line }: { line: PickListLine }) {
           name={item.name}
           value={qty}
           max={line.qty}
-          onChange={setQty}
+          onChange={onChangeQty}
           className="min-h-[54px] rounded-control px-1"
         />
         <Button

@@ -7,13 +7,14 @@ import { Card } from '@/components/ui/card';
 import { SplitRow } from '@/components/ui/detail-row';
 import { QuantityStepper } from '@/components/ui/quantity-stepper';
 import { Text } from '@/components/ui/text';
+import type { QtyByLineId } from '@/lib/receipt-scans';
 import { joinParts } from '@/lib/text';
 import { describePacks } from '@/lib/units';
 
 interface ReceiveLineCardProps {
   line: OrderLineResponse;
   qty: number;
-  setQtyByLineId: Dispatch<SetStateAction<Record<string, number>>>;
+  setQtyByLineId: Dispatch<SetStateAction<QtyByLineId>>;
 }
 
 export const ReceiveLineCard = memo(function ReceiveLineCard({

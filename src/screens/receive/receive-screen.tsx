@@ -11,12 +11,32 @@ import { LinkButton } from '@/components/ui/link-button';
 import { ErrorNotice, OfflineHint } from '@/components/ui/notice';
 import { PlaceholderScreen } from '@/components/ui/placeholder-screen';
 import { Screen } from '@/components/ui/screen';
+import { ScreenList } from '@/components/ui/screen-list';
 import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
 import { SectionTitle } from '@/components/ui/section-title';
+import { CardListSkeleton } from '@/components/ui/skeleton';
+import { UnsavedChangesPrompt } from '@/components/ui/unsaved-changes-prompt';
 import { useIsOnline } from '@/hooks/use-is-online';
+import type { QtyByLineId } from '@/lib/receipt-scans';
 
 import { ReceiveLineCard } from './receive-line-card';
 import { ReceiveScanButton } from './receive-scan-button';
+
+function NothingToReceiveScreen({ order }: { order: OrderResponse }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Screen title={t('orders.receive.title')} subtitle={order.refOrderNo}>
+      <ScreenScrollView>
+        <EmptyState
+          icon="checkAll"
+          title={t('orders.receive.nothingOutstanding')}
+          action={{ label: t('common.done'), onPress: navigation.goBack }}
+        />
+      </ScreenScrollView>
+    </Screen>
+  );
+}
 
 function ReceiveForm({ order }: { order: OrderResponse }) {
   const { t } = useTranslation();
@@ -24,7 +44,7 @@ function ReceiveForm({ order }: { order: OrderResponse }) {
   const isOnline = useIsOnline();
   const receiveMutation = useReceiveOrderMutation(order);
   // A line without an entry is received in full.
-  const [qtyByLineId, setQtyByLineId] = useState<Record<string, number>>({});
+  const [qtyByLineId, setQtyByLineId] = useState<QtyByLineId>({});
 
   const openLines = order.permissions.canReceive ? order.lines.filter((line) => line.qtyOutstanding > 0) : [];
   const getQty = (line: OrderLineResponse) => Math.min(qtyByLineId[line.id] ?? Infinity, line.qtyOutstanding);
@@ -33,6 +53,7 @@ function ReceiveForm({ order }: { order: OrderResponse }) {
     .filter(({ qty }) => qty > 0);
   const totalQty = receiptLines.reduce((total, { qty }) => total + qty, 0);
   const isComplete = openLines.every((line) => getQty(line) === line.qtyOutstanding);
+  const isSubmitted = receiveMutation.isPending || receiveMutation.isSuccess;
 
   function toggleAllQuantities(): void {
     setQtyByLineId(isComplete ? Object.fromEntries(openLines.map((line) => [line.id, 0])) : {});
@@ -66,30 +87,29 @@ function ReceiveForm({ order }: { order: OrderResponse }) {
     </>
   );
 
+  if (openLines.length === 0) return <NothingToReceiveScreen order={order} />;
   return (
     <Screen
       title={t('orders.receive.title')}
       subtitle={order.refOrderNo}
       actions={
-        openLines.length > 0 && (
-          <ReceiveScanButton
-            storeId={order.deliveryStore.id}
-            openLines={openLines}
-            qtyByLineId={qtyByLineId}
-            onChange={setQtyByLineId}
-          />
-        )
+        <ReceiveScanButton
+          storeId={order.deliveryStore.id}
+          openLines={openLines}
+          qtyByLineId={qtyByLineId}
+          onChange={setQtyByLineId}
+        />
       }
-      footer={openLines.length > 0 && footer}
+      footer={footer}
     >
-      <ScreenScrollView>
-        {openLines.length === 0 ? (
-          <EmptyState
-            icon="checkAll"
-            title={t('orders.receive.nothingOutstanding')}
-            action={{ label: t('common.done'), onPress: navigation.goBack }}
-          />
-        ) : (
+      <ScreenList
+        items={openLines}
+        getKey={(line) => line.id}
+        renderItem={(line) => (
+          <ReceiveLineCard line={line} qty={getQty(line)} setQtyByLineId={setQtyByLineId} />
+        )}
+        extraData={qtyByLineId}
+        header={
           <SectionTitle
             title={t('orders.receive.prompt')}
             accessory={
@@ -99,11 +119,9 @@ function ReceiveForm({ order }: { order: OrderResponse }) {
               />
             }
           />
-        )}
-        {openLines.map((line) => (
-          <ReceiveLineCard key={line.id} line={line} qty={getQty(line)} setQtyByLineId={setQtyByLineId} />
-        ))}
-      </ScreenScrollView>
+        }
+      />
+      <UnsavedChangesPrompt hasUnsavedChanges={!isComplete && totalQty > 0 && !isSubmitted} />
     </Screen>
   );
 }
@@ -111,6 +129,13 @@ function ReceiveForm({ order }: { order: OrderResponse }) {
 export function ReceiveScreen({ route }: StaticScreenProps<{ orderId: string }>) {
   const { t } = useTranslation();
   const orderQuery = useOrderQuery(route.params.orderId);
-  if (!orderQuery.data) return <PlaceholderScreen title={t('orders.receive.title')} query={orderQuery} />;
+  if (!orderQuery.data)
+    return (
+      <PlaceholderScreen
+        title={t('orders.receive.title')}
+        query={orderQuery}
+        skeleton={<CardListSkeleton hasImage />}
+      />
+    );
   return <ReceiveForm order={orderQuery.data} />;
 }

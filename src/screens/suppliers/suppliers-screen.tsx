@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { SupplierSummary } from '@/api/generated';
 import { usePunchoutSuppliersQuery } from '@/api/punchout';
+import { useSearchCatalogAction } from '@/components/catalog/use-search-catalog-action';
 import { SavingsCard } from '@/components/punchout/savings-card';
 import { UnreviewedCarts } from '@/components/punchout/unreviewed-carts';
 import { Card } from '@/components/ui/card';
@@ -15,7 +16,6 @@ import { Screen } from '@/components/ui/screen';
 import { GroupTitle } from '@/components/ui/section-title';
 import { CardListSkeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
-import { useOpenTab } from '@/hooks/use-open-tab';
 
 function SupplierCard({ supplier }: { supplier: SupplierSummary }) {
   const { t } = useTranslation();
@@ -39,7 +39,7 @@ function SupplierCard({ supplier }: { supplier: SupplierSummary }) {
 
 export function SuppliersScreen() {
   const { t } = useTranslation();
-  const openTab = useOpenTab();
+  const searchCatalogAction = useSearchCatalogAction();
   const suppliersQuery = usePunchoutSuppliersQuery();
   const hasSuppliers = Boolean(suppliersQuery.data?.pages[0]?.items.length);
 
@@ -62,7 +62,7 @@ export function SuppliersScreen() {
             icon="supplier"
             title={t('punchout.noSuppliers')}
             message={t('punchout.noSuppliersHint')}
-            action={{ label: t('catalog.searchAction'), icon: 'search', onPress: () => openTab('Catalog') }}
+            action={searchCatalogAction}
           />
         }
       />
