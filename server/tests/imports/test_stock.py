@@ -77,6 +77,12 @@ def test_site_column_selects_among_stores_with_one_name(import_client, db_sessio
     assert db_session.scalars(select(StockLevel.store_id)).all() == [south_store.id]
 
 
+def test_row_of_another_site_does_not_use_the_chosen_store(import_client, site, store):
+    job = import_client.preview_file(f"SKU,Site,Qty\nA,South,9\nA,{site.name},3\n", "stock", store)
+
+    assert import_client.list_causes(job) == [(2, "missing_value")]
+
+
 def test_store_of_a_sibling_business_unit_is_not_found(import_client, db_session):
     create_store(db_session, create_site(db_session, create_business_unit(db_session)), name="Other")
 

@@ -50,13 +50,17 @@ class StockImporter(Importer):
         self._level_planner.finish_writing()
 
     def _resolve_store(self, values: JsonObject) -> Store:
+        code = values.get("business_unit")
+        business_unit_id = self._directory.resolve_business_unit(code).id if code else None
         if "store" in values:
-            code = values.get("business_unit")
-            business_unit_id = self._directory.resolve_business_unit(code).id if code else None
             return self._directory.resolve_store(values, ImportField.STORE, business_unit_id)
-        if self._default_store is None:
-            raise RowError(RefusalCause.MISSING_VALUE, ImportField.STORE)
-        return self._default_store
+        # The default store does not apply to a row of another site or business unit.
+        store = self._default_store
+        if store and store in self._directory.find_stores(
+            store.name, site_name=values.get("site"), business_unit_id=business_unit_id
+        ):
+            return store
+        raise RowError(RefusalCause.MISSING_VALUE, ImportField.STORE)
 
     def _resolve_level(self, values: JsonObject) -> tuple[JsonObject, Store]:
         store = self._resolve_store(values)
