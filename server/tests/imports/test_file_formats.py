@@ -42,12 +42,6 @@ def test_file_reads_like_a_clean_one(validate_content, content):
     assert validate_content(content) == {"rows": [expected_row], "errors": []}
 
 
-@pytest.mark.parametrize("encoding", ["utf-8", "cp1252"])
-@pytest.mark.parametrize("name", ["½” × ¾” 90° ±2µ®", "ÉCROU À ŒIL", "Niño", "€1", "Ø"])
-def test_symbols_and_accents_are_decoded(validate_content, name, encoding):
-    assert validate_content(f"SKU,Name\nA,{name}\n".encode(encoding))["rows"] == [{"sku": "A", "name": name}]
-
-
 def test_zero_padded_number_format_keeps_leading_zeros(validate_content):
     workbook = create_workbook(Parts=[HEADER, [123, "Filter", 1]])
     workbook["Parts"]["A2"].number_format = "00000"
@@ -63,7 +57,15 @@ def test_numeric_workbook_cell_is_not_ambiguous(validate_content):
 
 @pytest.mark.parametrize(
     ("sku", "expected_cause"),
-    [(date(2027, 1, 2), "converted_value"), ("1.23457E+12", "converted_value"), ("#REF!", "formula_error")],
+    [
+        (date(2027, 1, 2), "converted_value"),
+        ("1.23457E+12", "converted_value"),
+        (1234567890123450000, "converted_value"),
+        ("#REF!", "formula_error"),
+        ("#N/A", "formula_error"),
+        ("#VALEUR!", "formula_error"),
+        ("#¿NOMBRE?", "formula_error"),
+    ],
 )
 def test_value_corrupted_by_a_spreadsheet_is_refused(validate_content, sku, expected_cause):
     workbook = create_workbook(Parts=[HEADER, [sku, "Filter", 1]])

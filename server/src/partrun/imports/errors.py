@@ -25,6 +25,11 @@ class ImportFileUnreadableError(ApiError):
     status_code = HTTPStatus.UNPROCESSABLE_ENTITY
 
 
+class ImportEncodingUnsupportedError(ApiError):
+    code = "import_encoding_unsupported"
+    status_code = HTTPStatus.UNPROCESSABLE_ENTITY
+
+
 class ImportRowMalformedError(ApiError):
     code = "import_row_malformed"
     status_code = HTTPStatus.UNPROCESSABLE_ENTITY

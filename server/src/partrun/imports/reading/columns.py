@@ -5,7 +5,7 @@ from datetime import date
 from decimal import Decimal
 from functools import cached_property
 
-from openpyxl.cell.cell import ERROR_CODES
+from openpyxl.utils import get_column_letter
 from pydantic import TypeAdapter, ValidationError
 
 from partrun.catalog_admin.schemas import LeadTimeDays, PackSize, PartNumber, StockQty
@@ -13,12 +13,16 @@ from partrun.core.money import Price, round_unit_price
 from partrun.imports.reading.fields import IMPORT_FORMATS, ImportField
 from partrun.imports.reading.numbers import parse_number
 from partrun.imports.reading.refusals import RefusalCause, RowError
-from partrun.imports.reading.sheets import Cell, SourceRow
+from partrun.imports.reading.sheets import UNCALCULATED_FORMULA, Cell, SourceRow
 from partrun.imports.reading.tables import Table
 from partrun.imports.reading.vocabulary import HEADER_CURRENCY_PATTERN, get_choices, normalize_term
 
 # Excel saves a long number in this form, which has lost its last digits.
 SCIENTIFIC_NOTATION_PATTERN = re.compile(r"\d([.,]\d+)?E\+\d\d")
+# Excel keeps 15 significant digits of a number cell.
+MAX_EXACT_INTEGER = 10**15 - 1
+# Error values in any language: #REF!, #VALEUR!, #¿NOMBRE?, #DIV/0!, #N/A.
+FORMULA_ERROR_PATTERN = re.compile(r"#[¡¿]?[A-Z]{3,}(/0)?[!?]|#N/[AD]")
 MAX_NUMBER = Decimal("9999999999.9999")
 CAUSES_BY_ERROR_TYPE = {
     "string_too_long": RefusalCause.TOO_LONG,
@@ -50,10 +54,16 @@ class ColumnParser:
         """Return the currency that a price cell or its header names."""
         return parse_number(str(cell)).currency or self._header_currency
 
-    def parse_cell(self, cell: Cell) -> object:
+    def parse_cell(self, cell: Cell, row_number: int) -> object:
         if isinstance(cell, date):
             raise RowError(RefusalCause.CONVERTED_VALUE, self.field, f"{cell:%Y-%m-%d}")
-        if cell in ERROR_CODES:
+        if isinstance(cell, Decimal):
+            if self._is_part_number and cell > MAX_EXACT_INTEGER:
+                raise RowError(RefusalCause.CONVERTED_VALUE, self.field, cell)
+        elif cell == UNCALCULATED_FORMULA:
+            cell_reference = f"{get_column_letter(self._index + 1)}{row_number}"
+            raise RowError(RefusalCause.UNCALCULATED_FORMULA, self.field, cell_reference)
+        elif FORMULA_ERROR_PATTERN.fullmatch(cell):
             raise RowError(RefusalCause.FORMULA_ERROR, self.field, cell)
         value = self._parse_number(cell) if self._is_number else self._parse_text(str(cell))
         try:

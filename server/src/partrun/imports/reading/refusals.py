@@ -20,6 +20,7 @@ class RefusalCause(StrEnum):
     NUMBER_TOO_SMALL = "number_too_small"
     NUMBER_TOO_LARGE = "number_too_large"
     FORMULA_ERROR = "formula_error"
+    UNCALCULATED_FORMULA = "uncalculated_formula"
     CONVERTED_VALUE = "converted_value"
     EXTRA_CELLS = "extra_cells"
     DUPLICATE_ROW = "duplicate_row"

@@ -80,7 +80,7 @@ def _parse_cells(source_row: SourceRow, columns: list[ColumnParser]) -> ParsedRo
         if cell == "":
             continue
         try:
-            row.values[column.attribute_name] = column.parse_cell(cell)
+            row.values[column.attribute_name] = column.parse_cell(cell, row.number)
         except RowError as error:
             row.refusals.append(error.refusal)
     return row

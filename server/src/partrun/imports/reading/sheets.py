@@ -16,6 +16,8 @@ HEADER_SEARCH_ROW_COUNT = 50
 
 # Text is trimmed, and an empty cell is "". Only a workbook has Decimal and date cells.
 Cell = str | Decimal | date
+# The cell of a formula without a saved result, in the style of a spreadsheet's error values.
+UNCALCULATED_FORMULA = "#FORMULA?"
 
 
 class SourceRow(NamedTuple):

@@ -4,9 +4,9 @@ from collections.abc import Iterator
 from contextlib import contextmanager
 from datetime import date
 from decimal import Decimal
-from functools import partial
+from functools import cached_property, partial
 from typing import IO
-from zipfile import BadZipFile, ZipFile, ZipInfo
+from zipfile import BadZipFile, ZipFile
 
 from openpyxl import load_workbook
 from openpyxl.cell.cell import Cell as WorksheetCell
@@ -14,26 +14,14 @@ from openpyxl.cell.cell import MergedCell
 from openpyxl.utils.escape import unescape
 from openpyxl.worksheet.worksheet import Worksheet
 
-from partrun.imports.errors import ImportFileUnreadableError, ImportWorkbookTooLargeError
-from partrun.imports.reading.sheets import (
-    HEADER_SEARCH_ROW_COUNT,
-    MEGABYTE,
-    Cell,
-    Sheet,
-    SourceRow,
-    count_filled_cells,
-    require_row_count_within_limit,
-)
+from partrun.imports.errors import ImportFileUnreadableError
+from partrun.imports.reading.sheets import UNCALCULATED_FORMULA, Cell, Sheet, SourceRow, count_filled_cells
+from partrun.imports.reading.xlsx_limits import inspect_archive
 
-# Limits on unpacked sizes. openpyxl streams worksheets, keeps the shared strings in a list,
-# and builds a tree of each other XML part.
-MAX_WORKBOOK_SIZE = 600 * MEGABYTE
-MAX_SHARED_STRINGS_SIZE = 64 * MEGABYTE
-MAX_XML_TREE_SIZE = 8 * MEGABYTE
-UNREAD_PART_PREFIXES = ("xl/calcChain", "xl/externalLinks/", "xl/media/", "xl/pivotCache/")
+WorksheetRow = tuple[WorksheetCell | MergedCell, ...]
 
-# Matches the end of a row that has a value: its last filled cell, any empty cells, and the end tag.
-FILLED_ROW_END_PATTERN = re.compile(rb"c>(?:<c [^<>]*/>)*</(?:\w+:)?row>")
+# Programs that calculate no formulas set this attribute. openpyxl reports it as set when it is absent.
+RECALCULATION_PATTERN = re.compile(rb'fullCalcOnLoad="(1|true)"')
 # Formats for part numbers, such as 00000 and 000-0000.
 ZERO_PADDED_FORMAT_PATTERN = re.compile(r"0[0 -]*0")
 
@@ -54,39 +42,6 @@ def _convert_workbook_errors() -> Iterator[None]:
         ValueError,
     ) as error:
         raise ImportFileUnreadableError(f"The file is not a valid XLSX workbook: {error}") from None
-
-
-def _require_unpacked_size(name: str, size: int, max_size: int) -> None:
-    if size > max_size:
-        raise ImportWorkbookTooLargeError(f"The unpacked size of {name} exceeds {max_size // MEGABYTE} MB")
-
-
-def _count_filled_rows(archive: ZipFile, part: ZipInfo) -> int:
-    """Return a lower bound of a worksheet's row count, without parsing its XML."""
-    row_count = row_size = 0
-    with archive.open(part) as file:
-        while chunk := file.read(MEGABYTE):
-            row_count += len(FILLED_ROW_END_PATTERN.findall(chunk))
-            require_row_count_within_limit(row_count - HEADER_SEARCH_ROW_COUNT)
-            row_size = 0 if b"row>" in chunk else row_size + len(chunk)
-            _require_unpacked_size(f"a row of {part.filename}", row_size, MAX_XML_TREE_SIZE)
-    return row_count
-
-
-def _inspect_archive(file: IO[bytes]) -> int:
-    """Enforce the limits before openpyxl allocates anything, and return the longest sheet's row count."""
-    row_count = 0
-    with ZipFile(file) as archive:
-        parts = archive.infolist()
-        _require_unpacked_size("the workbook", sum(part.file_size for part in parts), MAX_WORKBOOK_SIZE)
-        for part in parts:
-            if part.filename.startswith("xl/worksheets/") and part.filename.endswith(".xml"):
-                row_count = max(row_count, _count_filled_rows(archive, part))
-            elif part.filename == "xl/sharedStrings.xml":
-                _require_unpacked_size(part.filename, part.file_size, MAX_SHARED_STRINGS_SIZE)
-            elif not part.filename.startswith(UNREAD_PART_PREFIXES):
-                _require_unpacked_size(part.filename, part.file_size, MAX_XML_TREE_SIZE)
-    return row_count
 
 
 def _apply_zero_padded_format(number: int, number_format: str) -> str:
@@ -113,21 +68,58 @@ def _convert_cell(cell: WorksheetCell | MergedCell) -> Cell:
     return Decimal(int(value))
 
 
-def _read_rows(worksheet: Worksheet) -> Iterator[SourceRow]:
+def _load_worksheets(file: IO[bytes], *, data_only: bool) -> dict[str, Worksheet]:
+    workbook = load_workbook(file, read_only=True, data_only=data_only, keep_links=False)
+    worksheets = [worksheet for worksheet in workbook.worksheets if worksheet.sheet_state == "visible"]
+    for worksheet in worksheets:
+        # Some programs declare dimensions that are too small, which would drop rows and columns.
+        worksheet.reset_dimensions()
+    return {worksheet.title: worksheet for worksheet in worksheets}
+
+
+class FormulaResults:
+    """The saved results of a workbook's formulas. openpyxl reads either the formulas or their results."""
+
+    def __init__(self, file: IO[bytes], *, needs_recalculation: bool) -> None:
+        self._file = file
+        self._needs_recalculation = needs_recalculation
+
+    @cached_property
+    def _worksheets(self) -> dict[str, Worksheet]:
+        return _load_worksheets(self._file, data_only=True)
+
+    def iterate_rows(self, sheet_name: str) -> Iterator[tuple[int, WorksheetRow]]:
+        """Yield each row with its number. Nothing is loaded until the first row is requested."""
+        yield from enumerate(self._worksheets[sheet_name].iter_rows(), start=1)
+
+    def convert_result(self, cell: WorksheetCell | MergedCell) -> Cell:
+        # A calculated empty text has data_type "str". An uncalculated formula has no value, or a default 0.
+        is_absent = cell.value is None and cell.data_type == "n"
+        is_default = self._needs_recalculation and not cell.value
+        return UNCALCULATED_FORMULA if is_absent or is_default else _convert_cell(cell)
+
+
+def _read_rows(worksheet: Worksheet, results: FormulaResults) -> Iterator[SourceRow]:
+    result_rows = results.iterate_rows(worksheet.title)
     with _convert_workbook_errors():
         for row_number, row in enumerate(worksheet.iter_rows(), start=1):
             cells = [_convert_cell(cell) for cell in row]
+            if formula_indexes := [index for index, cell in enumerate(row) if cell.data_type == "f"]:
+                result_row = next(result_row for number, result_row in result_rows if number == row_number)
+                for index in formula_indexes:
+                    cells[index] = results.convert_result(result_row[index])
             if count_filled_cells(cells):
                 yield SourceRow(row_number, cells)
 
 
 def list_xlsx_sheets(file: IO[bytes]) -> list[Sheet]:
     """Return the visible sheets, which are readable while `file` is open."""
-    with _convert_workbook_errors():
-        row_count = _inspect_archive(file)
-        workbook = load_workbook(file, read_only=True, data_only=True, keep_links=False)
-    worksheets = [worksheet for worksheet in workbook.worksheets if worksheet.sheet_state == "visible"]
-    for worksheet in worksheets:
-        # Some programs declare dimensions that are too small, which would drop rows and columns.
-        worksheet.reset_dimensions()
-    return [Sheet(worksheet.title, row_count, partial(_read_rows, worksheet)) for worksheet in worksheets]
+    with _convert_workbook_errors(), ZipFile(file) as archive:
+        row_count = inspect_archive(archive)
+        needs_recalculation = bool(RECALCULATION_PATTERN.search(archive.read("xl/workbook.xml")))
+        worksheets = _load_worksheets(file, data_only=False)
+    results = FormulaResults(file, needs_recalculation=needs_recalculation)
+    return [
+        Sheet(name, row_count, partial(_read_rows, worksheet, results))
+        for name, worksheet in worksheets.items()
+    ]
