@@ -31,7 +31,11 @@ def create_business_unit(db_session, **overrides):
 
 
 def create_site(db_session, business_unit, **overrides):
-    defaults = {"business_unit_id": business_unit.id, "name": f"Site {next(sequence)}"}
+    defaults = {
+        "business_unit_id": business_unit.id,
+        "name": f"Site {next(sequence)}",
+        "delivery_address": "12 Mill Rd\nPeoria, IL 61602",
+    }
     return insert_row(db_session, Site, **defaults | overrides)
 
 

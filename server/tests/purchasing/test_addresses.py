@@ -32,5 +32,6 @@ def test_unrecognized_last_line_is_the_city():
     assert address == PostalAddress(["Av. Juárez 5"], "64000 Monterrey", None, None)
 
 
-def test_empty_address_has_the_street_that_the_dtd_requires():
-    assert parse_address("") == PostalAddress([""], "", None, None)
+@pytest.mark.parametrize("text", ["", " \n", "12 Mill Rd", "Peoria, IL 61602"])
+def test_text_without_street_and_city_is_not_an_address(text):
+    assert parse_address(text) is None

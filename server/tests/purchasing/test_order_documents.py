@@ -85,6 +85,10 @@ def test_order_request_returns_auxiliary_id(order_request):
     assert etree.fromstring(order_request).xpath("//SupplierPartAuxiliaryID/text()") == ["Q-2P350"]
 
 
+def test_empty_billing_address_is_omitted(order_request):
+    assert [element.tag for element in etree.fromstring(order_request).find(".//BillTo/Address")] == ["Name"]
+
+
 @requires_samples
 def test_order_request_is_valid(order_request):
     assert list_dtd_errors(order_request) == []

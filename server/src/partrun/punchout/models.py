@@ -34,6 +34,7 @@ class LineProblem(StrEnum):
 
 class TransmissionFailure(StrEnum):
     NO_ADDRESS = "no_address"
+    DELIVERY_ADDRESS_INCOMPLETE = "delivery_address_incomplete"
     ADDRESS_NOT_ALLOWED = "address_not_allowed"
     SECRET_UNREADABLE = "secret_unreadable"
     SUPPLIER_INACTIVE = "supplier_inactive"

@@ -28,8 +28,11 @@ class PostalAddress:
     postal_code: str | None
 
 
-def parse_address(text: str) -> PostalAddress:
-    """Split an address that ends in one of LOCALITY_FORMATS. Any other last line becomes the city."""
+def parse_address(text: str) -> PostalAddress | None:
+    """Split an address that ends in one of LOCALITY_FORMATS. Any other last line becomes the city.
+
+    Return None when `text` does not have both a street and a city.
+    """
     lines = [" ".join(line.split()) for line in text.splitlines() if line.strip()]
     address = "\n".join(lines)
     for pattern in ADDRESS_PATTERNS:
@@ -38,4 +41,4 @@ def parse_address(text: str) -> PostalAddress:
             return PostalAddress(streets, match["city"], match["state"], match["postal_code"])
     if len(lines) > 1:
         return PostalAddress(lines[:-1], city=lines[-1], state=None, postal_code=None)
-    return PostalAddress([address], city="", state=None, postal_code=None)
+    return None

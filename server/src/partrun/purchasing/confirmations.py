@@ -1,12 +1,11 @@
 from sqlalchemy.orm import Session
 
 from partrun.catalog.models import Supplier
-from partrun.notifications.contents import SupplierRejectedContent
 from partrun.orders.models import OrderLine
 from partrun.orders.supplier_models import PurchaseOrderStatus
 from partrun.purchasing.fulfillment import find_purchase_order_id, get_referenced_line, update_expected_date
 from partrun.purchasing.fulfillment_documents import MAX_TEXT_LENGTH, Confirmation, ConfirmedQuantity
-from partrun.purchasing.notifications import report_problem
+from partrun.purchasing.notifications import report_rejection
 from partrun.purchasing.supplier_order import SupplierOrder, get_ordered_qty, lock_supplier_order
 from partrun.purchasing.transmission import complete_supplier_order
 
@@ -57,6 +56,6 @@ def apply_confirmation(db_session: Session, supplier: Supplier, confirmation: Co
     for line, quantities in _get_line_quantities(supplier_order, confirmation).items():
         _confirm_line(line, quantities)
     if sum(line.qty_rejected for line in supplier_order.lines) > previous_rejected_qty:
-        report_problem(db_session, supplier_order, SupplierRejectedContent)
+        report_rejection(db_session, supplier_order)
     # The confirmation proves receipt, even when the response to the OrderRequest was lost.
     complete_supplier_order(db_session, supplier_order, PurchaseOrderStatus.SENT)

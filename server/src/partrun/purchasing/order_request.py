@@ -7,7 +7,7 @@ from partrun.orders.models import Order, OrderLine
 from partrun.punchout.cxml.reading import Element
 from partrun.punchout.cxml.setup import build_contact
 from partrun.punchout.cxml.writing import build_money, build_text, format_timestamp
-from partrun.purchasing.addresses import parse_address
+from partrun.purchasing.addresses import PostalAddress, parse_address
 from partrun.purchasing.supplier_order import SupplierOrder, get_ordered_qty, get_part_no
 
 # UN/CEFACT Recommendation 20 codes. Any other unit of measure is sent as the catalog spells it.
@@ -31,19 +31,27 @@ def _get_catalog_unit_code(line: OrderLine) -> str:
     return UNIT_CODES.get(line.unit_of_measure.lower(), line.unit_of_measure)
 
 
-def _build_address(order: Order, *, name: str, text: str, recipients: list[str]) -> Element:
-    address = parse_address(text)
-    language, country = order.requester.language.value, order.business_unit.country
-    postal_address = E.PostalAddress(
+def _build_postal_address(order: Order, address: PostalAddress, recipients: list[str]) -> Element:
+    country = order.business_unit.country
+    element = E.PostalAddress(
         *(build_text("DeliverTo", recipient) for recipient in recipients),
         *(build_text("Street", street) for street in address.streets),
         build_text("City", address.city),
     )
     if address.state and address.postal_code:
-        postal_address.extend([E.State(address.state), E.PostalCode(address.postal_code)])
-    country_name = get_locale(language, country).territories.get(country, country)
-    postal_address.append(E.Country(country_name, isoCountryCode=country))
-    return E.Address(build_text("Name", name, language=language), postal_address, isoCountryCode=country)
+        element.extend([build_text("State", address.state), build_text("PostalCode", address.postal_code)])
+    country_name = get_locale(order.requester.language.value, country).territories.get(country, country)
+    element.append(E.Country(country_name, isoCountryCode=country))
+    return element
+
+
+def _build_address(order: Order, *, name: str, text: str, recipients: list[str]) -> Element:
+    """Build an Address, which has only a Name when `text` has no street and city."""
+    name_element = build_text("Name", name, language=order.requester.language.value)
+    element = E.Address(name_element, isoCountryCode=order.business_unit.country)
+    if address := parse_address(text):
+        element.append(_build_postal_address(order, address, recipients))
+    return element
 
 
 def _build_item(order: Order, line: OrderLine) -> Element:

@@ -8,6 +8,7 @@ from sqlalchemy.orm import Session
 from partrun.core.money import round_total
 from partrun.orders.models import Order, OrderLine
 from partrun.orders.supplier_models import PurchaseOrder
+from partrun.organization.models import Site
 from partrun.purchasing.queries import lock_order
 
 
@@ -27,6 +28,10 @@ class SupplierOrder:
 
     order: Order
     purchase_order: PurchaseOrder
+
+    @property
+    def delivery_site(self) -> Site:
+        return self.order.delivery_store.site
 
     @property
     def lines(self) -> list[OrderLine]:

@@ -9,7 +9,6 @@ from sqlalchemy.orm import Session
 from partrun.core.models import get_current_time
 from partrun.core.runtime import Runtime
 from partrun.core.settings import Settings
-from partrun.notifications.contents import PurchaseOrderFailedContent
 from partrun.notifications.smtp import EmailDeliveryError, send_email
 from partrun.orders.notifications import publish_order_change
 from partrun.orders.purchase_orders import finish_purchase_order, mark_ordered_if_all_sent
@@ -19,7 +18,8 @@ from partrun.punchout.client import TransmissionError, send_cxml_request
 from partrun.punchout.cxml.writing import format_payload_id
 from partrun.punchout.models import TransmissionFailure
 from partrun.punchout.suppliers import build_inbound_url
-from partrun.purchasing.notifications import report_problem
+from partrun.purchasing.addresses import parse_address
+from partrun.purchasing.notifications import report_failure
 from partrun.purchasing.order_email import build_order_email
 from partrun.purchasing.order_request import build_order_request
 from partrun.purchasing.supplier_order import SupplierOrder, lock_supplier_order
@@ -50,7 +50,26 @@ def claim_purchase_order(
     return supplier_order
 
 
+def _send_as_cxml(runtime: Runtime, supplier_order: SupplierOrder, url: str) -> None:
+    if not parse_address(supplier_order.delivery_site.delivery_address):
+        raise TransmissionError(TransmissionFailure.DELIVERY_ADDRESS_INCOMPLETE)
+    purchase_order = supplier_order.purchase_order
+    inbound_url = build_inbound_url(runtime.settings, purchase_order.supplier_id)
+    request = send_cxml_request(
+        runtime,
+        purchase_order.supplier,
+        build_order_request(supplier_order, inbound_url=inbound_url),
+        url=url,
+        payload_id=purchase_order.payload_id,
+        timestamp=purchase_order.created_at,
+        timeout_seconds=REQUEST_TIMEOUT_SECONDS,
+    )
+    asyncio.run(request)
+
+
 def _send_by_email(settings: Settings, supplier_order: SupplierOrder, recipient: str) -> None:
+    if not supplier_order.delivery_site.delivery_address.strip():
+        raise TransmissionError(TransmissionFailure.DELIVERY_ADDRESS_INCOMPLETE)
     try:
         send_email(settings, build_order_email(supplier_order, recipient=recipient))
     except EmailDeliveryError as error:
@@ -59,21 +78,11 @@ def _send_by_email(settings: Settings, supplier_order: SupplierOrder, recipient:
 
 
 def transmit_purchase_order(runtime: Runtime, supplier_order: SupplierOrder) -> None:
-    purchase_order = supplier_order.purchase_order
-    supplier = purchase_order.supplier
+    supplier = supplier_order.purchase_order.supplier
     if not supplier.active:
         raise TransmissionError(TransmissionFailure.SUPPLIER_INACTIVE)
     if supplier.order_url:
-        request = send_cxml_request(
-            runtime,
-            supplier,
-            build_order_request(supplier_order, inbound_url=build_inbound_url(runtime.settings, supplier.id)),
-            url=supplier.order_url,
-            payload_id=purchase_order.payload_id,
-            timestamp=purchase_order.created_at,
-            timeout_seconds=REQUEST_TIMEOUT_SECONDS,
-        )
-        asyncio.run(request)
+        _send_as_cxml(runtime, supplier_order, supplier.order_url)
     elif supplier.order_email:
         _send_by_email(runtime.settings, supplier_order, supplier.order_email)
     else:
@@ -105,5 +114,5 @@ def record_failure(db_session: Session, supplier_order: SupplierOrder, error: Tr
     else:
         purchase_order.status = PurchaseOrderStatus.FAILED
         purchase_order.next_attempt_at = None
-        report_problem(db_session, supplier_order, PurchaseOrderFailedContent)
+        report_failure(db_session, supplier_order)
     publish_order_change(db_session, supplier_order.order)
