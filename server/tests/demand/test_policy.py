@@ -19,14 +19,22 @@ demand_histories = st.lists(st.integers(0, 200), min_size=1, max_size=52)
 def test_forecast_discounts_earlier_months():
     forecast = forecast_demand([10, 0, 2], period_days=DAYS_PER_MONTH)
 
-    assert forecast.mean == pytest.approx((10 * 0.81 + 0 * 0.9 + 2 + 0.5) / (0.81 + 0.9 + 1))
+    prior_qty = 0.5 * forecast.dispersion
+    assert forecast.mean == pytest.approx((10 * 0.81 + 0 * 0.9 + 2 + prior_qty) / (0.81 + 0.9 + 1))
+
+
+def test_dispersion_averages_measured_ratio_with_prior():
+    forecast = forecast_demand([0, 0, 0, 8], period_days=7)
+
+    # The mean is 2 and the variance 12. The one period with demand has the same weight as the prior of 2.
+    assert forecast.dispersion == (12 / 2 + 2) / 2
 
 
 def test_forecast_falls_while_a_part_is_unused():
     active_forecast = forecast_demand([4] * 12, period_days=7)
     unused_forecast = forecast_demand([4] * 12 + [0] * 40, period_days=7)
 
-    assert (round(active_forecast.mean, 1), round(unused_forecast.mean, 1)) == (4.0, 0.6)
+    assert (round(active_forecast.mean, 1), round(unused_forecast.mean, 1)) == (4.1, 0.6)
 
 
 def test_lumpy_demand_needs_more_stock_than_steady_demand():

@@ -27,14 +27,16 @@ def accept_suggestions(client, store, suggestions):
     return client.post(f"/stores/{store.id}/suggestions/accept", json={"suggestions": accepted})
 
 
-def test_nightly_job_stores_forecast_and_changes_no_setting(db_session, suggested_level):
+def test_nightly_job_stores_forecast(db_session, suggested_level):
     db_session.refresh(suggested_level)
 
-    assert (suggested_level.weekly_forecast, suggested_level.reorder_point, suggested_level.max) == (
-        4.07,
-        1,
-        3,
-    )
+    assert suggested_level.weekly_forecast == 4.08
+
+
+def test_nightly_job_changes_no_setting(db_session, suggested_level):
+    db_session.refresh(suggested_level)
+
+    assert (suggested_level.reorder_point, suggested_level.max) == (1, 3)
 
 
 def test_nightly_job_runs_once_per_date(runtime, db_session, level, record_weekly_usage):

@@ -14,7 +14,8 @@ DAYS_PER_MONTH = 365.25 / 12
 # Equivalent to the customary smoothing constant of 0.1. Every period length has the same decay per day.
 MONTHLY_DISCOUNT = 0.9
 # The Jeffreys prior of a Poisson rate. It keeps the rate above 0 after a run of periods without demand.
-PRIOR_DEMAND = 0.5
+# A dispersion of d is the variance of Poisson events of d units each, so one event counts as d units.
+PRIOR_EVENT_COUNT = 0.5
 # The variance-to-mean ratio assumed without data. It has the weight of one period with demand.
 PRIOR_DISPERSION = 2
 # The time allowed for noticing a low level and approving its order.
@@ -59,10 +60,11 @@ def forecast_demand(demands: Sequence[int], *, period_days: float) -> Forecast:
     for demand in demands:
         demand_sum = discount * demand_sum + demand
         sample_size = discount * sample_size + 1
+    dispersion = _estimate_dispersion(demands)
     return Forecast(
-        mean=(demand_sum + PRIOR_DEMAND) / sample_size,
+        mean=(demand_sum + PRIOR_EVENT_COUNT * dispersion) / sample_size,
         period_days=period_days,
-        dispersion=_estimate_dispersion(demands),
+        dispersion=dispersion,
         sample_size=sample_size,
     )
 
