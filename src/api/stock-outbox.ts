@@ -33,6 +33,9 @@ export interface EntryResult {
 // One request at a time keeps the entries in order.
 let isSending = false;
 
+/** The entries sent since the app started, by id. `movementId` is set once a response has named it. */
+const sentEntries = new Map<string, { movementId?: string }>();
+
 /** Returns the id of the movement that the entry created, if any. */
 async function postEntry(entry: OutboxEntry): Promise<string | undefined> {
   const storeId = entry.store.id;
@@ -57,8 +60,10 @@ async function postEntry(entry: OutboxEntry): Promise<string | undefined> {
 }
 
 async function deliverEntry(entry: OutboxEntry): Promise<EntryResult> {
+  sentEntries.set(entry.id, {});
   try {
     const movementId = await postEntry(entry);
+    sentEntries.set(entry.id, { movementId });
     removeOutboxEntries(({ id }) => id === entry.id);
     return { isQueued: false, movementId };
   } catch (error) {
@@ -131,6 +136,12 @@ async function submitEntry(entry: OutboxEntry, isServerReachable: boolean): Prom
 export function useSubmitEntryMutation(): UseMutationResult<EntryResult, Error, OutboxEntry> {
   const isServerReachable = useIsServerReachable();
   return useMutation({ mutationFn: (entry) => submitEntry(entry, isServerReachable) });
+}
+
+/** Removes an entry from the outbox. The server may have applied one that `wasSent`, even without a response. */
+export function withdrawEntry(entryId: string): { wasSent: boolean; movementId?: string } {
+  removeOutboxEntries(({ id }) => id === entryId);
+  return { wasSent: sentEntries.has(entryId), ...sentEntries.get(entryId) };
 }
 
 /** Sends the outbox at sign-in, on reconnection and then at intervals. */

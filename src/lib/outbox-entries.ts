@@ -50,6 +50,11 @@ export function belongsToCount(entry: OutboxEntry, countId: string): boolean {
   return entry.kind === 'count' ? entry.countId === countId : entry.id === countId;
 }
 
+/** An entry of a count creates no movement until the count is posted. */
+export function createsMovement(entry: OutboxEntry): boolean {
+  return entry.kind === 'issue' || (entry.kind === 'count' && entry.countId === null);
+}
+
 /** Returns whether a count entry that was refused with `error` can be sent as a spot count instead. */
 export function canRetryAsSpotCount(error: unknown): boolean {
   return hasErrorCode(error, 'stock_count_closed', 'item_outside_bin_range', 'not_found');

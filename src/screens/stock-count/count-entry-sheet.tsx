@@ -95,8 +95,8 @@ function CountEntryForm({ store, item, countId, onClose }: CountEntryProps) {
         qty,
       },
       {
-        onSuccess: (result) => {
-          presentEntryToast(t('stock.count.entrySaved', { name: item.name, qty }), result);
+        onSuccess: (result, entry) => {
+          presentEntryToast(t('stock.count.entrySaved', { name: item.name, qty }), entry, result);
           onClose();
         },
       },

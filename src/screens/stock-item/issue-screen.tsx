@@ -23,9 +23,9 @@ function IssueForm({ stockItem }: { stockItem: StockItem }) {
     submitMutation.mutate(
       { kind: 'issue', id: randomUUID(), occurredAt: getServerTimestamp(), store, item, ...values },
       {
-        onSuccess: (result) => {
+        onSuccess: (result, entry) => {
           useLastWorkOrderStore.setState({ workOrderNo: values.workOrderNo });
-          presentEntryToast(t('stock.issue.done', { ...values }), result);
+          presentEntryToast(t('stock.issue.done', { ...values }), entry, result);
         },
       },
     );

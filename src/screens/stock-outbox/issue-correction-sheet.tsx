@@ -20,8 +20,8 @@ function CorrectionForm({ entry, onClose }: { entry: IssueEntry; onClose: () => 
     submitMutation.mutate(
       { ...entry, ...values, refusal: undefined },
       {
-        onSuccess: (result) => {
-          presentEntryToast(t('stock.issue.done', { ...values }), result);
+        onSuccess: (result, correctedEntry) => {
+          presentEntryToast(t('stock.issue.done', { ...values }), correctedEntry, result);
           onClose();
         },
       },
