@@ -6,7 +6,7 @@ import { useAttachItemCodeMutation } from '@/api/item-codes';
 import { useItemQuery } from '@/api/items';
 import { ItemHeading } from '@/components/catalog/item-heading';
 import { Button } from '@/components/ui/button';
-import { ErrorNotice, Notice } from '@/components/ui/notice';
+import { ErrorNotice, InlineMessage, Notice } from '@/components/ui/notice';
 import { SearchField } from '@/components/ui/search-field';
 
 import { ItemMatches } from './item-matches';
@@ -60,7 +60,13 @@ export function CodeAttachmentForm({
             value={searchText}
             onChangeText={setSearchText}
           />
-          {searchText !== '' && <ItemMatches searchText={searchText} onSelect={setItem} />}
+          {searchText !== '' && (
+            <ItemMatches
+              searchText={searchText}
+              emptyState={<InlineMessage tone="muted" message={t('scanner.attach.noMatches')} />}
+              onSelect={setItem}
+            />
+          )}
         </>
       )}
       <Button variant="secondary" label={t('common.back')} onPress={item ? () => setItem(null) : onCancel} />

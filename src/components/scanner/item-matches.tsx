@@ -1,12 +1,10 @@
-import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
+import type { ReactNode } from 'react';
 
 import type { SourcedItem } from '@/api/generated';
 import { useItemSearchQuery } from '@/api/items';
 import { flattenPages } from '@/api/paged-query';
-import { ItemHeading } from '@/components/catalog/item-heading';
-import { Icon } from '@/components/ui/icon';
-import { ErrorNotice, InlineMessage, OfflineHint } from '@/components/ui/notice';
+import { ItemOption } from '@/components/stock/item-option';
+import { ErrorNotice, OfflineHint } from '@/components/ui/notice';
 import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 
@@ -14,12 +12,12 @@ const MAX_MATCH_COUNT = 4;
 
 interface ItemMatchesProps {
   searchText: string;
+  emptyState: ReactNode;
   onSelect: (item: SourcedItem) => void;
 }
 
 /** The best few catalog matches for `searchText`, as rows for a sheet. */
-export function ItemMatches({ searchText, onSelect }: ItemMatchesProps) {
-  const { t } = useTranslation();
+export function ItemMatches({ searchText, emptyState, onSelect }: ItemMatchesProps) {
   const query = useItemSearchQuery({ q: useDebouncedValue(searchText.trim()) });
   const items = flattenPages(query.data).slice(0, MAX_MATCH_COUNT);
 
@@ -32,21 +30,8 @@ export function ItemMatches({ searchText, onSelect }: ItemMatchesProps) {
       </Skeleton>
     );
   }
-  if (items.length === 0) return <InlineMessage tone="muted" message={t('scanner.noMatches')} />;
+  if (items.length === 0) return emptyState;
   return items.map((item) => (
-    <Pressable
-      key={item.id}
-      role="button"
-      aria-label={item.name}
-      onPress={() => onSelect(item)}
-      className="active:opacity-60"
-    >
-      <ItemHeading
-        name={item.name}
-        thumbnailUrl={item.thumbnailUrl}
-        caption={item.sku}
-        trailing={<Icon name="chevronRight" size={18} color="muted" />}
-      />
-    </Pressable>
+    <ItemOption key={item.id} item={item} caption={item.sku} onPress={() => onSelect(item)} />
   ));
 }

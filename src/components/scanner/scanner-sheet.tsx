@@ -4,7 +4,7 @@ import { ActivityIndicator, View } from 'react-native';
 
 import type { SourcedItem } from '@/api/generated';
 import { Button } from '@/components/ui/button';
-import { Notice } from '@/components/ui/notice';
+import { InlineMessage, Notice } from '@/components/ui/notice';
 import { SearchField } from '@/components/ui/search-field';
 import { Sheet } from '@/components/ui/sheet';
 import { usePalette } from '@/hooks/use-palette';
@@ -13,13 +13,30 @@ import { useIsAdmin } from '@/stores/session-store';
 import { CodeAttachmentForm } from './code-attachment-form';
 import { ItemMatches } from './item-matches';
 import { KeyboardScannerInput } from './keyboard-scanner-input';
-import { type ScannerProps, useScanSession } from './use-scan-session';
+import { type ScannerProps, type ScanResult, useScanSession } from './use-scan-session';
 import { Viewfinder } from './viewfinder';
+
+function ScanResultNotice({ result, onAttach }: { result: ScanResult; onAttach: (code?: string) => void }) {
+  const { t } = useTranslation();
+  const isAdmin = useIsAdmin();
+  return (
+    <>
+      <Notice tone={result.tone} message={result.message} />
+      {isAdmin && result.isUnknownCode && (
+        <Button
+          variant="secondary"
+          icon="label"
+          label={t('scanner.attach.start')}
+          onPress={() => onAttach(result.failedCode)}
+        />
+      )}
+    </>
+  );
+}
 
 function Scanner(props: ScannerProps) {
   const { t } = useTranslation();
   const palette = usePalette();
-  const isAdmin = useIsAdmin();
   const { lastResult, isResolving, submitCode, submitItem } = useScanSession(props);
   const [typedText, setTypedText] = useState('');
   const [codeToAttach, setCodeToAttach] = useState<string>();
@@ -30,9 +47,9 @@ function Scanner(props: ScannerProps) {
     submitItem(item);
   }
 
-  function submitTypedCode(): void {
-    setTypedText('');
-    void submitCode(typedText);
+  /** Text that is not a code stays in the field, since it may be a name. */
+  async function submitTypedCode(): Promise<void> {
+    if (await submitCode(typedText)) setTypedText('');
   }
 
   if (codeToAttach) {
@@ -44,21 +61,21 @@ function Scanner(props: ScannerProps) {
       />
     );
   }
+
+  const resultNotice = lastResult && <ScanResultNotice result={lastResult} onAttach={setCodeToAttach} />;
+  const noMatchesNotice =
+    lastResult?.failedCode === typedText.trim() ? (
+      resultNotice
+    ) : (
+      <InlineMessage tone="muted" message={t('scanner.noMatches')} />
+    );
   return (
     <>
       {typedText === '' && (
         <View className="gap-3">
           <KeyboardScannerInput onScan={submitCode} />
           <Viewfinder onScan={submitCode} />
-          {lastResult && <Notice tone={lastResult.tone} message={lastResult.message} />}
-          {isAdmin && lastResult?.unknownCode !== undefined && (
-            <Button
-              variant="secondary"
-              icon="label"
-              label={t('scanner.attach.start')}
-              onPress={() => setCodeToAttach(lastResult.unknownCode)}
-            />
-          )}
+          {resultNotice}
         </View>
       )}
       <SearchField
@@ -72,7 +89,9 @@ function Scanner(props: ScannerProps) {
           )
         }
       />
-      {typedText !== '' && <ItemMatches searchText={typedText} onSelect={selectItem} />}
+      {typedText !== '' && (
+        <ItemMatches searchText={typedText} emptyState={noMatchesNotice} onSelect={selectItem} />
+      )}
       {props.isContinuous && <Button label={t('common.done')} onPress={props.onClose} />}
     </>
   );

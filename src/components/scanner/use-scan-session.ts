@@ -26,14 +26,18 @@ export interface ScannerProps extends ScanOptions {
   onClose: () => void;
 }
 
-interface ScanResult extends ScanFeedback {
-  unknownCode?: string;
+export interface ScanResult extends ScanFeedback {
+  /** The code that resolved to no item. */
+  failedCode?: string;
+  /** Whether the server reported that no item has `failedCode`. */
+  isUnknownCode?: boolean;
 }
 
 interface ScanSession {
   lastResult: ScanResult | null;
   isResolving: boolean;
-  submitCode: (code: string) => Promise<void>;
+  /** Resolves to whether `code` identified an item. */
+  submitCode: (code: string) => Promise<boolean>;
   submitItem: (item: SourcedItem) => void;
 }
 
@@ -77,23 +81,23 @@ export function useScanSession({
     onClose();
   }
 
-  async function submitCode(rawCode: string): Promise<void> {
+  async function submitCode(rawCode: string): Promise<boolean> {
     const code = rawCode.trim();
-    if (code === '') return;
+    if (code === '') return false;
     setPendingLookupCount((count) => count + 1);
     try {
       const item = await resolveItemCode(code, storeId);
       if (item) {
         submitItem(item);
       } else {
-        presentResult({ tone: 'warning', message: t('scanner.notSynced', { code }) });
+        presentResult({ tone: 'warning', message: t('scanner.notSynced', { code }), failedCode: code });
       }
+      return item !== undefined;
     } catch (error) {
-      presentResult(
-        hasErrorCode(error, 'item_code_unknown')
-          ? { tone: 'warning', message: t('scanner.unknownCode', { code }), unknownCode: code }
-          : { tone: 'warning', message: translateError(t, error) },
-      );
+      const isUnknownCode = hasErrorCode(error, 'item_code_unknown');
+      const message = isUnknownCode ? t('scanner.unknownCode', { code }) : translateError(t, error);
+      presentResult({ tone: 'warning', message, failedCode: code, isUnknownCode });
+      return false;
     } finally {
       setPendingLookupCount((count) => count - 1);
     }

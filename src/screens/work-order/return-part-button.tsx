@@ -1,11 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
 
 import type { WorkOrderResponse } from '@/api/generated';
-import { ItemHeading } from '@/components/catalog/item-heading';
+import { ItemOption } from '@/components/stock/item-option';
 import { Button } from '@/components/ui/button';
-import { Icon } from '@/components/ui/icon';
 import { Sheet } from '@/components/ui/sheet';
 import { useDisclosure } from '@/hooks/use-disclosure';
 
@@ -25,19 +23,12 @@ export function ReturnPartButton({ workOrder }: { workOrder: WorkOrderResponse }
       <Button variant="secondary" icon="reorder" label={t('workOrder.return.open')} onPress={sheet.open} />
       <Sheet isOpen={sheet.isOpen} onClose={sheet.close} title={t('workOrder.return.title')}>
         {workOrder.returnableItems.map(({ item, qty }) => (
-          <Pressable
+          <ItemOption
             key={item.id}
-            role="button"
+            item={item}
+            caption={t('workOrder.return.maxQty', { qty })}
             onPress={() => openReturnForm(item.id)}
-            className="active:opacity-60"
-          >
-            <ItemHeading
-              name={item.name}
-              thumbnailUrl={item.thumbnailUrl}
-              caption={t('workOrder.return.maxQty', { qty })}
-              trailing={<Icon name="chevronRight" size={18} color="muted" />}
-            />
-          </Pressable>
+          />
         ))}
       </Sheet>
     </>
