@@ -6,6 +6,7 @@ import type { ReplenishmentMutation } from '@/api/replenishment';
 import { StoreScreen } from '@/components/stores/store-screen';
 import { ErrorNotice, Notice } from '@/components/ui/notice';
 import { type QueryState, StaleDataBanner } from '@/components/ui/query-states';
+import { ScreenList } from '@/components/ui/screen-list';
 import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
 import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
@@ -62,30 +63,39 @@ export function ReplenishmentForm({ storeId, review, query, mutation }: Replenis
     />
   );
 
+  const header = (
+    <>
+      <StaleDataBanner query={query} />
+      {!canOrder && <Notice tone="muted" message={t('replenishment.transfersOnly')} />}
+      {itemCount > lines.length && (
+        <Notice tone="muted" message={t('replenishment.truncated', { lineCount: lines.length })} />
+      )}
+      <Text variant="caption">
+        {joinParts(t('replenishment.dueCount', { count: itemCount }), t('replenishment.sortOrder'))}
+      </Text>
+    </>
+  );
+
+  const noteField = request.purchases.length > 0 && (
+    <TextField
+      label={t('replenishment.note')}
+      value={note}
+      onChangeText={setNote}
+      multiline
+      maxLength={MAX_NOTE_LENGTH}
+    />
+  );
+
   return (
     <StoreScreen storeId={storeId} title={t('replenishment.title')} footer={footer}>
-      <ScreenScrollView onRefresh={query.refetch}>
-        <StaleDataBanner query={query} />
-        {!canOrder && <Notice tone="muted" message={t('replenishment.transfersOnly')} />}
-        {itemCount > lines.length && (
-          <Notice tone="muted" message={t('replenishment.truncated', { lineCount: lines.length })} />
-        )}
-        <Text variant="caption">
-          {joinParts(t('replenishment.dueCount', { count: itemCount }), t('replenishment.sortOrder'))}
-        </Text>
-        {lines.map((line) => (
-          <PlanLineCard key={line.suggestion.stock.itemId} {...line} canOrder={canOrder} onEdit={editLine} />
-        ))}
-        {request.purchases.length > 0 && (
-          <TextField
-            label={t('replenishment.note')}
-            value={note}
-            onChangeText={setNote}
-            multiline
-            maxLength={MAX_NOTE_LENGTH}
-          />
-        )}
-      </ScreenScrollView>
+      <ScreenList
+        items={lines}
+        getKey={(line) => line.suggestion.stock.itemId}
+        renderItem={(line) => <PlanLineCard {...line} canOrder={canOrder} onEdit={editLine} />}
+        header={header}
+        footer={noteField}
+        onRefresh={query.refetch}
+      />
       <UnsavedChangesPrompt hasUnsavedChanges={note !== '' || Object.keys(editsByItemId).length > 0} />
     </StoreScreen>
   );
