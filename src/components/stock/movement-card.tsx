@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { twJoin } from 'tailwind-merge';
 
-import type { MovementKind, StockMovementResponse } from '@/api/generated';
+import type { StockMovementResponse } from '@/api/generated';
 import { useReverseMovementMutation } from '@/api/stock';
 import { Card } from '@/components/ui/card';
 import { Chip } from '@/components/ui/chip';
@@ -12,23 +12,12 @@ import { LinkButton } from '@/components/ui/link-button';
 import { InlineMessage } from '@/components/ui/notice';
 import { ReasonSheet } from '@/components/ui/reason-sheet';
 import { Text } from '@/components/ui/text';
-import type { IconName } from '@/constants/icons';
-import type { TileTint } from '@/constants/palettes';
+import { MOVEMENT_TILES } from '@/constants/movement-tiles';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { useLocaleFormat } from '@/hooks/use-locale-format';
 import { describeMovement, describeMovementFlag, formatQtyDelta } from '@/lib/movement-text';
 import { joinParts } from '@/lib/text';
 import { presentToast } from '@/stores/active-toast';
-
-export const MOVEMENT_TILES: Record<MovementKind, { icon: IconName; tint: TileTint }> = {
-  issue: { icon: 'tool', tint: 'blue' },
-  receipt: { icon: 'package', tint: 'green' },
-  return: { icon: 'reorder', tint: 'cyan' },
-  transfer_out: { icon: 'transfer', tint: 'purple' },
-  transfer_in: { icon: 'transfer', tint: 'purple' },
-  count: { icon: 'count', tint: 'orange' },
-  reversal: { icon: 'undo', tint: 'grey' },
-};
 
 function UndoButton({ movement }: { movement: StockMovementResponse }) {
   const { t } = useTranslation();

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { StoreStockResponse } from '@/api/generated';
-import { MOVEMENT_TILES } from '@/components/stock/movement-card';
 import { OutboxBanner } from '@/components/stock/outbox-banner';
 import { StockLevelBar } from '@/components/stock/stock-level-card';
 import { Card, RowGroup } from '@/components/ui/card';
@@ -12,6 +11,7 @@ import { MenuRow } from '@/components/ui/menu-row';
 import { Screen } from '@/components/ui/screen';
 import { SectionTitle } from '@/components/ui/section-title';
 import { Text } from '@/components/ui/text';
+import { MOVEMENT_TILES } from '@/constants/movement-tiles';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { useLocaleFormat } from '@/hooks/use-locale-format';
 import { describeTimeLeft } from '@/lib/stock-level-text';

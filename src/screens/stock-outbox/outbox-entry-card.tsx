@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { MOVEMENT_TILES } from '@/components/stock/movement-card';
 import { Button, type ButtonProps, ButtonRow } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Notice } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
+import { MOVEMENT_TILES } from '@/constants/movement-tiles';
 import { useLocaleFormat } from '@/hooks/use-locale-format';
 import { ApiError, hasErrorCode } from '@/lib/api-error';
 import {

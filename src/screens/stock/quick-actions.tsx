@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { StoreResponse } from '@/api/generated';
 import { InlineMessage } from '@/components/ui/notice';
+import { MOVEMENT_TILES } from '@/constants/movement-tiles';
 import { useCanOperateStore } from '@/stores/selected-store';
 
 import { QuickAction } from './quick-action';
@@ -26,8 +27,7 @@ export function QuickActions({
       <View className="flex-row gap-2">
         <ScanAction action={canOperate ? 'issue' : 'return'} storeId={storeId} />
         <QuickAction
-          icon="package"
-          tint="green"
+          {...MOVEMENT_TILES.receipt}
           label={t('fulfillment.receive')}
           badgeCount={deliveryCount}
           onPress={() => navigation.navigate('Deliveries', { storeId })}
@@ -36,8 +36,7 @@ export function QuickActions({
           <>
             <ScanAction action="transfer" storeId={storeId} />
             <QuickAction
-              icon="count"
-              tint="orange"
+              {...MOVEMENT_TILES.count}
               label={t('stock.actions.count')}
               onPress={() => navigation.navigate('StockCounts')}
             />

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ScannerSheet } from '@/components/scanner/scanner-sheet';
-import { MOVEMENT_TILES } from '@/components/stock/movement-card';
+import { MOVEMENT_TILES } from '@/constants/movement-tiles';
 import { useDisclosure } from '@/hooks/use-disclosure';
 
 import { QuickAction } from './quick-action';
