@@ -1,5 +1,8 @@
-import { cleanupAsync, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { cleanupAsync, fireEvent, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 import { useCameraPermissions } from 'expo-camera';
+
+import { MAX_OUTBOX_BYTES } from '@/constants/storage-limits';
+import { useStockOutboxStore } from '@/stores/stock-outbox-store';
 
 import { buildProfile } from '../../dev/in-memory-server/records';
 import { sendError } from '../../dev/in-memory-server/state';
@@ -54,6 +57,25 @@ describe('scanner', () => {
     expect(await screen.findByRole('button', { name: /^Add to cart/ })).toBeOnTheScreen();
   });
 
+  test('a name that is submitted as a code keeps its matches', async () => {
+    await openScanner({ granted: true });
+    await fillField('Or type a code or name', 'belt');
+
+    await fireEventAsync(screen.getByLabelText('Or type a code or name'), 'submitEditing');
+
+    expect(screen.getByLabelText('Or type a code or name')).toHaveDisplayValue('belt');
+    expect(await screen.findByRole('button', { name: 'V-belt A42' })).toBeOnTheScreen();
+  });
+
+  test('a typed code without a match is reported as unknown', async () => {
+    await openScanner({ granted: true });
+    await fillField('Or type a code or name', '4006381333931');
+
+    fireEvent(screen.getByLabelText('Or type a code or name'), 'submitEditing');
+
+    expect(await screen.findByText(/No part has the code 4006381333931/)).toBeOnTheScreen();
+  });
+
   test('the flashlight button turns on the torch', async () => {
     await openScanner({ granted: true });
 
@@ -99,6 +121,53 @@ describe('outbox', () => {
     await restartApp('stock/outbox');
 
     expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
+  });
+
+  test('a use that does not fit in the outbox stays in its form', async () => {
+    server.state.items[0].name = 'x'.repeat(MAX_OUTBOX_BYTES);
+    await launchSignedInApp(`stock/items/${server.state.items[0].id}/use`);
+    await fillField('Work order', 'WO-48213');
+
+    await pressControl('Use 1');
+
+    expect(await screen.findByText(/no room for another unsent entry/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Work order')).toHaveDisplayValue('WO-48213');
+    expect(useStockOutboxStore.getState().entries).toEqual([]);
+  });
+
+  test('Undo removes a use that was never sent', async () => {
+    await queueIssue(1);
+
+    await pressControl('Undo');
+
+    await screen.findByText('Entry undone');
+    expect(useStockOutboxStore.getState().entries).toEqual([]);
+  });
+
+  test('Undo reverses a queued use that was applied in the meantime', async () => {
+    const reversalPath = '/stock/movements/movement-1/reversal';
+    server.overrides.post(reversalPath, (_request, response) =>
+      response.json({ movement: { id: 'movement-2' } }),
+    );
+    await queueIssue(1);
+    setOnline(true);
+    await waitFor(() => expect(useStockOutboxStore.getState().entries).toEqual([]));
+
+    await pressControl('Undo');
+
+    await screen.findByText('Entry undone');
+    expect(server.findRequests(`POST ${reversalPath}`)).toHaveLength(1);
+  });
+
+  test('Undo of a use that got no response refers to History', async () => {
+    await launchSignedInApp(`stock/items/${server.state.items[0].id}/use`);
+    await fillField('Work order', 'WO-48213');
+    server.stop();
+    await pressControl('Use 1');
+
+    await pressControl('Undo');
+
+    expect(await screen.findByText(/If it already reached the server/)).toBeOnTheScreen();
   });
 
   test('a refused entry keeps its reason across a restart', async () => {
