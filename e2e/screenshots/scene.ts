@@ -33,6 +33,8 @@ interface Scene {
   prepare?: (page: Page, t: TFunction) => Promise<unknown>;
   /** Captured in addition to light, dark and French at 320 wide. Only `offline` runs `prepare`. */
   states?: DataState[];
+  /** Limits `loading`, `empty` and `error` to the API paths of this glob, and makes them run `prepare` too. */
+  interceptedPaths?: string;
 }
 
 async function storeSession(page: Page, account: string, language: string) {
@@ -48,8 +50,8 @@ async function storeSession(page: Page, account: string, language: string) {
   );
 }
 
-async function interceptRequests(page: Page, state: 'loading' | 'empty' | 'error') {
-  await page.route(`${API_URL}/**`, async (route) => {
+async function interceptRequests(page: Page, state: 'loading' | 'empty' | 'error', paths = '/**') {
+  await page.route(`${API_URL}${paths}`, async (route) => {
     if (state === 'loading') return;
     if (state === 'error') return route.abort();
     if (route.request().method() !== 'GET') return route.continue();
@@ -68,12 +70,12 @@ async function captureScene(page: Page, area: string, scene: Scene, variant: Var
 
   await scene.registerRoutes?.(page);
   if (scene.account) await storeSession(page, scene.account, language);
-  if (isIntercepted) await interceptRequests(page, variant);
+  if (isIntercepted) await interceptRequests(page, variant, scene.interceptedPaths);
   await page.goto(
     typeof scene.path === 'string' ? scene.path : await scene.path(await createApiClient(scene.account!)),
   );
   await page.getByRole('heading').first().waitFor();
-  if (!isIntercepted) await scene.prepare?.(page, t);
+  if (!isIntercepted || scene.interceptedPaths) await scene.prepare?.(page, t);
   if (variant !== 'loading')
     await expect(page.getByRole('progressbar', { name: t('common.loading') })).toHaveCount(0);
   if (variant === 'offline') await page.context().setOffline(true);
