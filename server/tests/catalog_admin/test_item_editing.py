@@ -72,14 +72,18 @@ def test_update_changes_only_the_given_fields(admin_client, changes):
     assert admin_client.patch(f"/admin/items/{item['id']}", json=changes).json() == item | changes
 
 
-def test_item_of_a_sibling_business_unit_is_not_editable(admin_client, db_session):
+def test_item_of_a_sibling_business_unit_is_shown_as_not_editable(admin_client, db_session):
     item = create_item(db_session, create_business_unit(db_session))
 
     assert admin_client.get(f"/admin/items/{item.id}").json()["canEdit"] is False
-    assert (
-        admin_client.patch(f"/admin/items/{item.id}", json={"name": "X"}).json()["code"]
-        == "item_not_editable"
-    )
+
+
+def test_update_of_a_sibling_business_units_item_is_refused(admin_client, db_session):
+    item = create_item(db_session, create_business_unit(db_session))
+
+    response = admin_client.patch(f"/admin/items/{item.id}", json={"name": "X"})
+
+    assert response.json()["code"] == "item_not_editable"
 
 
 def test_archived_item_moves_from_search_to_the_archived_list(admin_client):

@@ -69,6 +69,12 @@ def test_invalid_row_is_refused(validate_content, content, expected_cause):
     assert list_causes(validate_content(content)) == [(2, expected_cause)]
 
 
+def test_line_break_in_a_full_name_becomes_a_space(validate_content):
+    [row] = validate_content('Email,Name\nana@example.com,"Ana\nRuiz"\n', kind="users")["rows"]
+
+    assert row["fullName"] == "Ana Ruiz"
+
+
 def test_duplicate_sku_names_the_first_row(validate_content):
     [error] = validate_content("SKU,Name\nab-1,Filter\nAB-1,Belt\n")["errors"]
 

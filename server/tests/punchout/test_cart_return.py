@@ -1,5 +1,6 @@
 import json
 from datetime import UTC, datetime, timedelta
+from urllib.parse import urlencode
 
 import pytest
 import time_machine
@@ -30,7 +31,15 @@ def punchout_path(technician_client, cxml_supplier):
 @pytest.fixture
 def post_cart(anonymous_client, supplier_state, punchout_path):
     [shop_session] = supplier_state.sessions.values()
-    return lambda document: anonymous_client.post(shop_session.return_url, data={"cxml-urlencoded": document})
+
+    def post_cart(document, encoding="utf-8"):
+        return anonymous_client.post(
+            shop_session.return_url,
+            content=urlencode({"cxml-urlencoded": document}, encoding=encoding),
+            headers={"Content-Type": "application/x-www-form-urlencoded"},
+        )
+
+    return post_cart
 
 
 def test_supplier_list_has_only_active_punchout_suppliers_in_own_currency(
@@ -77,14 +86,27 @@ def test_return_page_is_in_user_language(post_cart, db_session, technician):
     assert "Votre panier" in post_cart(VALID_CART).text
 
 
-def test_returned_cart_is_listed_until_closed(technician_client, post_cart, punchout_path):
+def test_returned_cart_is_listed(technician_client, post_cart):
     post_cart(VALID_CART)
+
     [summary] = technician_client.get("/punchout/sessions").json()["items"]
+
+    assert (summary["lineCount"], summary["supplierTotal"]) == (1, "14.25")
+
+
+def test_closed_cart_is_not_listed(technician_client, post_cart, punchout_path):
+    post_cart(VALID_CART)
 
     technician_client.post(f"{punchout_path}/close")
 
-    assert (summary["lineCount"], summary["supplierTotal"]) == (1, "14.25")
     assert technician_client.get("/punchout/sessions").json()["items"] == []
+
+
+@pytest.mark.parametrize("encoding", ["utf-8", "cp1252"])
+def test_form_is_read_in_the_encoding_of_the_shop(technician_client, post_cart, punchout_path, encoding):
+    post_cart(build_cart_xml(build_item_xml(description="Filtre plissé ½”")), encoding)
+
+    assert technician_client.get(punchout_path).json()["lines"][0]["displayName"] == "Filtre plissé ½”"
 
 
 def test_cart_is_hidden_from_other_users(admin_client, post_cart, punchout_path):

@@ -1,23 +1,17 @@
 """Storage of the cart that a supplier's page posts, authorized by the session's single-use token."""
 
-from http import HTTPStatus
-
-from fastapi import Request
 from sqlalchemy import select
 from sqlalchemy.orm import Session, joinedload
-from starlette.exceptions import HTTPException
 
 from partrun.catalog.models import PunchoutProtocol
 from partrun.core.errors import ApiError
 from partrun.core.models import get_current_time
 from partrun.organization.models import User
-from partrun.punchout.cart import MAX_DOCUMENT_BYTES, FormFields, SupplierCart
+from partrun.punchout.cart import FormFields, SupplierCart
 from partrun.punchout.cxml.cart import parse_cxml_form
 from partrun.punchout.errors import (
     BuyerCookieMismatchError,
     CartCurrencyError,
-    CartTooLargeError,
-    MalformedDocumentError,
     PunchoutExpiredError,
     PunchoutTokenUsedError,
 )
@@ -25,21 +19,7 @@ from partrun.punchout.models import PunchoutLine, PunchoutSession, PunchoutStatu
 from partrun.punchout.oci import parse_oci_form
 from partrun.punchout.sessions import hash_token
 
-# Percent-encoding can triple the size of a document.
-MAX_FORM_BYTES = 3 * MAX_DOCUMENT_BYTES
-MAX_FORM_FIELD_COUNT = 50_000
 FORM_PARSERS = {PunchoutProtocol.CXML: parse_cxml_form, PunchoutProtocol.OCI: parse_oci_form}
-
-
-async def read_cart_form(request: Request) -> FormFields | ApiError:
-    """Read the body before a transaction opens. An error is returned, so that the session can record it."""
-    try:
-        form = await request.form(max_files=0, max_fields=MAX_FORM_FIELD_COUNT, max_part_size=MAX_FORM_BYTES)
-    except HTTPException as error:
-        if error.status_code == HTTPStatus.REQUEST_ENTITY_TOO_LARGE:
-            return CartTooLargeError(f"The form exceeds max_bytes={MAX_FORM_BYTES}")
-        return MalformedDocumentError(f"The form is malformed: {error.detail}")
-    return [(name, str(value)) for name, value in form.multi_items()]
 
 
 def lock_session_by_token(db_session: Session, token: str) -> PunchoutSession | None:

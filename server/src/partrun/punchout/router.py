@@ -14,6 +14,7 @@ from partrun.core.runtime import CurrentRuntime
 from partrun.organization.dependencies import CurrentUser, DetachedUser
 from partrun.punchout import cart_return, review, sessions
 from partrun.punchout.cart import FormFields
+from partrun.punchout.cart_form import MAX_FORM_BYTES, read_cart_form
 from partrun.punchout.client import read_secret
 from partrun.punchout.errors import PunchoutExpiredError
 from partrun.punchout.oci import build_launch_fields
@@ -88,12 +89,10 @@ def launch_oci_catalog(token: str, runtime: CurrentRuntime, db_session: Database
     return render_launch_page(session, build_launch_fields(login, return_url=return_url))
 
 
-@router.post(
-    "/punchout/return/{token}", response_class=HTMLResponse, max_body_size=cart_return.MAX_FORM_BYTES
-)
+@router.post("/punchout/return/{token}", response_class=HTMLResponse, max_body_size=MAX_FORM_BYTES)
 def return_punchout_cart(
     token: str,
-    form: Annotated[FormFields | ApiError, Depends(cart_return.read_cart_form)],
+    form: Annotated[FormFields | ApiError, Depends(read_cart_form)],
     db_session: DatabaseSession,
 ) -> HTMLResponse:
     session = cart_return.lock_session_by_token(db_session, token)

@@ -8,8 +8,9 @@ from functools import cached_property
 from openpyxl.utils import get_column_letter
 from pydantic import TypeAdapter, ValidationError
 
-from partrun.catalog_admin.schemas import LeadTimeDays, PackSize, PartNumber, StockQty
+from partrun.catalog_admin.schemas import LeadTimeDays, PackSize, PartNumber, StockQty, normalize_line
 from partrun.core.money import Price, round_unit_price
+from partrun.core.schemas import Name
 from partrun.imports.reading.fields import IMPORT_FORMATS, ImportField
 from partrun.imports.reading.numbers import parse_number
 from partrun.imports.reading.refusals import RefusalCause, RowError
@@ -40,6 +41,7 @@ class ColumnParser:
         self.is_price = value_type is Price
         self._is_number = value_type in (Price, PackSize, LeadTimeDays, StockQty)
         self._is_part_number = value_type is PartNumber
+        self._is_name = value_type is Name
         self._choices = get_choices(field)
         self._adapter: TypeAdapter[object] = TypeAdapter(value_type)
         self._table = table
@@ -79,7 +81,7 @@ class ColumnParser:
         if self._is_part_number and SCIENTIFIC_NOTATION_PATTERN.fullmatch(text):
             raise RowError(RefusalCause.CONVERTED_VALUE, self.field, text)
         if not self._choices:
-            return text
+            return normalize_line(text) if self._is_name else text
         if normalize_term(text) not in self._choices:
             choices = ", ".join(dict.fromkeys(self._choices.values()))
             raise RowError(RefusalCause.INVALID_CHOICE, self.field, text, expected=choices)

@@ -6,7 +6,7 @@ from pathlib import Path
 
 from partrun.core.spreadsheets import unescape_formula
 from partrun.imports.errors import ImportRowMalformedError
-from partrun.imports.reading.encodings import detect_encoding
+from partrun.imports.reading.encodings import get_csv_encoding
 from partrun.imports.reading.sheets import Cell, Sheet, SourceRow
 
 DELIMITERS = ",;\t|"
@@ -42,7 +42,7 @@ def _read_rows(path: Path, encoding: str, delimiter: str) -> Iterator[SourceRow]
 
 def list_csv_sheets(path: Path) -> list[Sheet]:
     """Return the file as one sheet per delimiter. The header search selects among them."""
-    encoding = detect_encoding(path)
+    encoding = get_csv_encoding(path)
     with path.open(encoding=encoding) as file:
         line_count = sum(1 for _ in file)
     return [

@@ -3,12 +3,9 @@
 import re
 from pathlib import Path
 
-import charset_normalizer
-
+from partrun.core.text_encoding import WINDOWS_1252, detect_encoding
 from partrun.imports.errors import ImportEncodingUnsupportedError, ImportFileUnreadableError
 
-# In order of preference: most UTF-8 text also decodes, wrongly, as Windows-1252.
-ENCODINGS = ["utf_8", "utf_16", "utf_32", "cp1252"]
 # Nearly any bytes decode as Windows-1252, so the result is validated as English, French or Spanish text.
 GARBLED_TEXT_PATTERN = re.compile(
     r"""
@@ -25,17 +22,16 @@ GARBLED_TEXT_PATTERN = re.compile(
 )
 
 
-def detect_encoding(path: Path) -> str:
+def get_csv_encoding(path: Path) -> str:
     content = path.read_bytes()
-    # Part numbers and sizes look like noise to the detector, so `threshold` disables its noise limit.
-    matches = charset_normalizer.from_bytes(content, cp_isolation=ENCODINGS, threshold=float("inf"))
-    match = min(matches, key=lambda match: ENCODINGS.index(match.encoding), default=None)
-    is_binary = b"\x00" in content if match is None else "\x00" in str(match)
-    if is_binary:
-        raise ImportFileUnreadableError("The file is neither an XLSX workbook nor CSV text")
-    if match is None or (match.encoding == "cp1252" and GARBLED_TEXT_PATTERN.search(str(match))):
+    encoding = detect_encoding(content)
+    if encoding not in ("utf_16", "utf_32") and b"\x00" in content:
+        raise ImportFileUnreadableError("The file contains NUL bytes, so it is neither CSV text nor XLSX")
+    if encoding is None or (
+        encoding == WINDOWS_1252 and GARBLED_TEXT_PATTERN.search(content.decode(encoding))
+    ):
         raise ImportEncodingUnsupportedError(
             "The file's encoding is Mac Roman, an MS-DOS code page, mixed or otherwise unsupported; "
             'check its accents and save it as "CSV UTF-8"'
         )
-    return "utf_8_sig" if match.encoding == "utf_8" else match.encoding
+    return "utf_8_sig" if encoding == "utf_8" else encoding
