@@ -1,5 +1,7 @@
 import unicodedata
 
+import pytest
+
 from partrun.core.localization import Localizer
 from partrun.core.pdf.document import Column, LabeledText, Table, TableDocument
 from partrun.core.pdf.rendering import MESSAGES, render_table_document
@@ -21,6 +23,17 @@ def test_markup_is_printed_as_text():
 
 def test_combining_characters_are_normalized():
     assert "Nguyễn" in render_pages([unicodedata.normalize("NFD", "Nguyễn")])[0]
+
+
+@pytest.mark.parametrize("name", ["王小明", "やまだ", "김민준"])
+def test_each_character_that_the_font_lacks_is_replaced(name):
+    assert "\ufffd\ufffd\ufffd Lee" in render_pages([f"{name} Lee"])[0]
+
+
+def test_only_page_with_replaced_character_has_footnote():
+    pages = render_pages(["Nguyễn"] * 79 + ["王"])
+
+    assert ["cannot print" in page for page in pages] == [False, False, True]
 
 
 def test_column_header_repeats_on_every_page():

@@ -57,3 +57,12 @@ def test_selection_above_the_limit_is_refused(
     monkeypatch.setattr(labels, "MAX_LABEL_COUNT", 1)
 
     assert get_error(get_labels(technician_client, store)) == (422, "too_many_labels")
+
+
+def test_label_marks_characters_that_the_font_lacks(technician_client, db_session, business_unit, store):
+    item = create_item(db_session, business_unit, name="滤芯 20x25", sku="滤-1")
+    create_stock_level(db_session, item, store, bin="東-02")
+
+    content = get_labels(technician_client, store, itemId=str(item.id)).content
+
+    assert extract_text(content).splitlines() == ["\ufffd-02", "\ufffd\ufffd 20x25", "\ufffd-1"]

@@ -13,7 +13,7 @@ from reportlab.pdfbase.pdfmetrics import stringWidth
 from reportlab.pdfgen.canvas import Canvas
 from sqlalchemy.orm import Session
 
-from partrun.core.pdf.text import BOLD_FONT, REGULAR_FONT, wrap_text
+from partrun.core.pdf.text import BOLD_FONT, REGULAR_FONT, replace_missing_glyphs, wrap_text
 from partrun.organization.models import Store
 from partrun.stock.models import StockLevel
 from partrun.storeroom.bins import is_in_bin_range
@@ -90,6 +90,7 @@ def _draw_qr_code(canvas: Canvas, text: str) -> None:
 
 def _draw_identifier(canvas: Canvas, text: str, *, baseline: float, font: str, max_font_size: float) -> None:
     """Draw a bin or SKU on one line, in a smaller font when needed, because a truncated one misleads."""
+    text = replace_missing_glyphs(text, font=font)
     text_width = max(stringWidth(text, font, max_font_size), TEXT_WIDTH)
     canvas.setFont(font, max_font_size * TEXT_WIDTH / text_width)
     canvas.drawString(CONTENT_HEIGHT, baseline, text)

@@ -7,7 +7,7 @@ from reportlab.pdfgen.canvas import Canvas
 from partrun.core.localization import Localizer, MessageCatalog
 from partrun.core.pdf import layout
 from partrun.core.pdf.document import TableDocument
-from partrun.core.pdf.text import BOLD_FONT, REGULAR_FONT
+from partrun.core.pdf.text import BOLD_FONT, REGULAR_FONT, REPLACEMENT_CHARACTER, replace_missing_glyphs
 
 MESSAGES = MessageCatalog("partrun.core", "pdf")
 PRODUCT_NAME = "Partrun"
@@ -15,6 +15,7 @@ TEXT_LEFT = layout.MARGIN + layout.CELL_PADDING
 TEXT_RIGHT = layout.PAGE_WIDTH - TEXT_LEFT
 HEADER_BASELINE = layout.PAGE_HEIGHT - 48
 FOOTER_BASELINE = 32
+FOOTNOTE_BASELINE = 44
 
 # Coordinates are relative to the logo's center.
 LOGO_HEXAGON = [(0, 11), (9.5, 5.5), (9.5, -5.5), (0, -11), (-9.5, -5.5), (-9.5, 5.5)]
@@ -49,8 +50,18 @@ def draw_header_and_footer(canvas: Canvas, *, title: str, date_text: str, page_t
     canvas.setFillColor(layout.MUTED_COLOR)
     canvas.setFont(REGULAR_FONT, 8)
     canvas.drawRightString(TEXT_RIGHT, HEADER_BASELINE, date_text)
-    canvas.drawString(TEXT_LEFT, FOOTER_BASELINE, title)
+    canvas.drawString(TEXT_LEFT, FOOTER_BASELINE, replace_missing_glyphs(title, font=REGULAR_FONT))
     canvas.drawRightString(TEXT_RIGHT, FOOTER_BASELINE, page_text)
+
+
+def has_replacement_character(rows: list[layout.Row]) -> bool:
+    return any(REPLACEMENT_CHARACTER in line.text for row in rows for line in row.lines)
+
+
+def draw_footnote(canvas: Canvas, text: str) -> None:
+    canvas.setFillColor(layout.MUTED_COLOR)
+    canvas.setFont(REGULAR_FONT, 8)
+    canvas.drawString(TEXT_LEFT, FOOTNOTE_BASELINE, text)
 
 
 def draw_backgrounds_and_borders(canvas: Canvas, rows: list[layout.Row]) -> None:
@@ -96,6 +107,8 @@ def render_table_document(document: TableDocument, localizer: Localizer) -> byte
         draw_header_and_footer(canvas, title=document.title, date_text=date_text, page_text=page_text)
         draw_backgrounds_and_borders(canvas, rows)
         draw_row_texts(canvas, rows)
+        if has_replacement_character(rows):
+            draw_footnote(canvas, page_localizer.translate("missing_glyph_note"))
         canvas.showPage()
     canvas.save()
     return output.getvalue()

@@ -11,14 +11,30 @@ from reportlab.pdfbase.ttfonts import TTFont
 REGULAR_FONT = "DejaVuSans"
 BOLD_FONT = "DejaVuSans-Bold"
 FONT_DIRECTORY = Path(__file__).parent / "fonts"
+REPLACEMENT_CHARACTER = "\N{REPLACEMENT CHARACTER}"
 
-registerFont(TTFont(REGULAR_FONT, FONT_DIRECTORY / f"{REGULAR_FONT}.ttf"))
-registerFont(TTFont(BOLD_FONT, FONT_DIRECTORY / f"{BOLD_FONT}.ttf"))
+FONTS = {name: TTFont(name, FONT_DIRECTORY / f"{name}.ttf") for name in (REGULAR_FONT, BOLD_FONT)}
+for true_type_font in FONTS.values():
+    registerFont(true_type_font)
+
+
+def replace_missing_glyphs(text: str, *, font: str) -> str:
+    """Normalize `text` to NFC, and replace each character that `font` lacks with REPLACEMENT_CHARACTER.
+
+    ReportLab would omit such a character from the text layer, which search and screen readers use.
+    """
+    if text.isascii():
+        return text
+    glyph_ids = FONTS[font].face.charToGlyph
+    return "".join(
+        character if ord(character) in glyph_ids or character.isspace() else REPLACEMENT_CHARACTER
+        for character in unicodedata.normalize("NFC", text)
+    )
 
 
 def wrap_text(text: str, *, font: str, font_size: float, max_width: float) -> list[str]:
-    """Normalize `text` to NFC and split it into lines of at most `max_width` points."""
-    text = unicodedata.normalize("NFC", text)
+    """Split `text` into lines of at most `max_width` points that `font` can draw."""
+    text = replace_missing_glyphs(text, font=font)
     if text.isprintable() and 0 < stringWidth(text, font, font_size) <= max_width:
         return [text]
 
