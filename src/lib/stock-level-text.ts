@@ -42,14 +42,20 @@ export function describeTimeLeft(
 }
 
 /** Returns "2 reserved · 12 on order", without the figures that are zero. */
-export function describeCommitments(t: TFunction, { reserved, onOrderQty }: StoreStockResponse): string {
+export function describeCommitments(
+  t: TFunction,
+  { reserved, onOrderQty }: Pick<StoreStockResponse, 'reserved' | 'onOrderQty'>,
+): string {
   return joinParts(
     reserved > 0 && t('item.reserved', { count: reserved }),
     onOrderQty > 0 && t('stock.onOrderQty', { qty: onOrderQty }),
   );
 }
 
-export function getStockTone({ availableQty, isLow }: StoreStockResponse): 'danger' | 'warning' | 'content' {
+export function getStockTone({
+  availableQty,
+  isLow,
+}: Pick<StoreStockResponse, 'availableQty' | 'isLow'>): 'danger' | 'warning' | 'content' {
   if (availableQty === 0) return 'danger';
   return isLow ? 'warning' : 'content';
 }

@@ -22,7 +22,6 @@ async function openReview(suggestion = buildReplenishmentSuggestion()) {
   server.overrides.get(REVIEW_PATH, (_request, response) =>
     response.json({
       itemCount: 1,
-      refillCost: '105.00',
       currency: 'USD',
       canOrder: true,
       suggestions: [suggestion],

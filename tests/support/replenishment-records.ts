@@ -11,26 +11,15 @@ export function buildReplenishmentSuggestion(): ReplenishmentSuggestion {
     stock: {
       item,
       itemId: item.id,
-      store: HOME_STORE,
-      storeId: HOME_STORE.id,
       bin: 'B-04-2',
-      onHand: 2,
       reserved: 0,
       availableQty: 2,
       onOrderQty: 0,
       isLow: true,
-      unitCost: '8.75',
-      min: 2,
-      reorderPoint: 4,
       max: 12,
-      leadTimeDays: 5,
-      weeklyForecast: null,
-      daysLeft: null,
     },
     neededQty: 10,
     transfer: { fromStore: WAREHOUSE, bin: 'G-02-2', qty: 3, surplusQty: 3 },
-    packQty: 2,
-    packQtyWithoutTransfer: 3,
   };
 }
 

@@ -4,6 +4,8 @@ import pytest
 
 from tests.factories import create_item, create_stock_level, create_store
 from tests.order_requests import build_catalog_line, build_inventory_line, submit_order
+from tests.query_counts import count_queries
+from tests.responses import get_page_values
 from tests.supplier_documents import get_preselected_lines
 
 
@@ -45,6 +47,36 @@ def test_list_shows_line_count_total_and_thumbnail(technician_client, favorite):
     [entry] = technician_client.get("/favorites").json()["items"]
 
     assert (entry["lineCount"], entry["total"], entry["thumbnailUrl"]) == (1, "24.00", "/images/filter.webp")
+
+
+def test_list_total_equals_reorder_total(check_out_cart, technician_client, db_session, item, store):
+    level = create_stock_level(db_session, item, store, on_hand=5, unit_cost="10.50")
+    quote_lines = get_preselected_lines(check_out_cart({"2P350": 1}))
+    lines = [build_catalog_line(item), build_inventory_line(level, qty=2), *quote_lines]
+    favorite = post_favorite(technician_client, lines).json()
+
+    [total] = get_page_values(technician_client.get("/favorites"), "total")
+
+    assert total == get_reorder(technician_client, favorite)["total"] == "101.90"
+
+
+def test_list_total_omits_archived_item(technician_client, db_session, item, favorite):
+    item.archived = True
+    db_session.commit()
+
+    assert get_page_values(technician_client.get("/favorites"), "total") == ["0.00"]
+
+
+def test_list_query_count_is_independent_of_favorite_count(
+    technician_client, db_session, business_unit, store, favorite
+):
+    expected_count = count_queries(lambda: technician_client.get("/favorites"))
+
+    for name in ("Belts", "Valves"):
+        level = create_stock_level(db_session, create_item(db_session, business_unit), store, on_hand=5)
+        post_favorite(technician_client, [build_inventory_line(level)], name=name)
+
+    assert count_queries(lambda: technician_client.get("/favorites")) == expected_count
 
 
 def test_name_is_unique_for_user_ignoring_case(technician_client, item, favorite):

@@ -13,7 +13,7 @@ from tests.concurrency import run_concurrently
 from tests.emails import list_emails
 
 
-def queue_emails(db_session, user, *, email_count):
+def queue_low_stock_emails(db_session, user, *, email_count):
     for _ in range(email_count):
         queue_email(db_session, user, LowStockContent(item_count=3))
     db_session.commit()
@@ -52,7 +52,7 @@ def test_retry_delay_doubles_after_each_temporary_failure(
 
 def test_temporary_refusal_does_not_delay_next_email(db_session, technician, runtime, smtp_server):
     smtp_server.error_reply = "452 Mailbox full"
-    queue_emails(db_session, technician, email_count=2)
+    queue_low_stock_emails(db_session, technician, email_count=2)
 
     send_due_emails(runtime)
 
@@ -60,7 +60,7 @@ def test_temporary_refusal_does_not_delay_next_email(db_session, technician, run
 
 
 def test_smtp_outage_ends_sweep_after_one_attempt(db_session, technician, runtime):
-    queue_emails(db_session, technician, email_count=2)
+    queue_low_stock_emails(db_session, technician, email_count=2)
 
     send_due_emails(runtime)
 
@@ -102,7 +102,7 @@ def test_notifications_are_kept_for_180_days(
 
 @pytest.mark.committed
 def test_concurrent_workers_send_each_email_once(db_session, technician, runtime, smtp_server):
-    queue_emails(db_session, technician, email_count=12)
+    queue_low_stock_emails(db_session, technician, email_count=12)
 
     run_concurrently([lambda: send_due_emails(runtime)] * 4)
 

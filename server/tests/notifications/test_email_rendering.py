@@ -5,7 +5,8 @@ import pytest
 
 from partrun.core.encryption import encrypt_secret
 from partrun.notifications import contents
-from partrun.notifications.outbox import EmailRecipient, queue_email
+from partrun.notifications.outbox import queue_email
+from partrun.notifications.recipients import EmailRecipient
 from partrun.organization.models import Language
 from tests.emails import get_body, receive_last_email
 

@@ -32,6 +32,14 @@ def test_approver_is_emailed_new_order(db_session, approver, order):
     assert list_email_recipients(db_session, "order_submitted") == [approver.email]
 
 
+def test_each_approver_gets_own_inbox_entry(
+    technician_client, approver_client, admin_client, store, order_lines
+):
+    submit_order(technician_client, store, order_lines)
+
+    assert [len(list_payloads(client)) for client in (approver_client, admin_client)] == [1, 1]
+
+
 def test_approver_is_not_asked_to_approve_own_order(approver_client, db_session, admin, store, order_lines):
     submit_order(approver_client, store, order_lines)
 

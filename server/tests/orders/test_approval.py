@@ -5,7 +5,7 @@ import pytest
 import time_machine
 
 from partrun.organization.models import Role
-from tests.factories import create_item, create_user
+from tests.factories import create_item, create_supplier, create_user
 from tests.order_requests import build_catalog_line, submit_inventory_order, submit_order
 from tests.responses import get_error, get_page_values
 
@@ -33,6 +33,21 @@ def test_approvals_show_po_unit_prices_and_total(
     assert [line["poUnitPrice"] for line in order["lines"]] == ["4.25", "10.00"]
     assert [line["lineTotal"] for line in order["lines"]] == ["8.50", "10.00"]
     assert order["total"] == "18.50"
+
+
+def test_approvals_name_supplier_of_each_line(
+    technician_client, approver_client, db_session, business_unit, store, item
+):
+    supplier = create_supplier(db_session, name="Northfield Supply")
+    supplied_item = create_item(db_session, business_unit, supplier=supplier)
+    submit_order(technician_client, store, [build_catalog_line(supplied_item), build_catalog_line(item)])
+
+    [order] = approver_client.get("/approvals").json()["items"]
+
+    assert [line["supplier"] for line in order["lines"]] == [
+        {"id": str(supplier.id), "name": "Northfield Supply"},
+        None,
+    ]
 
 
 def test_approvals_list_pending_orders_oldest_first(technician_client, approver_client, stock_level):

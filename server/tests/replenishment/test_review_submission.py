@@ -20,10 +20,9 @@ def test_part_that_runs_low_is_replenished_back_to_max(
     level = create_stock_level(db_session, item, store, on_hand=45, reorder_point=5, max=45)
     post_issue(approver_client, level, 40)
     [suggestion] = list_suggestions(approver_client, store)
+    pack_qty = suggestion["neededQty"] // item.pack_size
 
-    result = get_body(
-        post_replenishment(approver_client, store, purchases=[build_purchase(item, suggestion["packQty"])])
-    )
+    result = get_body(post_replenishment(approver_client, store, purchases=[build_purchase(item, pack_qty)]))
     approve_and_receive(admin_client, result["order"], [4])
 
     assert get_stock(approver_client, level)["onHand"] == 45

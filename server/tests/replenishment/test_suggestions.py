@@ -7,16 +7,48 @@ from tests.responses import get_page_values
 from tests.storeroom.stock_requests import get_body, submit_replenishment_order
 
 
-@pytest.mark.parametrize(("needed_qty", "expected_pack_qty"), [(40, 4), (41, 5)])
-def test_suggestion_rounds_up_to_whole_packs(
-    approver_client, db_session, item, store, needed_qty, expected_pack_qty
+def test_suggestion_describes_the_level_and_its_item(approver_client, item, store, low_level):
+    [suggestion] = list_suggestions(approver_client, store)
+
+    assert suggestion["stock"] == {
+        "itemId": str(item.id),
+        "item": {
+            "id": str(item.id),
+            "name": item.name,
+            "thumbnailUrl": None,
+            "packSize": 10,
+            "packPrice": "25.00",
+            "currency": "USD",
+        },
+        "bin": low_level.bin,
+        "reserved": 0,
+        "availableQty": 5,
+        "onOrderQty": 0,
+        "isLow": True,
+        "max": 45,
+    }
+
+
+@pytest.mark.parametrize(("needed_qty", "expected_cost"), [(40, "100.00"), (41, "125.00")])
+def test_refill_cost_rounds_up_to_whole_packs(
+    approver_client, db_session, item, store, needed_qty, expected_cost
 ):
     create_stock_level(db_session, item, store, on_hand=0, max=needed_qty)
 
+    overview = get_body(approver_client.get(f"/stores/{store.id}/overview"))
+
+    assert overview["replenishment"]["refillCost"] == expected_cost
+
+
+def test_item_count_includes_items_beyond_the_200_suggestions(
+    approver_client, db_session, business_unit, store
+):
+    for _ in range(201):
+        create_stock_level(db_session, create_item(db_session, business_unit), store, max=5)
+
     review = get_body(approver_client.get(f"/stores/{store.id}/replenishment"))
 
-    assert review["suggestions"][0]["packQty"] == expected_pack_qty
-    assert review["refillCost"] == f"{expected_pack_qty * 25}.00"
+    assert (review["itemCount"], len(review["suggestions"])) == (201, 200)
 
 
 @pytest.mark.parametrize(
@@ -62,11 +94,7 @@ def test_pending_order_below_the_reorder_point_reduces_the_need(approver_client,
 def test_surplus_is_offered_before_a_purchase(approver_client, store, low_level, surplus_level):
     [suggestion] = list_suggestions(approver_client, store)
 
-    assert (suggestion["transfer"]["qty"], suggestion["packQty"], suggestion["packQtyWithoutTransfer"]) == (
-        20,
-        2,
-        4,
-    )
+    assert (suggestion["neededQty"], suggestion["transfer"]["qty"]) == (40, 20)
 
 
 def test_surplus_at_the_same_site_is_preferred(

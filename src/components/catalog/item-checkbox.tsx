@@ -6,7 +6,7 @@ import { SelectionMark } from '@/components/ui/option-row';
 import { ItemHeading } from './item-heading';
 
 interface ItemCheckboxProps {
-  item: ItemSummary;
+  item: Pick<ItemSummary, 'name' | 'thumbnailUrl'>;
   caption: string;
   isChecked: boolean;
   onToggle: () => void;

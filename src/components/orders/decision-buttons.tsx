@@ -11,7 +11,7 @@ import { getFirstName } from '@/lib/text';
 import { presentErrorToast, presentToast } from '@/stores/active-toast';
 import { useCurrentUser } from '@/stores/session-store';
 
-export function DecisionButtons({ order }: { order: OrderSummary }) {
+export function DecisionButtons({ order }: { order: Pick<OrderSummary, 'id' | 'refOrderNo' | 'requester'> }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const rejectionSheet = useDisclosure();

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { StoreStockResponse } from '@/api/generated';
+import type { DueStock } from '@/api/generated';
 import { SplitRow } from '@/components/ui/detail-row';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
@@ -9,7 +9,7 @@ import { useLocaleFormat } from '@/hooks/use-locale-format';
 import { getStockTone } from '@/lib/stock-level-text';
 
 /** The available quantity drawn over the projected one, on a bar that ends at the level's max. */
-export function ProjectedStock({ stock, projectedQty }: { stock: StoreStockResponse; projectedQty: number }) {
+export function ProjectedStock({ stock, projectedQty }: { stock: DueStock; projectedQty: number }) {
   const { t } = useTranslation();
   const { formatNumber } = useLocaleFormat();
   const tone = getStockTone(stock);

@@ -16,8 +16,8 @@ from partrun.core.settings import Settings
 from partrun.notifications.contents import AccessRejectedContent, AccessRequestedContent
 from partrun.notifications.events import Audience, publish_event
 from partrun.notifications.inbox import add_inbox_entries
-from partrun.notifications.outbox import EmailRecipient, queue_email
-from partrun.notifications.recipients import find_nearest_admins
+from partrun.notifications.outbox import queue_email, queue_emails
+from partrun.notifications.recipients import EmailRecipient, find_nearest_admins
 from partrun.notifications.schemas import EventType
 from partrun.organization.models import BusinessUnit, Role, User
 from partrun.organization.scope import is_in_scope
@@ -71,8 +71,7 @@ def submit_access_request(
     )
     admins = find_nearest_admins(db_session, business_unit.id)
     add_inbox_entries(db_session, admins, content)
-    for admin in admins:
-        queue_email(db_session, admin, content)
+    queue_emails(db_session, admins, content)
     _publish_change(db_session, access_request)
 
 

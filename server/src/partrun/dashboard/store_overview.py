@@ -4,7 +4,7 @@ from sqlalchemy.orm import Session
 from partrun.dashboard.schemas import StoreOverview
 from partrun.orders.queries import count_orders
 from partrun.organization.models import Store, User
-from partrun.replenishment.suggestions import get_replenishment_summary
+from partrun.replenishment.due_levels import get_replenishment_summary
 from partrun.stock.levels import count_low_stock_levels
 from partrun.storeroom.access import can_operate_store
 from partrun.storeroom.counting import is_open_count

@@ -1,9 +1,9 @@
 from sqlalchemy.orm import Session
 
 from partrun.dashboard.schemas import DashboardResponse
-from partrun.orders.approval import is_awaiting_decision
 from partrun.orders.enums import OPEN_STATUSES, RECEIVABLE_STATUSES, OrderStatus
 from partrun.orders.models import Order
+from partrun.orders.pending_orders import is_awaiting_decision
 from partrun.orders.queries import ORDER_SUMMARY_QUERY, count_orders, is_visible_order
 from partrun.orders.schemas import OrderSummary
 from partrun.organization.models import User

@@ -26,7 +26,7 @@ def list_favorites(
 ) -> Page[FavoriteResponse]:
     favorite_page = management.list_favorites(db_session, user=user, page=page)
     responses = management.create_favorite_responses(db_session, favorite_page.items, user)
-    return Page(items=responses, next_cursor=favorite_page.next_cursor)
+    return Page[FavoriteResponse](items=responses, next_cursor=favorite_page.next_cursor)
 
 
 @router.post("/favorites", status_code=HTTPStatus.CREATED)

@@ -12,7 +12,7 @@ from sqlalchemy.exc import SQLAlchemyError
 
 from partrun.core.background_dispatch import REDIS_TIMEOUT_SECONDS, get_channel_name
 from partrun.core.runtime import Runtime
-from partrun.notifications.events import EVENT_CHANNEL, EventEnvelope
+from partrun.notifications.events import EVENT_CHANNEL, EventBatch, EventEnvelope
 from partrun.notifications.subscribers import RESYNC_MESSAGE, Subscriber, load_subscriber_scopes
 
 RECONNECT_DELAY_SECONDS = 1
@@ -49,7 +49,8 @@ class EventBroadcaster:
                         for subscriber in self.subscribers:
                             subscriber.buffer_message(RESYNC_MESSAGE)
                     case {"type": "message", "data": data}:
-                        self._broadcast_event(EventEnvelope.model_validate_json(data))
+                        for envelope in EventBatch.model_validate_json(data).root:
+                            self._broadcast_event(envelope)
 
     def _broadcast_event(self, envelope: EventEnvelope) -> None:
         for subscriber in self.subscribers:

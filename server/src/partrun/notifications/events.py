@@ -1,9 +1,9 @@
 """Publication of live events to the WebSockets of every API process."""
 
-from collections.abc import Collection
+from collections.abc import Collection, Iterable
 from uuid import UUID
 
-from pydantic import BaseModel
+from pydantic import BaseModel, RootModel
 from sqlalchemy.orm import Session
 
 from partrun.core.background import publish_message
@@ -27,9 +27,20 @@ class EventEnvelope(BaseModel):
     message_json: str
 
 
-def publish_live_message(db_session: Session, message: LiveEvent | LivePush, audience: Audience) -> None:
-    envelope = EventEnvelope(audience=audience, message_json=message.model_dump_json())
-    publish_message(db_session, EVENT_CHANNEL, envelope.model_dump_json())
+class EventBatch(RootModel[list[EventEnvelope]]):
+    """The body of one Redis message."""
+
+
+def publish_live_messages(
+    db_session: Session, messages: Iterable[tuple[LiveEvent | LivePush, Audience]]
+) -> None:
+    """Send each of `messages` to its audience after `db_session` commits."""
+    envelopes = [
+        EventEnvelope(audience=audience, message_json=message.model_dump_json())
+        for message, audience in messages
+    ]
+    if envelopes:
+        publish_message(db_session, EVENT_CHANNEL, EventBatch(envelopes).model_dump_json())
 
 
 def publish_event(
@@ -37,4 +48,4 @@ def publish_event(
 ) -> None:
     """Tell `audience`, after `db_session` commits, that the rows with `ids` changed."""
     event_ids = list(ids) if len(ids) <= MAX_EVENT_ID_COUNT else []
-    publish_live_message(db_session, LiveEvent(type=event_type, ids=event_ids), audience)
+    publish_live_messages(db_session, [(LiveEvent(type=event_type, ids=event_ids), audience)])

@@ -4,39 +4,39 @@ from uuid import UUID, uuid4
 from sqlalchemy import func, select, update
 from sqlalchemy.orm import Session
 
+from partrun.core.bulk import get_table, insert_records
 from partrun.core.models import get_current_time
 from partrun.core.pagination import PageRequest, RowPage, paginate_rows
 from partrun.notifications.contents import InboxContent
-from partrun.notifications.events import Audience, publish_event, publish_live_message
+from partrun.notifications.events import Audience, publish_event, publish_live_messages
 from partrun.notifications.models import Notification, NotificationChannel, NotificationStatus
-from partrun.notifications.schemas import EventType, InboxEntry, LivePush
+from partrun.notifications.recipients import get_recipient_values
+from partrun.notifications.schemas import EventType, InboxEntry, LiveEvent, LivePush
 from partrun.organization.models import User
 
 
 def add_inbox_entries(db_session: Session, users: Iterable[User], content: InboxContent) -> None:
     """Add `content` to each user's inbox, and push it after commit to those whose notify_push is on."""
+    created_at = get_current_time()
+    entry_values = {
+        "channel": NotificationChannel.PUSH,
+        "kind": content.kind,
+        "payload": content.model_dump(mode="json"),
+        "status": NotificationStatus.SENT,
+        "unread": True,
+        "created_at": created_at,
+    }
+    records = []
+    messages: list[tuple[LiveEvent | LivePush, Audience]] = []
     for user in users:
-        notification = Notification(
-            id=uuid4(),
-            user_id=user.id,
-            business_unit_id=user.business_unit_id,
-            email=user.email,
-            language=user.language,
-            channel=NotificationChannel.PUSH,
-            kind=content.kind,
-            payload=content.model_dump(mode="json"),
-            status=NotificationStatus.SENT,
-            unread=True,
-            created_at=get_current_time(),
-        )
-        db_session.add(notification)
-
+        entry = InboxEntry(id=uuid4(), payload=content, unread=True, created_at=created_at)
+        records.append({"id": entry.id, **get_recipient_values(user), **entry_values})
         audience = Audience(user_ids=[user.id])
-        publish_event(db_session, EventType.INBOX, [notification.id], audience)
+        messages.append((LiveEvent(type=EventType.INBOX, ids=[entry.id]), audience))
         if user.notify_push:
-            publish_live_message(
-                db_session, LivePush(entry=InboxEntry.model_validate(notification)), audience
-            )
+            messages.append((LivePush(entry=entry), audience))
+    insert_records(db_session, get_table(Notification), records)
+    publish_live_messages(db_session, messages)
 
 
 def list_inbox_entries(db_session: Session, *, user: User, page: PageRequest) -> RowPage[Notification]:

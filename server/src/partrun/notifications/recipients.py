@@ -1,13 +1,37 @@
 """Who is told about a request. Administrators further up can act on it, but are not notified."""
 
+from dataclasses import dataclass
 from uuid import UUID
 
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from partrun.organization.models import APPROVER_ROLES, BusinessUnit, Role, User
+from partrun.core.models import JsonObject
+from partrun.organization.models import APPROVER_ROLES, BusinessUnit, Language, Role, User
 
 ACTIVE_USER_QUERY = select(User).where(User.active)
+
+
+@dataclass(frozen=True)
+class EmailRecipient:
+    """A person without an account. Administrators of `business_unit_id` see the email if it fails."""
+
+    email: str
+    language: Language
+    business_unit_id: UUID
+
+
+Recipient = User | EmailRecipient
+
+
+def get_recipient_values(recipient: Recipient) -> JsonObject:
+    """Return the columns of Notification that identify `recipient`."""
+    return {
+        "user_id": recipient.id if isinstance(recipient, User) else None,
+        "business_unit_id": recipient.business_unit_id,
+        "email": recipient.email,
+        "language": recipient.language,
+    }
 
 
 def find_nearest_admins(db_session: Session, business_unit_id: UUID | None) -> list[User]:

@@ -54,7 +54,7 @@ def load_subscriber_scopes(runtime: Runtime, session_ids: Collection[UUID]) -> d
         .join(User.business_unit)
         .where(UserSession.id.in_(session_ids), User.active, BusinessUnit.active)
     )
-    with runtime.session_factory() as db_session:
+    with runtime.session_factory.begin() as db_session:
         rows = db_session.execute(statement).all()
         subtrees = {
             root_id: set(db_session.scalars(select_subtree_ids(root_id)))

@@ -1,11 +1,9 @@
 from uuid import UUID
 
-from sqlalchemy import ColumnElement
 from sqlalchemy.orm import Session
 
 from partrun.core.errors import ForbiddenError
-from partrun.core.pagination import PageRequest, RowPage, paginate_rows
-from partrun.orders.enums import OrderAction, OrderStatus
+from partrun.orders.enums import OrderAction
 from partrun.orders.errors import SelfApprovalError
 from partrun.orders.models import Order
 from partrun.orders.purchase_orders import (
@@ -13,7 +11,7 @@ from partrun.orders.purchase_orders import (
     finish_purchase_order,
     mark_ordered_if_all_sent,
 )
-from partrun.orders.queries import ORDER_DETAILS_QUERY, is_visible_order, lock_visible_order
+from partrun.orders.queries import lock_visible_order
 from partrun.orders.reservations import release_reservations
 from partrun.orders.supplier_models import PurchaseOrderStatus
 from partrun.orders.transitions import transition_order
@@ -25,19 +23,6 @@ def is_auto_approvable(order: Order) -> bool:
     """A limit of 0 approves nothing, including an order whose total is 0."""
     limit = order.business_unit.auto_approve_limit
     return limit > 0 and order.total <= limit
-
-
-def is_awaiting_decision(db_session: Session, approver: User) -> ColumnElement[bool]:
-    """Match the pending orders that `approver` may approve."""
-    condition = is_visible_order(approver) & (Order.status == OrderStatus.PENDING_APPROVAL)
-    if has_other_approver(db_session, approver):
-        return condition & (Order.user_id != approver.id)
-    return condition
-
-
-def list_approvals(db_session: Session, *, user: User, page: PageRequest) -> RowPage[Order]:
-    statement = ORDER_DETAILS_QUERY.where(is_awaiting_decision(db_session, user))
-    return paginate_rows(db_session, statement, sort_columns=[Order.created_at, Order.id], page=page)
 
 
 def apply_approval(order: Order, action: OrderAction, *, actor: User | None) -> None:

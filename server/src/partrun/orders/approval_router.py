@@ -5,10 +5,11 @@ from fastapi import APIRouter
 from partrun.core.database import DatabaseSession
 from partrun.core.pagination import Page, RequestedPage
 from partrun.orders import approval, bulk_approval
+from partrun.orders.approval_schemas import PendingOrder
 from partrun.orders.bulk_approval import BulkApprovalRequest, BulkApprovalResponse
-from partrun.orders.pending_orders import create_pending_orders
+from partrun.orders.pending_orders import list_pending_orders
 from partrun.orders.responses import create_order_response
-from partrun.orders.schemas import OrderResponse, PendingOrder, RejectionRequest
+from partrun.orders.schemas import OrderResponse, RejectionRequest
 from partrun.organization.dependencies import CurrentApprover
 
 router = APIRouter(tags=["approvals"])
@@ -18,8 +19,7 @@ router = APIRouter(tags=["approvals"])
 def list_approvals(
     page: RequestedPage, db_session: DatabaseSession, user: CurrentApprover
 ) -> Page[PendingOrder]:
-    order_page = approval.list_approvals(db_session, user=user, page=page)
-    return Page(items=create_pending_orders(db_session, order_page.items), next_cursor=order_page.next_cursor)
+    return list_pending_orders(db_session, user=user, page=page)
 
 
 @router.post("/approvals/approve")

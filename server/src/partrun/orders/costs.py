@@ -10,7 +10,20 @@ from functools import cache
 from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy import Subquery, Text, Uuid, cast, func, null, select, union_all
+from sqlalchemy import (
+    ARRAY,
+    Select,
+    Subquery,
+    Text,
+    Uuid,
+    any_,
+    bindparam,
+    cast,
+    func,
+    null,
+    select,
+    union_all,
+)
 from sqlalchemy.orm import Session
 
 from partrun.core.money import round_total
@@ -71,16 +84,22 @@ def select_charges() -> Subquery:
     return union_all(line_charges, movement_charges).subquery("charges")
 
 
-def get_work_order_costs(db_session: Session, keys: Collection[WorkOrderKey]) -> dict[WorkOrderKey, Decimal]:
-    """Return the cost so far of each of `keys`, in one query."""
+@cache
+def _select_work_order_costs() -> Select[UUID, str, Decimal]:
     charges = select_charges()
-    statement = (
+    return (
         select(charges.c.business_unit_id, charges.c.work_order_no, func.sum(charges.c.amount))
-        .where(charges.c.work_order_no.in_({key.work_order_no for key in keys}))
+        .where(charges.c.work_order_no == any_(bindparam("work_order_numbers", type_=ARRAY(Text))))
         .group_by(charges.c.business_unit_id, charges.c.work_order_no)
     )
+
+
+def get_work_order_costs(db_session: Session, keys: Collection[WorkOrderKey]) -> dict[WorkOrderKey, Decimal]:
+    """Return the cost so far of each of `keys`, in one query."""
+    rows = db_session.execute(
+        _select_work_order_costs(), {"work_order_numbers": [key.work_order_no for key in keys]}
+    )
     costs = {
-        WorkOrderKey(business_unit_id, work_order_no): cost
-        for business_unit_id, work_order_no, cost in db_session.execute(statement)
+        WorkOrderKey(business_unit_id, work_order_no): cost for business_unit_id, work_order_no, cost in rows
     }
     return {key: round_total(costs.get(key, Decimal(0))) for key in keys}

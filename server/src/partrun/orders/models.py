@@ -182,6 +182,10 @@ class OrderLine(Base):
     def qty_outstanding(self) -> int:
         return self.qty - self.qty_delivered - self.qty_closed
 
+    @hybrid_property
+    def unit_count(self) -> int:
+        return self.qty * self.pack_size
+
     @property
     def qty_short(self) -> int:
         """The outstanding quantity of an open inventory line whose reservation a count removed."""
@@ -193,7 +197,7 @@ class OrderLine(Base):
     def ref_order_no(self) -> str:
         return self.order.ref_order_no
 
-    @property
+    @hybrid_property
     def line_total(self) -> Decimal:
         return self.qty * self.po_unit_price
 

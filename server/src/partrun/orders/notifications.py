@@ -5,7 +5,7 @@ from sqlalchemy.orm import Session
 from partrun.notifications import contents
 from partrun.notifications.events import Audience, publish_event
 from partrun.notifications.inbox import add_inbox_entries
-from partrun.notifications.outbox import queue_email
+from partrun.notifications.outbox import queue_email, queue_emails
 from partrun.notifications.recipients import find_nearest_approvers
 from partrun.notifications.schemas import EventType
 from partrun.orders.enums import OrderAction, OrderStatus
@@ -34,8 +34,7 @@ def request_approval(db_session: Session, order: Order) -> None:
     )
     approvers = find_nearest_approvers(db_session, order.requester)
     add_inbox_entries(db_session, approvers, content)
-    for approver in approvers:
-        queue_email(db_session, approver, content)
+    queue_emails(db_session, approvers, content)
     publish_order_change(db_session, order)
 
 

@@ -87,6 +87,8 @@ def create_priced_lines(
             source_store_id=request.source_store_id,
             source_store=stores[request.source_store_id] if request.source_store_id else None,
             qty=request.qty,
+            # Lines with the same set of attributes share one INSERT.
+            qty_reserved=0,
             shipments=[],
         )
         if request.item_id:

@@ -8,7 +8,7 @@ from partrun.catalog.schemas import SupplierSummary
 from partrun.core.money import Money, Price
 from partrun.core.schemas import ApiModel, Note, Quantity, Reason, SearchText
 from partrun.orders.enums import OrderAction, OrderKind, OrderStatus
-from partrun.orders.supplier_schemas import PurchaseOrderResponse, ShipmentResponse, StockHint
+from partrun.orders.supplier_schemas import PurchaseOrderResponse, ShipmentResponse
 from partrun.organization.schemas import StoreSummary, UserSummary
 from partrun.stock.schemas import ItemResponse, LineSource
 from partrun.work_orders.schemas import WorkOrderNo
@@ -172,27 +172,6 @@ class OrderSummary(ApiModel):
     is_late: bool
 
 
-class OrderDetails(OrderSummary):
-    delivery_store: StoreSummary
-    needed_by: date | None
-    note: str
-    reject_reason: str | None
-    approver: UserSummary | None
-    approved_at: datetime | None
-    ordered_at: datetime | None
-    delivered_at: datetime | None
-    lines: list[OrderLineResponse]
-    events: list[OrderEventResponse]
-    purchase_orders: list[PurchaseOrderResponse]
-
-
-class PendingOrder(OrderDetails):
-    """workOrderSpend is the work order's cost so far, without pending orders. Null for replenishment."""
-
-    stock_hints: list[StockHint]
-    work_order_spend: Money | None
-
-
 class OrderPermissions(ApiModel):
     """What the caller may do with the order in its current status."""
 
@@ -219,7 +198,18 @@ class ReceiptResponse(ApiModel):
     can_reverse: bool
 
 
-class OrderResponse(OrderDetails):
+class OrderResponse(OrderSummary):
+    delivery_store: StoreSummary
+    needed_by: date | None
+    note: str
+    reject_reason: str | None
+    approver: UserSummary | None
+    approved_at: datetime | None
+    ordered_at: datetime | None
+    delivered_at: datetime | None
+    lines: list[OrderLineResponse]
+    events: list[OrderEventResponse]
+    purchase_orders: list[PurchaseOrderResponse]
     permissions: OrderPermissions
     receipts: list[ReceiptResponse]
 

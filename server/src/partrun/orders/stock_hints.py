@@ -1,66 +1,74 @@
 """Finds the purchased lines of pending orders that stock at the delivery site could have filled."""
 
 from collections import Counter, defaultdict
-from collections.abc import Mapping, Sequence
+from collections.abc import Sequence
+from decimal import Decimal
+from typing import NamedTuple
 from uuid import UUID
 
-from sqlalchemy.orm import Session
+from sqlalchemy import ARRAY, Uuid, any_, bindparam
+from sqlalchemy.orm import Session, aliased
 
-from partrun.core.bulk import is_any_of
 from partrun.core.money import round_total
+from partrun.orders.approval_schemas import StockHint
 from partrun.orders.enums import OrderKind
 from partrun.orders.models import Order, OrderLine
-from partrun.orders.supplier_schemas import StockHint
 from partrun.organization.models import Store
 from partrun.organization.stores import IS_ACTIVE_STORE
 from partrun.stock.levels import STOCK_LEVEL_QUERY
 from partrun.stock.models import StockKey, StockLevel
-from partrun.stock.schemas import LineSource
+from partrun.stock.schemas import LineSource, SourceStock
 from partrun.stock.sourcing import rank_levels
 
 
-def _get_purchased_lines(order: Order) -> list[OrderLine]:
-    if order.kind == OrderKind.REPLENISHMENT:
-        return []
-    return [line for line in order.lines if line.source != LineSource.INVENTORY]
+class PurchasedLine(NamedTuple):
+    id: UUID
+    order_id: UUID
+    delivery_store_id: UUID
+    unit_count: int
+    line_total: Decimal
 
 
-def _find_hints(order: Order, site_levels: Mapping[tuple[UUID, UUID], list[StockLevel]]) -> list[StockHint]:
-    hints = []
-    allocations: Counter[StockKey] = Counter()
-    for line in _get_purchased_lines(order):
-        if line.item_id is None:
-            continue
-        unit_count = line.qty * line.pack_size
-        covering_levels = [
-            level
-            for level in site_levels.get((order.delivery_store.site_id, line.item_id), [])
-            if level.available_qty - allocations[level.key] >= unit_count
-        ]
-        if covering_levels:
-            best_level = rank_levels(covering_levels, order.delivery_store_id)[0]
-            allocations[best_level.key] += unit_count
-            hints.append(
-                StockHint(
-                    order_line_id=line.id,
-                    stock=best_level,
-                    unit_cost=best_level.unit_cost,
-                    amount_saved=round_total(line.line_total - unit_count * best_level.unit_cost),
-                )
-            )
-    return hints
-
-
-def get_stock_hints(db_session: Session, orders: Sequence[Order]) -> dict[UUID, list[StockHint]]:
-    """Return the hints by order id, in one query."""
-    item_ids = {line.item_id for order in orders for line in _get_purchased_lines(order) if line.item_id}
-    statement = STOCK_LEVEL_QUERY.where(
-        is_any_of(StockLevel.item_id, item_ids),
-        Store.site_id.in_({order.delivery_store.site_id for order in orders}),
-        StockLevel.available_qty > 0,
+_delivery_store = aliased(Store)
+# Each purchased line with each level at its delivery site that covers it.
+COVERING_LEVEL_QUERY = (
+    STOCK_LEVEL_QUERY.join(OrderLine, OrderLine.item_id == StockLevel.item_id)
+    .join(OrderLine.order)
+    .join(_delivery_store, Order.delivery_store)
+    .add_columns(OrderLine.id, Order.id, Order.delivery_store_id, OrderLine.unit_count, OrderLine.line_total)
+    .where(
+        Order.id == any_(bindparam("order_ids", type_=ARRAY(Uuid))),
+        Order.kind == OrderKind.WORK_ORDER,
+        OrderLine.source != LineSource.INVENTORY,
+        Store.site_id == _delivery_store.site_id,
+        StockLevel.available_qty >= OrderLine.unit_count,
         IS_ACTIVE_STORE,
     )
-    site_levels = defaultdict(list)
-    for level in db_session.scalars(statement):
-        site_levels[level.store.site_id, level.item_id].append(level)
-    return {order.id: _find_hints(order, site_levels) for order in orders}
+    .order_by(OrderLine.ref_line_no)
+)
+
+
+def _create_hint(line: PurchasedLine, level: StockLevel) -> StockHint:
+    return StockHint(
+        order_line_id=line.id,
+        stock=SourceStock.from_row(level),
+        unit_cost=level.unit_cost,
+        amount_saved=round_total(line.line_total - line.unit_count * level.unit_cost),
+    )
+
+
+def get_stock_hints(db_session: Session, order_ids: Sequence[UUID]) -> dict[UUID, list[StockHint]]:
+    """Return the hints by order id, in one query. The lines of one order share a level's available_qty."""
+    levels_by_line = defaultdict(list)
+    for level, *line_values in db_session.execute(COVERING_LEVEL_QUERY, {"order_ids": order_ids}):
+        levels_by_line[PurchasedLine(*line_values)].append(level)
+
+    hints: dict[UUID, list[StockHint]] = {order_id: [] for order_id in order_ids}
+    allocations: Counter[tuple[UUID, StockKey]] = Counter()
+    for line, levels in levels_by_line.items():
+        for level in rank_levels(levels, line.delivery_store_id):
+            if level.available_qty - allocations[line.order_id, level.key] >= line.unit_count:
+                allocations[line.order_id, level.key] += line.unit_count
+                hints[line.order_id].append(_create_hint(line, level))
+                break
+    return hints

@@ -2,11 +2,9 @@ from datetime import date, datetime
 from uuid import UUID
 
 from partrun.catalog.schemas import SupplierSummary
-from partrun.core.money import Money
 from partrun.core.schemas import ApiModel
 from partrun.orders.supplier_models import PurchaseOrderStatus
 from partrun.punchout.models import TransmissionFailure
-from partrun.stock.schemas import SourceStock
 
 
 class PurchaseOrderResponse(ApiModel):
@@ -29,12 +27,3 @@ class ShipmentResponse(ApiModel):
     carrier: str | None
     tracking_number: str | None
     delivery_date: date | None
-
-
-class StockHint(ApiModel):
-    """Stock at the delivery site that covers a purchased line. amountSaved is negative if it costs more."""
-
-    order_line_id: UUID
-    stock: SourceStock
-    unit_cost: Money
-    amount_saved: Money

@@ -50,7 +50,7 @@ def list_punchout_suppliers(db_session: Session, *, user: User, page: PageReques
 
 
 def _get_punchout_supplier(runtime: Runtime, supplier_id: UUID, user: User) -> Supplier:
-    with runtime.session_factory() as db_session:
+    with runtime.session_factory.begin() as db_session:
         supplier = db_session.scalar(_select_punchout_suppliers(user).where(Supplier.id == supplier_id))
     if supplier is None:
         raise NotFoundError(f"supplier_id={supplier_id} is not an active punchout supplier")

@@ -75,7 +75,7 @@ def update_supplier(
 
 def get_detached_supplier(supplier_id: UUID, runtime: CurrentRuntime, user: DetachedUser) -> Supplier:
     suppliers.require_supplier_editor(user)
-    with runtime.session_factory() as db_session:
+    with runtime.session_factory.begin() as db_session:
         return suppliers.get_visible_supplier(db_session, supplier_id=supplier_id, user=user)
 
 

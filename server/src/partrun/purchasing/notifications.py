@@ -8,7 +8,7 @@ from partrun.notifications.contents import (
     SupplierRejectedContent,
 )
 from partrun.notifications.inbox import add_inbox_entries
-from partrun.notifications.outbox import queue_email
+from partrun.notifications.outbox import queue_emails
 from partrun.notifications.recipients import find_nearest_admins, find_nearest_approvers
 from partrun.organization.models import User
 from partrun.punchout.models import TransmissionFailure
@@ -32,8 +32,7 @@ def _report_problem(
     users = [*find_nearest_approvers(db_session, order.requester), order.requester, *admins]
     recipients = [user for user in dict.fromkeys(users) if user.active]
     add_inbox_entries(db_session, recipients, content)
-    for recipient in recipients:
-        queue_email(db_session, recipient, content)
+    queue_emails(db_session, recipients, content)
 
 
 def report_failure(db_session: Session, supplier_order: SupplierOrder) -> None:

@@ -9,7 +9,7 @@ from partrun.core.pagination import Page
 from partrun.organization.dependencies import CurrentUser
 from partrun.organization.models import Site
 from partrun.organization.scope import is_in_scope
-from partrun.replenishment import submission, suggestions
+from partrun.replenishment import due_levels, review, submission
 from partrun.replenishment.schemas import (
     ReplenishmentRequest,
     ReplenishmentResult,
@@ -23,7 +23,7 @@ router = APIRouter(tags=["replenishment"])
 
 @router.get("/replenishment/stores")
 def list_replenishment_stores(db_session: DatabaseSession, user: CurrentUser) -> Page[ReplenishmentStore]:
-    due_stores = suggestions.list_due_stores(db_session, is_in_scope(Site.business_unit_id, user))
+    due_stores = due_levels.list_due_stores(db_session, is_in_scope(Site.business_unit_id, user))
     return Page(items=due_stores, next_cursor=None)
 
 
@@ -31,7 +31,7 @@ def list_replenishment_stores(db_session: DatabaseSession, user: CurrentUser) ->
 def get_replenishment_review(
     store: RequestedStore, db_session: DatabaseSession, user: CurrentUser
 ) -> ReplenishmentReview:
-    return suggestions.get_replenishment_review(db_session, store, user)
+    return review.get_replenishment_review(db_session, store, user)
 
 
 @router.post("/stores/{store_id}/replenishment", status_code=HTTPStatus.CREATED)

@@ -8,7 +8,6 @@ from partrun.core.schemas import ApiModel, Note, Quantity
 from partrun.orders.schemas import MAX_LINE_COUNT, OrderResponse
 from partrun.organization.schemas import StoreResponse
 from partrun.storeroom.movement_schemas import StockMovementResponse
-from partrun.storeroom.schemas import StoreStockResponse
 
 
 class SuggestedTransfer(ApiModel):
@@ -20,14 +19,32 @@ class SuggestedTransfer(ApiModel):
     surplus_qty: int
 
 
-class ReplenishmentSuggestion(ApiModel):
-    """neededQty counts units. packQty buys what the transfer leaves, at stock.item.packPrice a pack."""
+class DueItem(ApiModel):
+    id: UUID
+    name: str
+    thumbnail_url: str | None
+    pack_size: int
+    pack_price: Money
+    currency: str
 
-    stock: StoreStockResponse
+
+class DueStock(ApiModel):
+    item_id: UUID
+    item: DueItem
+    bin: str
+    reserved: int
+    available_qty: int
+    on_order_qty: int
+    is_low: bool
+    max: int
+
+
+class ReplenishmentSuggestion(ApiModel):
+    """neededQty counts the units up to max. The app buys in whole packs what the transfer leaves."""
+
+    stock: DueStock
     needed_qty: int
     transfer: SuggestedTransfer | None
-    pack_qty: int
-    pack_qty_without_transfer: int
 
 
 class ReplenishmentSummary(ApiModel):
@@ -38,9 +55,14 @@ class ReplenishmentSummary(ApiModel):
     currency: str
 
 
-class ReplenishmentReview(ReplenishmentSummary):
-    """suggestions holds the 200 most urgent items. canOrder is false outside the caller's business unit."""
+class ReplenishmentReview(ApiModel):
+    """suggestions holds the 200 most urgent of the itemCount due items.
 
+    canOrder is false outside the caller's business unit.
+    """
+
+    item_count: int
+    currency: str
     can_order: bool
     suggestions: list[ReplenishmentSuggestion]
 

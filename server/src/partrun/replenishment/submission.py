@@ -12,9 +12,9 @@ from partrun.orders.responses import create_order_response
 from partrun.orders.schemas import OrderLineRequest, OrderRequest, OrderResponse
 from partrun.orders.submission import submit_order
 from partrun.organization.models import Store, User
+from partrun.replenishment.due_levels import DUE_LEVEL_QUERY
 from partrun.replenishment.errors import ReplenishmentOutdatedError
 from partrun.replenishment.schemas import ReplenishmentRequest, ReplenishmentResult
-from partrun.replenishment.suggestions import DUE_LEVEL_QUERY
 from partrun.stock.ledger import lock_stock_levels
 from partrun.stock.models import StockKey, StockLevel
 from partrun.stock.schemas import LineSource

@@ -15,8 +15,8 @@ from partrun.notifications.recipients import find_nearest_admins
 from partrun.organization.approvers import select_approvers
 from partrun.organization.daily_runs import claim_daily_run
 from partrun.organization.models import BusinessUnit, Site, User
+from partrun.replenishment.due_levels import list_due_stores
 from partrun.replenishment.models import LowStockCheck
-from partrun.replenishment.suggestions import list_due_stores
 
 NOTICE_LOCAL_HOUR = 6
 
@@ -41,7 +41,7 @@ def _notify_approvers(db_session: Session, business_unit: BusinessUnit) -> None:
 
 @register_task(interval=timedelta(minutes=15))
 def send_low_stock_notices(runtime: Runtime) -> None:
-    with runtime.session_factory() as db_session:
+    with runtime.session_factory.begin() as db_session:
         business_units = db_session.scalars(select(BusinessUnit).where(BusinessUnit.active)).all()
     for business_unit in business_units:
         local_time = get_current_time().astimezone(ZoneInfo(business_unit.time_zone))

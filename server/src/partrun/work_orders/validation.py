@@ -37,7 +37,7 @@ class WorkOrderValidator:
     def _get_external_site_id(self, store_id: UUID | None) -> str | None:
         if store_id is None or store_id == self.user.home_store_id:
             return self.user.home_store.site.external_site_id if self.user.home_store else None
-        with self.runtime.session_factory() as db_session:
+        with self.runtime.session_factory.begin() as db_session:
             return get_visible_store(db_session, store_id=store_id, user=self.user).site.external_site_id
 
 
