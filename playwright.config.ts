@@ -1,7 +1,12 @@
+import { availableParallelism } from 'node:os';
+
 import { defineConfig } from '@playwright/test';
 import which from 'which';
 
 import { APP_URL } from './e2e/support/addresses';
+
+// Each worker runs an installation, whose connections count against PostgreSQL's default limit of 100.
+const MAX_WORKER_COUNT = 4;
 
 // The headless shell opens a page in about half the time of the full browser.
 const chromiumPath =
@@ -12,9 +17,7 @@ const chromiumPath =
 export default defineConfig({
   testDir: 'e2e',
   testMatch: '*.spec.ts',
-  globalSetup: require.resolve('./e2e/support/global-setup'),
-  // The tests share one seeded database.
-  workers: 1,
+  workers: Math.min(availableParallelism(), MAX_WORKER_COUNT),
   timeout: 120_000,
   expect: { timeout: 20_000 },
   forbidOnly: Boolean(process.env.CI),

@@ -4,7 +4,7 @@ import { once } from 'node:events';
 import { networkInterfaces } from 'node:os';
 
 import { PORT_OFFSETS } from './ports';
-import { DEV_DATABASE_URL, startStack } from './stack';
+import { runServerCommand, startStack } from './stack';
 
 function getLanAddress(): string | undefined {
   const addresses = Object.values(networkInterfaces()).flat();
@@ -18,12 +18,9 @@ async function main(): Promise<void> {
   const appPort = String(apiPort + PORT_OFFSETS.app);
 
   console.log('Preparing the database and starting the servers…');
-  const stopStack = await startStack({
-    apiPort,
-    bindHost: '0.0.0.0',
-    publicHost,
-    databaseUrl: DEV_DATABASE_URL,
-  });
+  const stackOptions = { apiPort, bindHost: '0.0.0.0', publicHost };
+  runServerCommand('prepare', stackOptions);
+  const stopStack = await startStack(stackOptions);
   console.log(`API: ${apiUrl}`);
   console.log(`Email inbox: http://127.0.0.1:${apiPort + PORT_OFFSETS.inbox}`);
   console.log(`Mock supplier: http://127.0.0.1:${apiPort + PORT_OFFSETS.supplier}`);
@@ -35,7 +32,10 @@ async function main(): Promise<void> {
     env: { ...process.env, REACT_NATIVE_PACKAGER_HOSTNAME: publicHost, EXPO_PUBLIC_API_URL: apiUrl },
   });
   for (const signal of ['SIGINT', 'SIGTERM'] as const) {
-    process.on(signal, () => expo.kill(signal));
+    process.on(signal, () => {
+      expo.kill(signal);
+      void stopStack();
+    });
   }
   const [exitCode] = await once(expo, 'exit');
   await stopStack();

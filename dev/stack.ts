@@ -1,4 +1,5 @@
 import { spawnSync } from 'node:child_process';
+import { PassThrough } from 'node:stream';
 
 import concurrently from 'concurrently';
 import waitOn from 'wait-on';
@@ -14,11 +15,9 @@ export interface StackOptions {
   bindHost: string;
   /** The host at which the app reaches those servers. */
   publicHost: string;
-  databaseUrl: string;
-  prepareArguments?: string;
+  /** Overrides of the server's settings. */
+  env?: Record<string, string>;
 }
-
-export const DEV_DATABASE_URL = process.env.PARTRUN_DATABASE_URL ?? 'postgresql://localhost/partrun_dev';
 
 function listServers(apiPort: number): { name: string; command: string; port?: number }[] {
   const smtpPort = apiPort + PORT_OFFSETS.smtp;
@@ -39,34 +38,44 @@ function listServers(apiPort: number): { name: string; command: string; port?: n
     },
     {
       name: 'mail',
-      command: `maildev --silent --ip 127.0.0.1 --smtp ${smtpPort} --web-ip 127.0.0.1 --web ${inboxPort}`,
+      // --silent would hide errors, and still print the address.
+      command: `maildev --ip 127.0.0.1 --smtp ${smtpPort} --web-ip 127.0.0.1 --web ${inboxPort} >/dev/null`,
       port: inboxPort,
     },
   ];
 }
 
-/** Prepares the database, starts the API and its mock servers, and returns a function that stops them. */
-export async function startStack(options: StackOptions): Promise<() => Promise<void>> {
-  const env = {
+function buildEnvironment(options: StackOptions): NodeJS.ProcessEnv {
+  return {
     ...process.env,
-    PARTRUN_DATABASE_URL: options.databaseUrl,
+    ...options.env,
     PARTRUN_DEV_PORT: String(options.apiPort),
     PARTRUN_DEV_APP_PORT: String(options.apiPort + PORT_OFFSETS.app),
     PARTRUN_DEV_BIND_HOST: options.bindHost,
     PARTRUN_DEV_PUBLIC_HOST: options.publicHost,
   };
-  const prepareCommand = `${SERVER_COMMAND} prepare ${options.prepareArguments ?? ''}`;
-  if (spawnSync(prepareCommand, { env, shell: true, stdio: 'inherit' }).status !== 0) {
-    // The command has printed the cause.
-    process.exit(1);
-  }
+}
 
+/** Runs a command of server/dev/__main__.py to completion. */
+export function runServerCommand(commandArguments: string, options: StackOptions): void {
+  const command = `${SERVER_COMMAND} ${commandArguments}`;
+  const { status } = spawnSync(command, { env: buildEnvironment(options), shell: true, stdio: 'inherit' });
+  if (status !== 0) throw new Error(`"${command}" failed; its output is above`);
+}
+
+/** Starts the API, the worker and the mock servers, and returns a function that stops them. */
+export async function startStack(options: StackOptions): Promise<() => Promise<void>> {
+  const env = buildEnvironment(options);
   const servers = listServers(options.apiPort);
+  const outputStream = new PassThrough();
+  outputStream.pipe(process.stdout);
   const { commands, result } = concurrently(
     servers.map(({ name, command }) => ({ name, command, env })),
-    { killOthersOn: ['failure'] },
+    { killOthersOn: ['failure'], outputStream },
   );
   const stopStack = async () => {
+    // Discards the exit messages, since these exits are expected.
+    outputStream.unpipe().resume();
     commands.forEach((command) => command.kill());
     await Promise.allSettled([result]);
   };

@@ -1,7 +1,6 @@
-import { type APIRequestContext, expect, test } from '@playwright/test';
+import { type APIRequestContext, expect } from '@playwright/test';
 
 import { ADMIN, createApiClient, getAccount, signIn, TECHNICIAN } from './support/accounts';
-import { INBOX_URL } from './support/addresses';
 import {
   approveAccessRequest,
   createBusinessUnit,
@@ -9,6 +8,7 @@ import {
   createUniqueCode,
   inviteTechnician,
 } from './support/administration';
+import { test } from './support/installation';
 import { waitForEmail } from './support/mailbox';
 import { getJson } from './support/ordering';
 
@@ -23,9 +23,8 @@ test.beforeAll(async () => {
   api = await createApiClient(ADMIN);
 });
 
-test.beforeEach(({ page }) => signIn(page, ADMIN));
-
 test("acceptance 2: an existing user's email is read-only", async ({ page }) => {
+  await signIn(page, ADMIN);
   await page.getByRole('tab', { name: 'Profile' }).click();
   await page.getByRole('button', { name: /^Admin/ }).click();
   await page.getByRole('button', { name: 'Users', exact: true }).click();
@@ -39,7 +38,7 @@ test("acceptance 2: an existing user's email is read-only", async ({ page }) => 
 });
 
 test('acceptance 2: creating a second user with the same email fails', async ({ page }) => {
-  await page.goto('/admin/users/new');
+  await signIn(page, ADMIN, '/admin/users/new');
   await page.getByRole('textbox', { name: 'Full name' }).fill('Dana Second');
   await page.getByRole('textbox', { name: 'Work email' }).fill('Dana.Ortiz@example.com');
   await page.getByRole('textbox', { name: 'Employee ID' }).fill('99001');
@@ -52,7 +51,7 @@ test('acceptance 2: creating a second user with the same email fails', async ({ 
 
 test("a role change appears in the user's change history", async ({ page }) => {
   const user = await inviteTechnician(api);
-  await page.goto('/admin/users');
+  await signIn(page, ADMIN, '/admin/users');
   await page.getByRole('searchbox').fill(user.email);
   await page.getByRole('button', { name: user.fullName }).click();
 
@@ -68,7 +67,7 @@ test("a role change appears in the user's change history", async ({ page }) => {
 
 test("a new business unit takes its country's currency", async ({ page }) => {
   const code = createUniqueCode();
-  await page.goto('/admin/business-units');
+  await signIn(page, ADMIN, '/admin/business-units');
   await page.getByRole('button', { name: 'Add business unit' }).click();
   await page.getByRole('textbox', { name: 'Name' }).fill(`Halifax ${code}`);
   await page.getByRole('textbox', { name: 'Code' }).fill(code.toLowerCase());
@@ -87,7 +86,7 @@ test("a new business unit takes its country's currency", async ({ page }) => {
 test('a business unit is deactivated after a confirmation that states the user count', async ({ page }) => {
   const businessUnit = await createBusinessUnit(api);
   await inviteTechnician(api, { businessUnitId: businessUnit.id });
-  await page.goto(`/admin/business-units/${businessUnit.id}`);
+  await signIn(page, ADMIN, `/admin/business-units/${businessUnit.id}`);
 
   await page.getByRole('button', { name: 'Deactivate' }).click();
   await expect(page.getByRole('dialog')).toContainText('1 user loses access');
@@ -99,7 +98,7 @@ test('a business unit is deactivated after a confirmation that states the user c
 test('approving a request for an existing email is refused', async ({ page }) => {
   const person = { ...createPerson(), email: getAccount('Mia Chen').email };
   await requestAccess(person);
-  await page.goto('/access-requests');
+  await signIn(page, ADMIN, '/access-requests');
 
   await approveAccessRequest(page, person.fullName, '99002', /^Technician/);
 
@@ -109,11 +108,11 @@ test('approving a request for an existing email is refused', async ({ page }) =>
 test('a rejected requester is emailed the reason', async ({ page }) => {
   const person = createPerson();
   await requestAccess(person);
-  await page.goto('/access-requests');
+  await signIn(page, ADMIN, '/access-requests');
 
   await page.getByRole('group', { name: person.fullName }).getByRole('button', { name: 'Reject' }).click();
   await page.getByRole('button', { name: 'Wrong business unit' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Reject' }).click();
 
-  expect((await waitForEmail(INBOX_URL, person.email, /request/i)).text).toContain('Wrong business unit');
+  expect((await waitForEmail(person.email, /request/i)).text).toContain('Wrong business unit');
 });

@@ -1,6 +1,7 @@
-import { expect, type Page, test } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { createApiClient, signIn, TECHNICIAN } from './support/accounts';
+import { test } from './support/installation';
 import { OPEN_WORK_ORDER_NO, submitCatalogOrder } from './support/ordering';
 
 async function submitBeltOrder() {
@@ -37,8 +38,7 @@ test('a favorite is reordered against a recent work order in three taps from Hom
 
 test('a cancelled order is reordered, and its cart saved as a favorite', async ({ page }) => {
   const order = await createCancelledOrder();
-  await signIn(page, TECHNICIAN);
-  await page.goto(`/orders/${order.id}`);
+  await signIn(page, TECHNICIAN, `/orders/${order.id}`);
 
   await page.getByRole('button', { name: 'Reorder', exact: true }).click();
   await expect(page.getByRole('textbox', { name: 'Quantity of V-belt A42' })).toHaveValue('30');
@@ -51,8 +51,7 @@ test('a cancelled order is reordered, and its cart saved as a favorite', async (
 
 test('a favorite saved from a past order can be renamed, then deleted', async ({ page }) => {
   const order = await createCancelledOrder();
-  await signIn(page, TECHNICIAN);
-  await page.goto(`/orders/${order.id}`);
+  await signIn(page, TECHNICIAN, `/orders/${order.id}`);
   await page.getByRole('button', { name: 'More actions' }).click();
   await page.getByRole('button', { name: 'Save as favorite' }).click();
   await saveName(page, 'Fan belts');

@@ -1,10 +1,10 @@
 import { readFile } from 'node:fs/promises';
 
-import { expect, type Page, test } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { ADMIN, signIn } from './support/accounts';
-import { INBOX_URL } from './support/addresses';
 import { createCsvFile, downloadFile, pickFile } from './support/files';
+import { test } from './support/installation';
 import { listEmails, waitForEmail } from './support/mailbox';
 import { addItemToCart, submitCart } from './support/ordering';
 
@@ -14,8 +14,7 @@ async function previewFile(page: Page, file: Parameters<typeof pickFile>[2]) {
 }
 
 test.beforeEach(async ({ page }) => {
-  await signIn(page, ADMIN);
-  await page.goto('/admin/imports');
+  await signIn(page, ADMIN, '/admin/imports');
 });
 
 test('an imported part is found with a typo and ordered from its imported stock', async ({ page }) => {
@@ -80,10 +79,10 @@ test('an imported user gets an email only when invitations are sent', async ({ p
   );
   await page.getByRole('button', { name: 'Import 1 row' }).click();
   await page.getByRole('button', { name: 'Send invitations' }).click();
-  expect(await listEmails(INBOX_URL, email)).toEqual([]);
+  expect(await listEmails(email)).toEqual([]);
 
   await page.getByRole('button', { name: 'Send now' }).click();
 
   await expect(page.getByText('1 invitation sent')).toBeVisible();
-  expect((await waitForEmail(INBOX_URL, email, /Partrun/)).text).toContain(ADMIN);
+  expect((await waitForEmail(email, /Partrun/)).text).toContain(ADMIN);
 });

@@ -1,7 +1,8 @@
-import { type APIRequestContext, expect, test } from '@playwright/test';
+import { type APIRequestContext, expect } from '@playwright/test';
 
 import { ADMIN, createApiClient, signIn } from './support/accounts';
 import { pickFile } from './support/files';
+import { test } from './support/installation';
 import { getHomeStockLevel, getItem, getJson } from './support/ordering';
 
 const FRENCH_ADMIN = 'Amélie Roy';
@@ -20,8 +21,7 @@ async function createItem(api: APIRequestContext, sku: string, name: string) {
 
 test('an item is created with a photo', async ({ page }) => {
   const api = await createApiClient(ADMIN);
-  await signIn(page, ADMIN);
-  await page.goto('/admin/catalog');
+  await signIn(page, ADMIN, '/admin/catalog');
   await page.getByRole('button', { name: 'Add part' }).click();
 
   await page.getByRole('button', { name: 'Add a photo' }).click();
@@ -41,8 +41,7 @@ test('an item is created with a photo', async ({ page }) => {
 test('27,83 typed in fr-CA and saved twice is 27.83', async ({ page }) => {
   const api = await createApiClient(FRENCH_ADMIN);
   const item = await createItem(api, 'PRG-27', 'Purgeur automatique');
-  await signIn(page, FRENCH_ADMIN);
-  await page.goto(`/items/${item.id}`);
+  await signIn(page, FRENCH_ADMIN, `/items/${item.id}`);
   const editButton = page.getByRole('button', { name: 'Modifier la pièce' });
   const priceField = page.getByRole('textbox', { name: 'Prix unitaire' });
   const saveButton = page.getByRole('button', { name: 'Enregistrer' });
@@ -61,8 +60,7 @@ test('27,83 typed in fr-CA and saved twice is 27.83', async ({ page }) => {
 test('a store gets a bin, limits and opening stock', async ({ page }) => {
   const api = await createApiClient(ADMIN);
   const item = await createItem(api, 'DMP-ACT-5', 'Damper actuator 5 Nm');
-  await signIn(page, ADMIN);
-  await page.goto(`/admin/catalog/${item.id}/stores`);
+  await signIn(page, ADMIN, `/admin/catalog/${item.id}/stores`);
 
   await page.getByRole('button', { name: 'Central Warehouse' }).click();
   await page.getByRole('textbox', { name: 'Bin' }).fill('M-07');
@@ -78,8 +76,7 @@ test('an archived item leaves search until it is restored', async ({ page }) => 
   const api = await createApiClient(ADMIN);
   const item = await createItem(api, 'HUM-PAD-35', 'Humidifier pad');
   const searchItems = async () => (await getJson(api, '/items?q=HUM-PAD-35')).items;
-  await signIn(page, ADMIN);
-  await page.goto(`/admin/catalog/${item.id}`);
+  await signIn(page, ADMIN, `/admin/catalog/${item.id}`);
 
   await page.getByRole('button', { name: 'Archive part' }).click();
   await page.getByRole('button', { name: 'Archive', exact: true }).click();

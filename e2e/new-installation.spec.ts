@@ -1,28 +1,17 @@
 import { execFileSync } from 'node:child_process';
 
-import { expect, type Page, test } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
-import { PORT_OFFSETS } from '../dev/ports';
 import { signOut, submitCredentials } from './support/accounts';
-import { API_PORT } from './support/addresses';
+import { API_URL } from './support/addresses';
 import { approveAccessRequest } from './support/administration';
-import { getDatabaseUrl, startInstallation } from './support/installation';
+import { getDatabaseUrl, test } from './support/installation';
 import { extractPasswordCode, waitForEmail } from './support/mailbox';
 
-const NEW_API_PORT = API_PORT + 100;
-const NEW_INBOX_URL = `http://127.0.0.1:${NEW_API_PORT + PORT_OFFSETS.inbox}`;
 const ADMIN = { fullName: 'Alex Moss', email: 'alex.moss@example.com', password: 'harbor-admin-password' };
 const REQUESTER = { fullName: 'Jo Park', email: 'jo.park@example.com', password: 'harbor-user-password' };
 
-let stopInstallation: () => Promise<void>;
-
-test.use({ baseURL: `http://127.0.0.1:${NEW_API_PORT + PORT_OFFSETS.app}` });
-
-test.beforeAll(async () => {
-  stopInstallation = await startInstallation(NEW_API_PORT, '--reset --no-seed');
-});
-
-test.afterAll(() => stopInstallation());
+test.use({ isSeeded: false });
 
 function runCreateAdmin() {
   const options = [
@@ -38,11 +27,11 @@ function runCreateAdmin() {
   const env = {
     ...process.env,
     PARTRUN_ADMIN_PASSWORD: ADMIN.password,
-    PARTRUN_DATABASE_URL: getDatabaseUrl(NEW_API_PORT),
+    PARTRUN_DATABASE_URL: getDatabaseUrl(),
     // The command validates the settings below, and does not use them.
     PARTRUN_REDIS_URL: 'redis://127.0.0.1',
     PARTRUN_SECRET_KEY: 'end-to-end-secret-key-of-32-characters',
-    PARTRUN_PUBLIC_URL: `http://127.0.0.1:${NEW_API_PORT}`,
+    PARTRUN_PUBLIC_URL: API_URL,
     PARTRUN_DATA_DIRECTORY: '.data',
     PARTRUN_SMTP_HOST: '127.0.0.1',
     PARTRUN_EMAIL_FROM: 'partrun@example.com',
@@ -96,7 +85,7 @@ test('an empty database becomes a team whose new member signs in', async ({ page
   await adminPage.goto('/access-requests');
   await approveAccessRequest(adminPage, REQUESTER.fullName, '2041', /^Approver/);
 
-  const invitation = await waitForEmail(NEW_INBOX_URL, REQUESTER.email, /invit/i);
+  const invitation = await waitForEmail(REQUESTER.email, /invit/i);
   await setPassword(requesterPage, extractPasswordCode(invitation));
   await signOut(requesterPage);
   await submitCredentials(requesterPage, REQUESTER);

@@ -1,10 +1,16 @@
-import { type APIRequestContext, expect, type Page, test } from '@playwright/test';
+import { type APIRequestContext, expect, type Page } from '@playwright/test';
 
-import { ADMIN, APPROVER, createApiClient, submitCredentials } from './support/accounts';
-import { INBOX_URL } from './support/addresses';
+import {
+  ADMIN,
+  APPROVER,
+  createApiClient,
+  signInWithCredentials,
+  submitCredentials,
+} from './support/accounts';
+import { test } from './support/installation';
 import { extractAppLink, listEmails, waitForEmail } from './support/mailbox';
 import { getJson, submitCatalogOrder } from './support/ordering';
-import { createTechnician, signInWithCredentials } from './support/users';
+import { createTechnician } from './support/users';
 
 // The total exceeds the business unit's auto-approve limit.
 const QTY_BY_SKU = { 'FLT-20252-M13': 60, 'FLT-20251-M8': 1 };
@@ -56,8 +62,8 @@ test('acceptance 9: a partial delivery is emailed only while the preference is o
   await receiveFirstLine(page, emailedOrder.id);
 
   const expectedSubject = `Order ${emailedOrder.refOrderNo} was partially delivered`;
-  await waitForEmail(INBOX_URL, technician.email, new RegExp(expectedSubject));
-  const subjects = (await listEmails(INBOX_URL, technician.email)).map(({ subject }) => subject);
+  await waitForEmail(technician.email, new RegExp(expectedSubject));
+  const subjects = (await listEmails(technician.email)).map(({ subject }) => subject);
   expect(subjects.filter((subject) => PARTIAL_DELIVERY_SUBJECT.test(subject))).toEqual([expectedSubject]);
 });
 
@@ -93,7 +99,7 @@ test("an order email's link opens the order after sign-in", async ({ page }) => 
   const technician = await createTechnician();
   const order = await createApprovedOrder(technician.api);
 
-  await page.goto(extractAppLink(await waitForEmail(INBOX_URL, technician.email, /was approved/)));
+  await page.goto(extractAppLink(await waitForEmail(technician.email, /was approved/)));
   await submitCredentials(page, technician);
 
   await expect(page.getByRole('heading', { name: order.refOrderNo })).toBeVisible();

@@ -1,7 +1,8 @@
-import { expect, type Page, test } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { createApiClient, signIn, TECHNICIAN } from './support/accounts';
 import { API_URL } from './support/addresses';
+import { test } from './support/installation';
 import { restartOffline, setWorkOrderSystemAvailability, waitForCache } from './support/offline';
 import {
   addItemToCart,

@@ -1,6 +1,7 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { APPROVER, createApiClient, signIn, TECHNICIAN } from './support/accounts';
+import { test } from './support/installation';
 import {
   addItemToCart,
   getHomeStockLevel,

@@ -1,9 +1,10 @@
-import { expect, type Page, test } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
-import { getAccount, signIn, TECHNICIAN } from './support/accounts';
-import { API_URL, INBOX_URL } from './support/addresses';
+import { getAccount, signIn, signInWithCredentials, TECHNICIAN } from './support/accounts';
+import { API_URL } from './support/addresses';
+import { test } from './support/installation';
 import { extractAppLink, extractPasswordCode, listEmails, waitForEmail } from './support/mailbox';
-import { createInvitedTechnician, createTechnician, signInWithCredentials } from './support/users';
+import { createInvitedTechnician, createTechnician } from './support/users';
 
 const NEUTRAL_REPLY = 'If the account exists, an email was sent.';
 const NEW_PASSWORD = 'replacement-password';
@@ -38,14 +39,14 @@ test('acceptance 3: an unknown email gets the same neutral reply as a known one'
   await expect(page.getByText(NEUTRAL_REPLY)).toBeVisible();
 
   expect(unknownResponse).toEqual(knownResponse);
-  await waitForEmail(INBOX_URL, knownEmail, /Reset your/);
-  expect(await listEmails(INBOX_URL, unknownEmail)).toEqual([]);
+  await waitForEmail(knownEmail, /Reset your/);
+  expect(await listEmails(unknownEmail)).toEqual([]);
 });
 
 test('the code in a reset email sets a new password and signs in', async ({ page }) => {
   const { email } = await createTechnician();
   await requestResetCode(page, email);
-  const resetEmail = await waitForEmail(INBOX_URL, email, /Reset your/);
+  const resetEmail = await waitForEmail(email, /Reset your/);
 
   await page.getByRole('button', { name: 'Enter your code' }).click();
   await page.getByRole('textbox', { name: 'Code' }).fill(extractPasswordCode(resetEmail));
@@ -57,9 +58,8 @@ test('the code in a reset email sets a new password and signs in', async ({ page
 
 test("an invitation link opened in another user's session continues after sign-out", async ({ page }) => {
   const { invitation } = await createInvitedTechnician();
-  await signIn(page, TECHNICIAN);
 
-  await page.goto(extractAppLink(invitation));
+  await signIn(page, TECHNICIAN, extractAppLink(invitation));
   await expect(page.getByText(`You're signed in as ${TECHNICIAN}`)).toBeVisible();
   await page.getByRole('button', { name: 'Sign out and continue' }).click();
   await submitNewPassword(page);

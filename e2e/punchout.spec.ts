@@ -1,7 +1,8 @@
-import { expect, type Page, test } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { APPROVER, signIn, TECHNICIAN } from './support/accounts';
 import { SUPPLIER_URL } from './support/addresses';
+import { test } from './support/installation';
 import { OPEN_WORK_ORDER_NO } from './support/ordering';
 import {
   checkOutCart,
@@ -102,8 +103,7 @@ test('a punchout order goes through approval and a ship notice to delivery', asy
 
   await test.step('the approver sees that stock could fill a line, and approves', async () => {
     const approverPage = await browser.newPage();
-    await signIn(approverPage, APPROVER);
-    await approverPage.goto('/approvals');
+    await signIn(approverPage, APPROVER, '/approvals');
     const approval = approverPage.getByRole('group', { name: refOrderNo });
     // The list is virtualized, and the newest order is last.
     await expect(async () => {

@@ -1,6 +1,7 @@
-import { expect, type Page, test } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { APPROVER, signIn, TECHNICIAN } from './support/accounts';
+import { test } from './support/installation';
 import { OPEN_WORK_ORDER_NO } from './support/ordering';
 import {
   countStock,
@@ -10,15 +11,7 @@ import {
   issueStock,
   stockItemAtNewStore,
 } from './support/replenishment';
-
-async function openPath(page: Page, account: string, path: string) {
-  await signIn(page, account);
-  await page.goto(path);
-}
-
-async function pressButton(page: Page, name: string | RegExp) {
-  await page.getByRole('button', { name, exact: true }).last().click();
-}
+import { pressButton } from './support/scanning';
 
 async function selectStore(page: Page, name: string) {
   await pressButton(page, /^Choose a store/);
@@ -29,7 +22,7 @@ test('a part that runs low is restocked, approved, received and back at max', as
   const stockedItem = await createStockedItem(12);
   await issueStock(stockedItem, 8);
 
-  await openPath(page, TECHNICIAN, '/stock');
+  await signIn(page, TECHNICIAN, '/stock');
   await selectStore(page, stockedItem.store.name);
   await expect(page.getByText('$1,200.00 refills it to max')).toBeVisible();
   await pressButton(page, 'Review');
@@ -42,7 +35,7 @@ test('a part that runs low is restocked, approved, received and back at max', as
   await expect(page.getByText('The order for 1 part is waiting for approval.')).toBeVisible();
 
   const approverPage = await browser.newPage();
-  await openPath(approverPage, APPROVER, `/orders/${order.id}`);
+  await signIn(approverPage, APPROVER, `/orders/${order.id}`);
   await pressButton(approverPage, 'Approve');
   await expect(approverPage.getByRole('button', { name: 'Receive delivery' })).toBeVisible();
   await approverPage.close();
@@ -59,7 +52,7 @@ test('a part that runs low is restocked, approved, received and back at max', as
 test("one review transfers another store's surplus and orders the rest", async ({ page }) => {
   const stockedItem = await createStockedItem(2);
   await stockItemAtNewStore(stockedItem.item, { openingQty: 18, max: 12 });
-  await openPath(page, APPROVER, '/replenishment');
+  await signIn(page, APPROVER, '/replenishment');
 
   await page.getByRole('button', { name: stockedItem.store.name }).click();
   await pressButton(page, 'Transfer and submit order');
@@ -71,7 +64,7 @@ test("one review transfers another store's surplus and orders the rest", async (
 test('a receipt is reversed from its toast', async ({ page }) => {
   const stockedItem = await createStockedItem(12);
   const order = await createInventoryOrder(stockedItem);
-  await openPath(page, TECHNICIAN, `/orders/${order.id}`);
+  await signIn(page, TECHNICIAN, `/orders/${order.id}`);
   await pressButton(page, 'Receive delivery');
   await pressButton(page, 'Receive everything');
 
@@ -84,7 +77,7 @@ test('a receipt is reversed from its toast', async ({ page }) => {
 test('a partly picked line stays on the pick list with its remainder', async ({ page }) => {
   const stockedItem = await createStockedItem(12);
   await createInventoryOrder(stockedItem);
-  await openPath(page, APPROVER, `/stores/${stockedItem.store.id}/pick-list`);
+  await signIn(page, APPROVER, `/stores/${stockedItem.store.id}/pick-list`);
 
   await page.getByLabel(`Quantity of ${stockedItem.item.name}`).fill('3');
   await pressButton(page, 'Picked');
@@ -98,7 +91,7 @@ test('a shortfall moves to the cart from another source, on the same work order'
   const otherSource = await stockItemAtNewStore(stockedItem.item, { openingQty: 12 });
   const order = await createInventoryOrder(stockedItem);
   await countStock(stockedItem, 3);
-  await openPath(page, TECHNICIAN, `/orders/${order.id}`);
+  await signIn(page, TECHNICIAN, `/orders/${order.id}`);
 
   await pressButton(page, 'Get 2 from another source');
 
@@ -110,7 +103,7 @@ test('a shortfall moves to the cart from another source, on the same work order'
 test('a work order opens from the stock history and shows its cost', async ({ page }) => {
   const { item, store } = await createStockedItem(12);
   await issueStock({ item, store }, 2);
-  await openPath(page, TECHNICIAN, '/stock?view=history');
+  await signIn(page, TECHNICIAN, '/stock?view=history');
   await selectStore(page, store.name);
   await expect(page.getByText(item.name).first()).toBeVisible();
 
@@ -120,7 +113,7 @@ test('a work order opens from the stock history and shows its cost', async ({ pa
 });
 
 test('bin labels download as a PDF', async ({ page }) => {
-  await openPath(page, TECHNICIAN, '/stock');
+  await signIn(page, TECHNICIAN, '/stock');
   await pressButton(page, 'Bin labels');
   await page.getByLabel('To bin').fill('A-01');
 

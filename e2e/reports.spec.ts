@@ -1,8 +1,9 @@
 import { readFile } from 'node:fs/promises';
 
-import { expect, type Page, test } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { ADMIN, APPROVER, createApiClient, signIn } from './support/accounts';
+import { test } from './support/installation';
 import { getJson } from './support/ordering';
 
 async function openReports(page: Page, fullName: string) {

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
-import { expect, type Page, test } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { ADMIN, APPROVER, createApiClient, signIn, TECHNICIAN } from './support/accounts';
+import { test } from './support/installation';
 import { getItem, OPEN_WORK_ORDER_NO, submitCatalogOrder } from './support/ordering';
 import { createStockedItem, pressButton, scanCode } from './support/scanning';
 
@@ -18,9 +19,9 @@ test('one label works in search, cart, receive, use and count', async ({ page })
   const order = await submitCatalogOrder(api, { [item.sku]: 30 });
   await (await createApiClient(APPROVER)).post(`/orders/${order.id}/approve`);
   const qtyField = page.getByLabel(`Quantity of ${item.name}`);
-  await signIn(page, TECHNICIAN);
 
-  await openScanner(page, '/catalog');
+  await signIn(page, TECHNICIAN, '/catalog');
+  await pressButton(page, 'Scan a part');
   await scanCode(page, labelCode);
   await expect(page).toHaveURL(`/items/${item.id}`);
 
@@ -60,8 +61,8 @@ test('scanning a part and ordering it against a recent work order takes five tap
 
 test('a label held before the camera for 3 s counts once', async ({ page }) => {
   const item = await createStockedItem(20);
-  await signIn(page, TECHNICIAN);
-  await openScanner(page, '/cart');
+  await signIn(page, TECHNICIAN, '/cart');
+  await pressButton(page, 'Scan a part');
 
   await scanCode(page, item.labelCode);
   for (const endTime = Date.now() + 3000; Date.now() < endTime;) {
@@ -73,8 +74,8 @@ test('a label held before the camera for 3 s counts once', async ({ page }) => {
 
 test('ten keyboard-scanner inputs 100 ms apart count ten times', async ({ page }) => {
   const item = await createStockedItem(20);
-  await signIn(page, TECHNICIAN);
-  await openScanner(page, '/cart');
+  await signIn(page, TECHNICIAN, '/cart');
+  await pressButton(page, 'Scan a part');
   await expect(page.getByLabel('Handheld scanner input')).toBeFocused();
 
   for (let index = 0; index < 10; index++) {

@@ -1,6 +1,7 @@
-import { expect, test } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { getAccount, submitCredentials } from './support/accounts';
+import { test } from './support/installation';
 
 test('acceptance 1: a user of an inactive business unit is refused', async ({ page }) => {
   await page.goto('/');

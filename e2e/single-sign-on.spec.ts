@@ -1,7 +1,8 @@
-import { expect, type Page, test } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { signOut, TECHNICIAN } from './support/accounts';
 import { API_URL } from './support/addresses';
+import { test } from './support/installation';
 
 const EXCHANGE_URL = `${API_URL}/auth/sso`;
 

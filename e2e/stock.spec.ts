@@ -1,7 +1,8 @@
-import { expect, type Page, test } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 import { signIn, TECHNICIAN } from './support/accounts';
 import { API_URL } from './support/addresses';
+import { test } from './support/installation';
 import { OPEN_WORK_ORDER_NO } from './support/ordering';
 import { createStockedItem, pressButton, scanCode } from './support/scanning';
 
@@ -13,8 +14,7 @@ async function submitCharge(page: Page, action: 'Use' | 'Return', qty: number) {
 
 async function openStockedItem(page: Page, onHand: number) {
   const item = await createStockedItem(onHand);
-  await signIn(page, TECHNICIAN);
-  await page.goto(`/stock/items/${item.id}`);
+  await signIn(page, TECHNICIAN, `/stock/items/${item.id}`);
   return item;
 }
 
@@ -70,8 +70,7 @@ test('a transfer is undone from the history', async ({ page }) => {
 
 test('a count is resumed after a restart, reviewed with its value, and posted', async ({ page }) => {
   const item = await createStockedItem(10);
-  await signIn(page, TECHNICIAN);
-  await page.goto('/stock/counts');
+  await signIn(page, TECHNICIAN, '/stock/counts');
   await page.getByLabel('From bin').fill(item.bin);
   await page.getByLabel('To bin').fill(item.bin);
   await pressButton(page, 'Start count');

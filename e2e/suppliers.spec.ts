@@ -1,7 +1,8 @@
-import { type APIRequestContext, expect, type Page, test } from '@playwright/test';
+import { type APIRequestContext, expect, type Page } from '@playwright/test';
 
 import { ADMIN, APPROVER, createApiClient, signIn, TECHNICIAN } from './support/accounts';
 import { SUPPLIER_URL } from './support/addresses';
+import { test } from './support/installation';
 import { submitCatalogOrder } from './support/ordering';
 
 function setSupplierAvailability(request: APIRequestContext, available: boolean) {
@@ -13,8 +14,7 @@ async function openFailedPurchaseOrder(page: Page, request: APIRequestContext) {
   await setSupplierAvailability(request, false);
   const order = await submitCatalogOrder(await createApiClient(TECHNICIAN), { 'FLT-20252-M13': 1 });
   await (await createApiClient(APPROVER)).post(`/orders/${order.id}/approve`);
-  await signIn(page, APPROVER);
-  await page.goto(`/orders/${order.id}`);
+  await signIn(page, APPROVER, `/orders/${order.id}`);
   const purchaseOrder = page.getByRole('group', { name: `${order.refOrderNo}-1` });
   await expect(purchaseOrder).toContainText("The supplier isn't answering.");
   return purchaseOrder;
@@ -57,8 +57,7 @@ test('"Test connection" fails for a wrong secret, and passes once it is correcte
     'Supplier identity': '100200300',
     'Shared secret': 'wrong-secret',
   };
-  await signIn(page, ADMIN);
-  await page.goto('/admin');
+  await signIn(page, ADMIN, '/admin');
   await page.getByRole('button', { name: /^Suppliers/ }).click();
   await page.getByRole('button', { name: 'Add supplier' }).click();
   await page.getByRole('radio', { name: /cXML punchout/ }).click();

@@ -1,12 +1,13 @@
 /** The four most frequent jobs, each done from Home with button taps alone. */
-import { expect, type Page, test } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
-import { ADMIN, createApiClient } from './support/accounts';
+import { ADMIN, createApiClient, signInWithCredentials } from './support/accounts';
 import { createBusinessUnit } from './support/administration';
+import { test } from './support/installation';
 import { getJson, OPEN_WORK_ORDER_NO, submitCatalogOrder } from './support/ordering';
 import { postJson } from './support/replenishment';
 import { scanCode } from './support/scanning';
-import { createTechnician, signInWithCredentials } from './support/users';
+import { createTechnician } from './support/users';
 
 /** Creates a business unit whose only order is pending, so that no other test's order is the oldest. */
 async function createPendingOrder() {

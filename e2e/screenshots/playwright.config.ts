@@ -8,5 +8,4 @@ export default defineConfig(baseConfig, {
   outputDir: '../../test-results',
   globalTeardown: require.resolve('./contact-sheets'),
   fullyParallel: true,
-  workers: 2,
 });

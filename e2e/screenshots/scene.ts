@@ -1,13 +1,14 @@
 import path from 'node:path';
 
 import AxeBuilder from '@axe-core/playwright';
-import { type APIRequestContext, expect, type Page, test } from '@playwright/test';
+import { type APIRequestContext, expect, type Page } from '@playwright/test';
 import { createInstance, type TFunction } from 'i18next';
 
 import { OUTPUT_DIRECTORY } from './contact-sheets';
 import { resources } from '../../src/locales';
-import { createApiClient, createSession } from '../support/accounts';
+import { createApiClient, createSession, storeSession } from '../support/accounts';
 import { API_URL } from '../support/addresses';
+import { test } from '../support/installation';
 
 const SETTLE_DELAY_MS = 700;
 const ACCESSIBILITY_RULES = [
@@ -37,17 +38,11 @@ interface Scene {
   interceptedPaths?: string;
 }
 
-async function storeSession(page: Page, account: string, language: string) {
+async function storeSessionInLanguage(page: Page, account: string, language: string) {
   const { token, user } = await createSession(account);
   const profile = { ...user, language };
   await page.route(`${API_URL}/me`, (route) => route.fulfill({ json: profile }));
-  await page.addInitScript(
-    ([storedToken, storedSession]) => {
-      localStorage.setItem('partrun.token', storedToken);
-      localStorage.setItem('partrun:session', storedSession);
-    },
-    [token, JSON.stringify({ state: { user: profile }, version: 1 })],
-  );
+  await storeSession(page, { token, user: profile });
 }
 
 async function interceptRequests(page: Page, state: 'loading' | 'empty' | 'error', paths = '/**') {
@@ -69,7 +64,7 @@ async function captureScene(page: Page, area: string, scene: Scene, variant: Var
   page.on('pageerror', (error) => pageErrors.push(error));
 
   await scene.registerRoutes?.(page);
-  if (scene.account) await storeSession(page, scene.account, language);
+  if (scene.account) await storeSessionInLanguage(page, scene.account, language);
   if (isIntercepted) await interceptRequests(page, variant, scene.interceptedPaths);
   await page.goto(
     typeof scene.path === 'string' ? scene.path : await scene.path(await createApiClient(scene.account!)),

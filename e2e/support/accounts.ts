@@ -1,7 +1,14 @@
 import { expect, type Page, request } from '@playwright/test';
 
-import { API_URL } from './addresses';
+import type { SessionResponse } from '@/api/generated';
+
+import { API_URL, APP_URL } from './addresses';
 import accounts from '../../dev/accounts.json';
+
+interface Credentials {
+  email: string;
+  password: string;
+}
 
 export const TECHNICIAN = 'Dana Ortiz';
 export const APPROVER = 'Sam Keller';
@@ -11,19 +18,32 @@ export function getAccount(fullName: string) {
   return accounts.find((account) => account.fullName === fullName)!;
 }
 
-export async function submitCredentials(
-  page: Page,
-  { email, password }: { email: string; password: string },
-) {
+export async function submitCredentials(page: Page, { email, password }: Credentials) {
   await page.getByLabel('Work email').fill(email);
   await page.getByLabel('Password', { exact: true }).fill(password);
   await page.getByRole('button', { name: 'Sign in', exact: true }).click();
 }
 
-export async function signIn(page: Page, fullName: string) {
+/** Signs in through the form. */
+export async function signInWithCredentials(page: Page, credentials: Credentials) {
   await page.goto('/');
-  await submitCredentials(page, getAccount(fullName));
+  await submitCredentials(page, credentials);
   await expect(page.getByRole('tablist')).toBeVisible();
+}
+
+/** Stores the session as the app does after sign-in, so that the next page load restores it. */
+export async function storeSession(page: Page, { token, user }: SessionResponse) {
+  const localStorage = [
+    { name: 'partrun.token', value: token },
+    { name: 'partrun:session', value: JSON.stringify({ state: { user }, version: 1 }) },
+  ];
+  await page.context().setStorageState({ cookies: [], origins: [{ origin: APP_URL, localStorage }] });
+}
+
+/** Starts the app at `path` with a stored session of the account. */
+export async function signIn(page: Page, fullName: string, path = '/') {
+  await storeSession(page, await createSession(fullName));
+  await page.goto(path);
 }
 
 export async function signOut(page: Page) {

@@ -1,28 +1,39 @@
+/** Gives each Playwright worker its own database, Redis namespace, servers and preview. */
+import { test as baseTest } from '@playwright/test';
+
+import { API_PORT, HOST } from './addresses';
 import { startPreviewServer } from '../../dev/servers/preview';
-import { DEV_DATABASE_URL, startStack } from '../../dev/stack';
+import { runServerCommand, type StackOptions, startStack } from '../../dev/stack';
 
-const LOOPBACK = '127.0.0.1';
+const INSTALLATION_TIMEOUT_MS = 600_000;
 
-export function getDatabaseUrl(apiPort: number) {
-  const databaseUrl = new URL(DEV_DATABASE_URL);
-  databaseUrl.pathname = `partrun_e2e_${apiPort}`;
+export function getDatabaseUrl() {
+  const databaseUrl = new URL(process.env.PARTRUN_DATABASE_URL ?? 'postgresql://localhost');
+  databaseUrl.pathname = `partrun_e2e_${API_PORT}`;
   return databaseUrl.href;
 }
 
-/** Starts the servers on a new database, serves the built dev entry, and returns a function that stops both. */
-export async function startInstallation(apiPort: number, prepareArguments = '--reset') {
-  const databaseUrl = getDatabaseUrl(apiPort);
-  const stopStack = await startStack({
-    apiPort,
-    bindHost: LOOPBACK,
-    publicHost: LOOPBACK,
-    databaseUrl,
-    prepareArguments,
-  });
-  const previewServer = startPreviewServer(apiPort);
+const STACK_OPTIONS: StackOptions = {
+  apiPort: API_PORT,
+  bindHost: HOST,
+  publicHost: HOST,
+  env: { PARTRUN_DATABASE_URL: getDatabaseUrl(), PARTRUN_BCRYPT_ROUNDS: '4' },
+};
 
-  return async () => {
-    previewServer.close();
-    await stopStack();
-  };
-}
+export const test = baseTest.extend<object, { isSeeded: boolean; installation: void }>({
+  isSeeded: [true, { scope: 'worker', option: true }],
+  installation: [
+    async ({ isSeeded }, runTests) => {
+      runServerCommand(`prepare --reset ${isSeeded ? '--seed' : '--no-seed'}`, STACK_OPTIONS);
+      const stopStack = await startStack(STACK_OPTIONS);
+      const previewServer = startPreviewServer(API_PORT);
+
+      await runTests();
+
+      previewServer.close();
+      await stopStack();
+      runServerCommand('drop', STACK_OPTIONS);
+    },
+    { scope: 'worker', auto: true, timeout: INSTALLATION_TIMEOUT_MS },
+  ],
+});

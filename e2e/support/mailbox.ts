@@ -1,24 +1,26 @@
 /** Reads the messages that the SMTP catcher has received. */
 import { expect } from '@playwright/test';
 
+import { INBOX_URL } from './addresses';
+
 // Exceeds the worker's 10 s sweep interval.
 const DELIVERY_TIMEOUT_MS = 30_000;
 
-export interface Email {
+interface Email {
   to: { address: string }[];
   subject: string;
   text: string;
 }
 
-export async function listEmails(inboxUrl: string, recipient: string) {
-  const emails: Email[] = await (await fetch(`${inboxUrl}/api/email`)).json();
+export async function listEmails(recipient: string) {
+  const emails: Email[] = await (await fetch(`${INBOX_URL}/api/email`)).json();
   return emails.filter(({ to }) => to.some(({ address }) => address === recipient));
 }
 
 /** Returns the latest email to `recipient` whose subject matches. */
-export async function waitForEmail(inboxUrl: string, recipient: string, subjectPattern: RegExp) {
+export async function waitForEmail(recipient: string, subjectPattern: RegExp) {
   const findEmail = async () =>
-    (await listEmails(inboxUrl, recipient)).findLast(({ subject }) => subjectPattern.test(subject));
+    (await listEmails(recipient)).findLast(({ subject }) => subjectPattern.test(subject));
   await expect.poll(findEmail, { timeout: DELIVERY_TIMEOUT_MS }).toBeDefined();
   return (await findEmail())!;
 }

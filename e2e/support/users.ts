@@ -1,7 +1,7 @@
-import { expect, type Page, request } from '@playwright/test';
+import { request } from '@playwright/test';
 
-import { ADMIN, createApiClient, submitCredentials } from './accounts';
-import { API_URL, INBOX_URL } from './addresses';
+import { ADMIN, createApiClient } from './accounts';
+import { API_URL } from './addresses';
 import { inviteTechnician } from './administration';
 import { extractPasswordCode, waitForEmail } from './mailbox';
 import { getJson } from './ordering';
@@ -17,7 +17,7 @@ export async function createInvitedTechnician(overrides = {}) {
     homeStoreId,
     ...overrides,
   });
-  return { id, email, invitation: await waitForEmail(INBOX_URL, email, /invited you/) };
+  return { id, email, invitation: await waitForEmail(email, /invited you/) };
 }
 
 /** Creates a technician with a password. `api` is an HTTP client that is signed in as them. */
@@ -34,10 +34,4 @@ export async function createTechnician(overrides = {}) {
     extraHTTPHeaders: { Authorization: `Bearer ${token}` },
   });
   return { id, email, password: PASSWORD, api };
-}
-
-export async function signInWithCredentials(page: Page, credentials: { email: string; password: string }) {
-  await page.goto('/');
-  await submitCredentials(page, credentials);
-  await expect(page.getByRole('tablist')).toBeVisible();
 }

@@ -1,6 +1,7 @@
 """The commands that `npm run dev`, the end-to-end tests and `npm run generate:api` call."""
 
 import json
+import shutil
 import warnings
 
 import psycopg
@@ -12,7 +13,7 @@ from sqlalchemy import make_url
 
 from dev import settings
 from dev.app import create_dev_app, create_dev_runtime
-from dev.databases import create_database_if_missing, drop_database
+from dev.databases import create_database_if_missing, delete_redis_namespace, drop_database
 from dev.mock_supplier.app import create_mock_supplier_app
 from dev.mock_work_orders import create_mock_work_order_app
 from dev.seed.steps import seed_database_if_empty
@@ -25,6 +26,15 @@ from partrun.worker import run_worker
 cli = typer.Typer(pretty_exceptions_enable=False)
 
 
+@cli.command("drop")
+def drop_data() -> None:
+    """Delete the dev database, its Redis keys and its files."""
+    dev_settings = settings.create_dev_settings()
+    drop_database(settings.DATABASE_URL)
+    delete_redis_namespace(dev_settings.redis_namespace)
+    shutil.rmtree(dev_settings.data_directory, ignore_errors=True)
+
+
 @cli.command("prepare")
 def prepare_database(reset: bool = False, seed: bool = True) -> None:
     """Create, migrate and seed the dev database. --reset drops it first, and --no-seed leaves it empty."""
@@ -34,7 +44,7 @@ def prepare_database(reset: bool = False, seed: bool = True) -> None:
         raise SystemExit("Cannot connect to Redis: start it, or set PARTRUN_REDIS_URL.") from None
     try:
         if reset:
-            drop_database(settings.DATABASE_URL)
+            drop_data()
         create_database_if_missing(settings.DATABASE_URL)
     except psycopg.Error as error:
         raise SystemExit(
