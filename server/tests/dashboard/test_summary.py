@@ -1,6 +1,13 @@
 import pytest
 
-from tests.factories import create_item, create_stock_level, create_store, create_user
+from tests.factories import (
+    create_business_unit,
+    create_item,
+    create_site,
+    create_stock_level,
+    create_store,
+    create_user,
+)
 from tests.order_requests import build_catalog_line, post_receipt, submit_order
 
 
@@ -35,6 +42,18 @@ def test_pending_approval_count_depends_on_caller(
     assert get_dashboard(technician_client)["pendingApprovalCount"] == 1
     assert get_dashboard(approver_client)["pendingApprovalCount"] == 1
     assert get_dashboard(admin_client)["pendingApprovalCount"] == 2
+
+
+@pytest.mark.usefixtures("orders")
+def test_admin_counts_span_descendant_business_units(admin_client, create_client, db_session, business_unit):
+    child = create_business_unit(db_session, parent_id=business_unit.id)
+    child_store = create_store(db_session, create_site(db_session, child))
+    lines = [build_catalog_line(create_item(db_session, business_unit))]
+    submit_order(create_client(create_user(db_session, child)), child_store, lines)
+
+    dashboard = get_dashboard(admin_client)
+
+    assert (dashboard["openOrderCount"], dashboard["pendingApprovalCount"]) == (3, 2)
 
 
 def test_incoming_orders_await_delivery(technician_client, orders):

@@ -1,10 +1,10 @@
 from sqlalchemy.orm import Session
 
 from partrun.dashboard.schemas import DashboardResponse
-from partrun.orders.enums import OPEN_STATUSES, RECEIVABLE_STATUSES, OrderStatus
+from partrun.orders.enums import RECEIVABLE_STATUSES
 from partrun.orders.models import Order
 from partrun.orders.pending_orders import is_awaiting_decision
-from partrun.orders.queries import ORDER_SUMMARY_QUERY, count_orders, is_visible_order
+from partrun.orders.queries import IS_OPEN_ORDER, IS_PENDING_ORDER, ORDER_SUMMARY_QUERY, count_visible_orders
 from partrun.orders.schemas import OrderSummary
 from partrun.organization.models import User
 from partrun.stock.levels import count_low_stock_levels
@@ -14,9 +14,8 @@ INCOMING_ORDER_COUNT = 3
 
 def _count_pending_approvals(db_session: Session, user: User) -> int:
     """Count the orders that await an approver's decision, or a technician's own pending orders."""
-    if user.can_approve:
-        return count_orders(db_session, is_awaiting_decision(db_session, user))
-    return count_orders(db_session, is_visible_order(user), Order.status == OrderStatus.PENDING_APPROVAL)
+    condition = is_awaiting_decision(db_session, user) if user.can_approve else IS_PENDING_ORDER
+    return count_visible_orders(db_session, user, condition)
 
 
 def get_dashboard(db_session: Session, user: User) -> DashboardResponse:
@@ -26,8 +25,8 @@ def get_dashboard(db_session: Session, user: User) -> DashboardResponse:
         .limit(INCOMING_ORDER_COUNT)
     ).all()
     return DashboardResponse(
-        open_order_count=count_orders(db_session, is_visible_order(user), Order.status.in_(OPEN_STATUSES)),
+        open_order_count=count_visible_orders(db_session, user, IS_OPEN_ORDER),
         pending_approval_count=_count_pending_approvals(db_session, user),
         low_stock_count=count_low_stock_levels(db_session, user.home_store_id) if user.home_store_id else 0,
-        incoming_orders=[OrderSummary.model_validate(order) for order in incoming_orders],
+        incoming_orders=[OrderSummary.from_row(order) for order in incoming_orders],
     )

@@ -34,6 +34,13 @@ class Order(Base):
         Index(None, "business_unit_id", "created_at", "id"),
         Index(None, "business_unit_id", "status", "created_at", "id"),
         Index(None, "business_unit_id", "user_id", postgresql_where=text("status = 'pending_approval'")),
+        Index(
+            "ix_orders_open",
+            "business_unit_id",
+            postgresql_where=text(
+                "status IN ('pending_approval', 'approved', 'ordered', 'partially_delivered')"
+            ),
+        ),
         Index(None, "work_order_no", "business_unit_id"),
         Index(None, "delivery_store_id", "approved_at"),
         Index(None, "delivery_store_id", "status", "kind"),

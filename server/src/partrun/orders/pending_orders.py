@@ -12,9 +12,8 @@ from partrun.catalog.models import Supplier
 from partrun.core.pagination import Page, PageRequest, paginate_rows
 from partrun.orders.approval_schemas import PendingOrder, PendingOrderLine
 from partrun.orders.costs import WorkOrderKey, get_work_order_costs
-from partrun.orders.enums import OrderStatus
 from partrun.orders.models import Order, OrderLine
-from partrun.orders.queries import is_visible_order
+from partrun.orders.queries import IS_PENDING_ORDER, is_visible_order
 from partrun.orders.stock_hints import get_stock_hints
 from partrun.organization.approvers import has_other_approver
 from partrun.organization.models import Store, User
@@ -63,11 +62,10 @@ PENDING_LINE_QUERY = (
 
 
 def is_awaiting_decision(db_session: Session, approver: User) -> ColumnElement[bool]:
-    """Match the pending orders that `approver` may approve."""
-    condition = is_visible_order(approver) & (Order.status == OrderStatus.PENDING_APPROVAL)
+    """Among the orders that `approver` sees, match those that they may approve."""
     if has_other_approver(db_session, approver):
-        return condition & (Order.user_id != approver.id)
-    return condition
+        return IS_PENDING_ORDER & (Order.user_id != approver.id)
+    return IS_PENDING_ORDER
 
 
 def _get_order_lines(db_session: Session, order_ids: Sequence[UUID]) -> dict[UUID, list[PendingOrderLine]]:
@@ -78,7 +76,7 @@ def _get_order_lines(db_session: Session, order_ids: Sequence[UUID]) -> dict[UUI
 
 
 def list_pending_orders(db_session: Session, *, user: User, page: PageRequest) -> Page[PendingOrder]:
-    statement = PENDING_ORDER_QUERY.where(is_awaiting_decision(db_session, user))
+    statement = PENDING_ORDER_QUERY.where(is_visible_order(user), is_awaiting_decision(db_session, user))
     order_page = paginate_rows(db_session, statement, sort_columns=[Order.created_at, Order.id], page=page)
     order_ids = [order.id for order in order_page.items]
     work_order_keys = {

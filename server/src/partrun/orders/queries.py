@@ -3,15 +3,16 @@
 from datetime import date, datetime, time, timedelta, timezone
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Date, func, select, true
+from sqlalchemy import ColumnElement, Date, bindparam, func, select, true
 from sqlalchemy.orm import Session, joinedload, selectinload
 
 from partrun.core.errors import NotFoundError
 from partrun.core.pagination import PageRequest, RowPage, paginate_rows
+from partrun.orders.enums import OPEN_STATUSES, OrderStatus
 from partrun.orders.models import Order, OrderEvent, OrderLine
 from partrun.orders.schemas import OrderFilters
 from partrun.orders.supplier_models import PurchaseOrder
-from partrun.organization.models import BusinessUnit, User
+from partrun.organization.models import BusinessUnit, Role, User
 from partrun.organization.scope import is_in_scope
 
 ORDER_SUMMARY_QUERY = select(Order).options(
@@ -43,6 +44,10 @@ ORDER_DETAILS_QUERY = select(Order).options(
     selectinload(Order.events).joinedload(OrderEvent.actor),
     selectinload(Order.purchase_orders).joinedload(PurchaseOrder.supplier),
 )
+
+# The statuses are written into the statement, so that its prepared plan can use their partial indexes.
+IS_OPEN_ORDER = Order.status.in_(bindparam(None, OPEN_STATUSES, literal_execute=True))
+IS_PENDING_ORDER = Order.status == bindparam(None, OrderStatus.PENDING_APPROVAL, literal_execute=True)
 
 # The submission date in the order's own business unit, which is the date in ref_order_no.
 ORDER_LOCAL_DATE = (
@@ -91,6 +96,15 @@ def lock_visible_order(db_session: Session, *, order_id: UUID, user: User) -> Or
 
 def count_orders(db_session: Session, *conditions: ColumnElement[bool]) -> int:
     return db_session.scalars(select(func.count()).select_from(Order).where(*conditions)).one()
+
+
+def count_visible_orders(db_session: Session, user: User, condition: ColumnElement[bool]) -> int:
+    if user.role != Role.ADMIN:
+        return count_orders(db_session, is_visible_order(user), condition)
+    # A subquery counts one index range per business unit, where a join would also hash every order.
+    order_count = select(func.count()).where(Order.business_unit_id == BusinessUnit.id, condition)
+    statement = select(func.sum(order_count.scalar_subquery())).where(is_in_scope(BusinessUnit.id, user))
+    return int(db_session.scalars(statement).one())
 
 
 def list_orders(
