@@ -1,5 +1,4 @@
 import * as Haptics from 'expo-haptics';
-import { AccessibilityInfo } from 'react-native';
 import { create } from 'zustand';
 
 import { translateError } from '@/lib/api-error';
@@ -15,7 +14,6 @@ export const useActiveToast = create<{ toast: Toast | null }>(() => ({ toast: nu
 
 export function presentToast(toast: Toast): void {
   useActiveToast.setState({ toast });
-  AccessibilityInfo.announceForAccessibility(toast.message);
   const { Error: errorFeedback, Success: successFeedback } = Haptics.NotificationFeedbackType;
   void Haptics.notificationAsync(toast.tone === 'error' ? errorFeedback : successFeedback);
 }
