@@ -9,6 +9,7 @@ import { presentToast } from '@/stores/active-toast';
 import { launchSignedInApp, pressControl } from '../support/render-app';
 
 const testOnAndroid = Platform.OS === 'android' ? test : test.skip;
+const testOnIos = Platform.OS === 'ios' ? test : test.skip;
 
 async function openDateSheet() {
   await launchSignedInApp('orders');
@@ -42,10 +43,24 @@ testOnAndroid('a render with new callbacks does not reopen the date dialog', () 
   expect(DateTimePickerAndroid.open).toHaveBeenCalledTimes(1);
 });
 
-test('a toast is announced to screen readers', async () => {
+test('a toast is announced to screen readers once', async () => {
   await launchSignedInApp();
+  jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
 
   act(() => presentToast({ message: 'Order cancelled' }));
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith('Order cancelled');
+  expect(jest.mocked(AccessibilityInfo.announceForAccessibility).mock.calls).toEqual([['Order cancelled']]);
+});
+
+describe('with VoiceOver', () => {
+  beforeEach(() => jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValue(true));
+  afterEach(() => jest.mocked(AccessibilityInfo.isScreenReaderEnabled).mockResolvedValue(false));
+
+  testOnIos('a dropdown opens as a sheet', async () => {
+    await launchSignedInApp('profile');
+
+    await pressControl(/^Home store/);
+
+    expect(await screen.findByRole('heading', { name: 'Options' })).toBeOnTheScreen();
+  });
 });

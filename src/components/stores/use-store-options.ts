@@ -1,13 +1,10 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { StoreResponse } from '@/api/generated';
-import { flattenPages, loadNextPage } from '@/api/paged-query';
+import { flattenPages } from '@/api/paged-query';
 import { useStoresQuery } from '@/api/stores';
 import type { SelectMenuProps } from '@/components/ui/select-menu';
-import { MAX_OPTIONS_WITHOUT_SEARCH } from '@/constants/limits';
-import { useDebouncedValue } from '@/hooks/use-debounced-value';
-import { getEmptyMenuMessage } from '@/lib/option-queries';
+import { usePagedOptionSearch } from '@/hooks/use-paged-option-search';
 import { joinParts } from '@/lib/text';
 import { useCurrentUser } from '@/stores/session-store';
 
@@ -19,12 +16,10 @@ export function useStoreOptions(
 ): SelectMenuProps<string> {
   const { t } = useTranslation();
   const user = useCurrentUser();
-  const [searchText, setSearchText] = useState('');
-  const q = useDebouncedValue(searchText);
+  const { q, getMenuProps } = usePagedOptionSearch();
   const { businessUnitId } = typeof extent === 'object' ? extent : user;
   const query = useStoresQuery({ q, businessUnitId: extent === 'scope' ? undefined : businessUnitId });
   const stores = flattenPages(query.data);
-  const isSearchable = stores.length > MAX_OPTIONS_WITHOUT_SEARCH || searchText !== '' || q !== '';
 
   return {
     value: selectedStoreId,
@@ -37,8 +32,6 @@ export function useStoreOptions(
       const store = stores.find(({ id }) => id === storeId);
       if (store) onSelect(store);
     },
-    search: isSearchable ? { text: searchText, onChangeText: setSearchText } : undefined,
-    onEndReached: () => loadNextPage(query),
-    emptyMessage: getEmptyMenuMessage(t, query),
+    ...getMenuProps(query),
   };
 }

@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
 import { type Option, OptionRow } from './option-row';
@@ -9,13 +10,14 @@ interface OptionSheetProps<Value extends string> extends SheetProps {
   onChange: (value: Value) => void;
 }
 
-/** A sheet for choosing one of a few options. It closes on selection. */
+/** A sheet for choosing one of a few options. It closes on selection. `children` precede the options. */
 export function OptionSheet<Value extends string>({
   options,
   value,
   onChange,
+  children,
   ...sheetProps
-}: OptionSheetProps<Value>) {
+}: PropsWithChildren<OptionSheetProps<Value>>) {
   function selectValue(selectedValue: Value): void {
     sheetProps.onClose();
     onChange(selectedValue);
@@ -23,6 +25,7 @@ export function OptionSheet<Value extends string>({
 
   return (
     <Sheet {...sheetProps}>
+      {children}
       <View role="radiogroup" aria-label={sheetProps.title} className="gap-2">
         {options.map((option) => (
           <OptionRow

@@ -1,125 +1,59 @@
-import { type ReactNode, useEffect, useRef, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, StatusBar, useWindowDimensions, View, type ViewStyle } from 'react-native';
-import { Dropdown, type IDropdownRef } from 'react-native-element-dropdown';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { GAP, GUTTER, MAX_CONTENT_WIDTH } from '@/constants/layout';
 import { useDisclosure } from '@/hooks/use-disclosure';
-import { usePalette } from '@/hooks/use-palette';
-import { PaletteScope } from '@/providers/palette-scope';
+import { useIsVoiceOverOn } from '@/hooks/use-is-voice-over-on';
 
-import { type Option, OptionRow } from './option-row';
+import { DropdownList, type OptionListProps } from './dropdown-list';
+import { OptionSheet } from './option-sheet';
 import { SearchField } from './search-field';
 import { Text } from './text';
 
-// Dropdown adds Android's status bar height to a position that includes it in an edge-to-edge window.
-const ANCHORED_STYLE: ViewStyle = { top: -(StatusBar.currentHeight ?? 0) };
+export type SelectMenuProps<Value extends string> = OptionListProps<Value>;
 
-export interface SelectMenuProps<Value extends string> {
-  options: readonly Option<Value>[];
-  value: Value | null | undefined;
-  onChange: (value: Value) => void;
-  /** Adds a search field and moves the list to the top, clear of the keyboard. The caller filters `options`. */
-  search?: { text: string; onChangeText: (text: string) => void };
-  onEndReached?: () => void;
-  emptyMessage?: string;
-}
-
-/** A dropdown list anchored to the control that `renderTrigger` returns. */
+/** A choice among options, opened by the control that `renderTrigger` returns. */
 export function SelectMenu<Value extends string>({
-  options,
-  value,
-  onChange,
-  search,
-  onEndReached,
-  emptyMessage,
   renderTrigger,
+  ...listProps
 }: SelectMenuProps<Value> & { renderTrigger: (openMenu: () => void) => ReactNode }) {
   const { t } = useTranslation();
-  const palette = usePalette();
-  const { width: windowWidth, height: windowHeight } = useWindowDimensions();
-  const insets = useSafeAreaInsets();
   const menu = useDisclosure();
-  const anchorRef = useRef<View>(null);
-  const dropdownRef = useRef<IDropdownRef>(null);
-  const [position, setPosition] = useState<'top' | 'bottom'>('bottom');
-  const width = Math.min(windowWidth, MAX_CONTENT_WIDTH) - 2 * GUTTER;
+  const isVoiceOverOn = useIsVoiceOverOn();
+  const { options, value, onChange, search, emptyMessage } = listProps;
 
-  useEffect(() => {
-    if (!menu.isOpen) return;
-    Keyboard.dismiss();
-    anchorRef.current?.measureInWindow((_x, y) => {
-      setPosition(y > windowHeight / 2 ? 'top' : 'bottom');
-      dropdownRef.current?.open();
-    });
-  }, [menu.isOpen, windowHeight]);
-
-  function selectOption(option: Option<Value>): void {
-    dropdownRef.current?.close();
-    onChange(option.value);
+  function closeMenu(): void {
+    menu.close();
+    search?.onChangeText('');
   }
 
-  return (
-    <View ref={anchorRef} collapsable={false}>
-      {renderTrigger(menu.open)}
-      <Dropdown
-        ref={dropdownRef}
-        // Dropdown writes an index into each option, so it gets copies.
-        data={options.map((option) => ({ ...option }))}
-        labelField="label"
-        valueField="value"
-        onChange={selectOption}
-        onBlur={menu.close}
-        placeholder=""
-        renderRightIcon={() => null}
-        style={{ height: 0, overflow: 'hidden' }}
-        dropdownPosition={position}
-        inverted={false}
-        autoScroll={false}
-        backgroundColor="rgba(0, 0, 0, 0.4)"
-        containerStyle={{
-          ...(search ? { position: 'absolute', top: insets.top + GAP } : ANCHORED_STYLE),
-          width,
-          left: (windowWidth - width) / 2,
-          padding: 6,
-          borderRadius: 22,
-          borderColor: palette.border,
-          backgroundColor: palette.surface,
-        }}
-        renderItem={(option: Option<Value>) => (
-          <PaletteScope>
-            <OptionRow
-              {...option}
-              isPlain
-              isSelected={option.value === value}
-              onPress={() => selectOption(option)}
+  // The dropdown's modal is one accessibility element on iOS, so VoiceOver cannot reach its options.
+  if (isVoiceOverOn)
+    return (
+      <>
+        {renderTrigger(menu.open)}
+        <OptionSheet
+          isOpen={menu.isOpen}
+          onClose={closeMenu}
+          title={t('common.options')}
+          options={options}
+          value={value ?? null}
+          onChange={onChange}
+        >
+          {search && (
+            <SearchField
+              placeholder={t('common.search')}
+              value={search.text}
+              onChangeText={search.onChangeText}
             />
-          </PaletteScope>
-        )}
-        search={search !== undefined}
-        renderInputSearch={() => (
-          <PaletteScope className="pb-1.5">
-            {search && (
-              <SearchField
-                placeholder={t('common.search')}
-                value={search.text}
-                onChangeText={search.onChangeText}
-              />
-            )}
-          </PaletteScope>
-        )}
-        flatListProps={{
-          role: 'radiogroup',
-          accessibilityLabel: t('common.options'),
-          onEndReached,
-          ListEmptyComponent: (
-            <PaletteScope className="p-4">
-              <Text tone="muted">{emptyMessage ?? t('common.noResults')}</Text>
-            </PaletteScope>
-          ),
-        }}
-      />
-    </View>
+          )}
+          {options.length === 0 && <Text tone="muted">{emptyMessage ?? t('common.noResults')}</Text>}
+        </OptionSheet>
+      </>
+    );
+
+  return (
+    <DropdownList {...listProps} isOpen={menu.isOpen} onClose={closeMenu}>
+      {renderTrigger(menu.open)}
+    </DropdownList>
   );
 }

@@ -2,14 +2,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { usePublicBusinessUnitsQuery } from '@/api/access-request-form';
-import { flattenPages, loadNextPage } from '@/api/paged-query';
+import { flattenPages } from '@/api/paged-query';
 import { LinkButton } from '@/components/ui/link-button';
 import { findOptionLabel } from '@/components/ui/option-row';
 import { SelectField } from '@/components/ui/select-field';
-import { MAX_OPTIONS_WITHOUT_SEARCH } from '@/constants/limits';
-import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import { usePagedOptionSearch } from '@/hooks/use-paged-option-search';
 import { translateError } from '@/lib/api-error';
-import { getEmptyMenuMessage } from '@/lib/option-queries';
 
 interface PublicBusinessUnitFieldProps {
   value: string;
@@ -19,12 +17,10 @@ interface PublicBusinessUnitFieldProps {
 
 export function PublicBusinessUnitField({ value, onChange, error }: PublicBusinessUnitFieldProps) {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useState('');
+  const { q, getMenuProps } = usePagedOptionSearch();
   const [selectedName, setSelectedName] = useState<string>();
-  const q = useDebouncedValue(searchText);
   const query = usePublicBusinessUnitsQuery(q);
   const options = flattenPages(query.data).map(({ id, name }) => ({ value: id, label: name }));
-  const isSearchable = options.length > MAX_OPTIONS_WITHOUT_SEARCH || searchText !== '' || q !== '';
 
   function selectBusinessUnit(businessUnitId: string): void {
     setSelectedName(findOptionLabel(options, businessUnitId));
@@ -41,9 +37,7 @@ export function PublicBusinessUnitField({ value, onChange, error }: PublicBusine
       value={value}
       valueLabel={selectedName}
       onChange={selectBusinessUnit}
-      search={isSearchable ? { text: searchText, onChangeText: setSearchText } : undefined}
-      onEndReached={() => loadNextPage(query)}
-      emptyMessage={getEmptyMenuMessage(t, query)}
+      {...getMenuProps(query)}
     />
   );
 }

@@ -1,12 +1,10 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { UserSummary } from '@/api/generated';
-import { flattenPages, loadNextPage } from '@/api/paged-query';
+import { flattenPages } from '@/api/paged-query';
 import { useUsersQuery } from '@/api/users';
 import { FilterChip } from '@/components/ui/filter-chip';
-import { useDebouncedValue } from '@/hooks/use-debounced-value';
-import { getEmptyMenuMessage } from '@/lib/option-queries';
+import { usePagedOptionSearch } from '@/hooks/use-paged-option-search';
 
 interface ActorChipProps {
   actor: UserSummary | undefined;
@@ -16,8 +14,8 @@ interface ActorChipProps {
 /** Filters the audit list by the user who made the change. */
 export function ActorChip({ actor, onChange }: ActorChipProps) {
   const { t } = useTranslation();
-  const [searchText, setSearchText] = useState('');
-  const usersQuery = useUsersQuery({ q: useDebouncedValue(searchText.trim()) });
+  const { q, getMenuProps } = usePagedOptionSearch();
+  const usersQuery = useUsersQuery({ q });
   const users = flattenPages(usersQuery.data);
 
   return (
@@ -28,9 +26,7 @@ export function ActorChip({ actor, onChange }: ActorChipProps) {
       valueLabel={actor?.fullName}
       onChange={(userId) => onChange(users.find(({ id }) => id === userId))}
       onClear={() => onChange(undefined)}
-      search={{ text: searchText, onChangeText: setSearchText }}
-      onEndReached={() => loadNextPage(usersQuery)}
-      emptyMessage={getEmptyMenuMessage(t, usersQuery)}
+      {...getMenuProps(usersQuery)}
     />
   );
 }
