@@ -32,9 +32,8 @@ test("acceptance 2: an existing user's email is read-only", async ({ page }) => 
 
   await page.getByRole('button', { name: TECHNICIAN }).click();
 
-  const emailField = page.getByRole('textbox', { name: 'Work email' });
-  await expect(emailField).toHaveValue('dana.ortiz@example.com');
-  await expect(emailField).not.toBeEditable();
+  await expect(page.getByText('dana.ortiz@example.com', { exact: true })).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'Work email' })).toHaveCount(0);
 });
 
 test('acceptance 2: creating a second user with the same email fails', async ({ page }) => {

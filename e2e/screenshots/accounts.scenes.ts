@@ -53,6 +53,13 @@ async function openInboxWithEntries(page: Page) {
   await page.getByText('Northline Supply').waitFor();
 }
 
+async function submitUnknownAccount(page: Page, t: TFunction) {
+  await page.getByRole('textbox', { name: t('auth.email') }).fill('nobody@example.com');
+  await page.getByLabel(t('auth.password'), { exact: true }).fill('wrong-password');
+  await pressButton(page, t('auth.signIn'));
+  await page.getByRole('alert').waitFor();
+}
+
 async function requestResetCode(page: Page, t: TFunction) {
   await pressButton(page, t('auth.forgot.submit'));
   await page.getByText(t('auth.forgot.neutralReply')).waitFor();
@@ -73,6 +80,7 @@ const CODE_PATH = '/set-password?email=robin.hale@example.com&code=45C3-GW9N';
 
 defineScenes('accounts', [
   { name: 'sign-in', path: '/' },
+  { name: 'sign-in-refused', path: '/', prepare: submitUnknownAccount },
   { name: 'language', path: '/', prepare: (page, t) => pressButton(page, t('profile.language')) },
   { name: 'forgot-password', path: FORGOT_PATH },
   { name: 'forgot-password-sent', path: FORGOT_PATH, prepare: requestResetCode },
@@ -86,7 +94,21 @@ defineScenes('accounts', [
   },
   { name: 'request-access-sent', path: '/request-access', prepare: sendAccessRequest },
   { name: 'change-password', account: TECHNICIAN, path: '/change-password', states: ['offline'] },
-  { name: 'profile', account: ADMIN, path: '/profile' },
+  { name: 'profile', account: ADMIN, path: '/profile', states: ['offline'] },
+  {
+    name: 'sign-out',
+    account: TECHNICIAN,
+    path: '/profile',
+    prepare: (page, t) => pressButton(page, t('profile.signOut')),
+  },
+  {
+    name: 'crash',
+    account: ADMIN,
+    path: '/admin',
+    // A response without its checklist makes the Admin screen throw.
+    registerRoutes: (page) =>
+      page.route(`${API_URL}/admin/overview`, (route) => route.fulfill({ json: { checklist: null } })),
+  },
   {
     name: 'inbox',
     account: ADMIN,

@@ -85,11 +85,11 @@ const showNewInstallation = (page: Page) =>
   reloadWithResponse(page, '/admin/overview', NEW_INSTALLATION_OVERVIEW);
 
 defineScenes('admin', [
-  { name: 'hub', account: ADMIN, path: '/admin', states: ['error', 'offline'] },
+  { name: 'hub', account: ADMIN, path: '/admin', states: ['loading', 'error', 'offline'] },
   { name: 'setup', account: ADMIN, path: '/admin', prepare: showNewInstallation },
   { name: 'setup-home', account: ADMIN, path: '/home', prepare: showNewInstallation },
-  { name: 'units', account: ADMIN, path: '/admin/business-units', states: ['loading', 'error'] },
-  { name: 'unit', account: ADMIN, path: getBusinessUnitPath },
+  { name: 'units', account: ADMIN, path: '/admin/business-units', states: ['loading', 'error', 'offline'] },
+  { name: 'unit', account: ADMIN, path: getBusinessUnitPath, states: ['loading', 'error', 'offline'] },
   {
     name: 'unit-deactivation',
     account: ADMIN,
@@ -102,23 +102,41 @@ defineScenes('admin', [
     path: '/admin/business-units/new',
     prepare: (page, t) => clickButton(page, t('common.save')),
   },
-  { name: 'sites', account: ADMIN, path: '/admin/sites', states: ['empty'] },
-  { name: 'site', account: ADMIN, path: getHomeSitePath, states: ['empty'] },
+  { name: 'sites', account: ADMIN, path: '/admin/sites', states: ['loading', 'empty', 'error', 'offline'] },
+  { name: 'site', account: ADMIN, path: getHomeSitePath, states: ['loading', 'empty', 'error', 'offline'] },
+  {
+    name: 'site-form',
+    account: ADMIN,
+    path: async (api) => `${await getHomeSitePath(api)}/edit`,
+    states: ['loading', 'error', 'offline'],
+  },
   { name: 'site-unsaved', account: ADMIN, path: '/admin/sites/new', prepare: leaveEditedForm },
   {
     name: 'store',
     account: ADMIN,
     path: (api) => getFirstRecordPath(api, '/admin/stores', 'Van'),
-    states: ['offline'],
+    states: ['loading', 'error', 'offline'],
   },
-  { name: 'users', account: ADMIN, path: '/admin/users', states: ['loading', 'empty', 'error'] },
+  { name: 'users', account: ADMIN, path: '/admin/users', states: ['loading', 'empty', 'error', 'offline'] },
   { name: 'user-invitation', account: ADMIN, path: '/admin/users/new' },
   {
     name: 'user',
     account: ADMIN,
     path: async (api) => `/admin/users/${(await inviteTechnician(api, { fullName: 'Ada Brandt' })).id}`,
+    states: ['loading', 'error', 'offline'],
   },
-  { name: 'requests', account: ADMIN, path: '/access-requests', states: ['empty', 'offline'] },
+  {
+    name: 'requests',
+    account: ADMIN,
+    path: '/access-requests',
+    states: ['loading', 'empty', 'error', 'offline'],
+  },
+  {
+    name: 'users-business-unit-menu',
+    account: ADMIN,
+    path: '/admin/users',
+    prepare: (page, t) => clickButton(page, t('admin.units.unit')),
+  },
   {
     name: 'request-approval',
     account: ADMIN,
@@ -137,7 +155,12 @@ defineScenes('admin', [
     path: '/admin/failed-emails',
     prepare: (page) =>
       reloadWithResponse(page, '/admin/failed-emails', { items: FAILED_EMAILS, nextCursor: null }),
-    states: ['empty'],
+    states: ['loading', 'empty', 'error', 'offline'],
   },
-  { name: 'audit', account: ADMIN, path: createAuditEntries, states: ['empty'] },
+  {
+    name: 'audit',
+    account: ADMIN,
+    path: createAuditEntries,
+    states: ['loading', 'empty', 'error', 'offline'],
+  },
 ]);

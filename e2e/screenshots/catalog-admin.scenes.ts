@@ -2,7 +2,7 @@ import type { APIRequestContext, Page } from '@playwright/test';
 
 import { defineScenes } from './scene';
 import { ADMIN } from '../support/accounts';
-import { getItem } from '../support/ordering';
+import { getItem, getJson } from '../support/ordering';
 
 async function getEditorPath(api: APIRequestContext) {
   return `/admin/catalog/${(await getItem(api, 'FLT-20252-M13')).id}`;
@@ -29,7 +29,7 @@ defineScenes('catalog-admin', [
       await page.getByRole('textbox', { name: t('item.unitOfMeasure') }).focus();
     },
   },
-  { name: 'editor', account: ADMIN, path: getEditorPath, states: ['loading', 'error'] },
+  { name: 'editor', account: ADMIN, path: getEditorPath, states: ['loading', 'error', 'offline'] },
   {
     name: 'photo-source',
     account: ADMIN,
@@ -42,12 +42,12 @@ defineScenes('catalog-admin', [
     path: getEditorPath,
     prepare: (page, t) => pressButton(page, t('itemEditor.archive.open')),
   },
-  { name: 'stores', account: ADMIN, path: getStoresPath, states: ['empty'] },
+  { name: 'stores', account: ADMIN, path: getStoresPath, states: ['loading', 'empty', 'error', 'offline'] },
   {
     name: 'stock-settings',
     account: ADMIN,
-    path: getStoresPath,
-    prepare: (page) => pressButton(page, 'North Plant Crib'),
+    path: async (api) => `${await getStoresPath(api)}/${(await getJson(api, '/me')).homeStore.id}`,
+    states: ['loading', 'error', 'offline'],
   },
   {
     name: 'opening-stock',
@@ -61,5 +61,6 @@ defineScenes('catalog-admin', [
     account: ADMIN,
     path: '/exports',
     prepare: (page, t) => pressButton(page, t('dataExport.orderLines')),
+    states: ['offline'],
   },
 ]);

@@ -109,15 +109,26 @@ defineScenes('punchout', [
   },
   { name: 'order-shipped', account: TECHNICIAN, path: (api) => findOrderPath(api, 'ordered') },
   { name: 'order-not-sent', account: APPROVER, path: '/profile', prepare: openUnsentOrder },
-  { name: 'admin-list', account: ADMIN, path: '/admin/suppliers', states: ['empty'] },
+  {
+    name: 'admin-list',
+    account: ADMIN,
+    path: '/admin/suppliers',
+    states: ['loading', 'empty', 'error', 'offline'],
+  },
   {
     name: 'admin-test',
     account: ADMIN,
     path: getSupplierPath,
+    states: ['loading', 'error', 'offline'],
     prepare: async (page, t) => {
       await pressButton(page, t('supplierAdmin.test.action'));
       await page.getByText(t('supplierAdmin.test.passed.punchout')).waitFor();
     },
   },
-  { name: 'admin-form', account: ADMIN, path: async (api) => `${await getSupplierPath(api)}/edit` },
+  {
+    name: 'admin-form',
+    account: ADMIN,
+    path: async (api) => `${await getSupplierPath(api)}/edit`,
+    states: ['loading', 'error', 'offline'],
+  },
 ]);

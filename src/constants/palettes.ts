@@ -5,6 +5,7 @@ const FIXED_COLORS = {
   // Text and artwork on the accent color.
   'on-accent': '#18181b',
   'danger-fill': '#be123c',
+  'warning-fill': '#f59e0b',
   white: '#ffffff',
   banner: '#27272a',
   brand: '#111113',
@@ -19,6 +20,8 @@ export const PALETTES = {
     background: '#f5f6f8',
     surface: '#ffffff',
     fill: '#ebecef',
+    // A selected segment, which lies on `fill`.
+    raised: '#ffffff',
     border: '#e4e4e7',
     content: '#18181b',
     muted: '#62626b',
@@ -31,6 +34,7 @@ export const PALETTES = {
     background: '#09090b',
     surface: '#18181b',
     fill: '#27272a',
+    raised: '#45454d',
     border: '#2e2e33',
     content: '#fafafa',
     muted: '#a1a1aa',

@@ -6,7 +6,7 @@ import type { FormSubmission } from '@/lib/form-submission';
 
 export interface RecordForm<Values extends FieldValues, Output> extends Pick<
   UseFormReturn<Values, unknown, Output>,
-  'control' | 'setValue' | 'setFocus'
+  'control' | 'setValue' | 'setFocus' | 'setError'
 > {
   /** The form's part of FormScreen's props. */
   screenProps: { isDirty: boolean; onSubmit: () => void };
@@ -18,11 +18,13 @@ export function useRecordForm<Values extends FieldValues, Output extends FieldVa
   storedValues: NoInfer<Values>,
   onSubmit: (submission: FormSubmission<NoInfer<Output>>) => void,
 ): RecordForm<Values, Output> {
-  const { control, setValue, setFocus, handleSubmit, formState } = useForm<Values, unknown, Output>({
-    resolver: zodResolver(schema),
-    values: storedValues,
-    resetOptions: { keepDirtyValues: true },
-  });
+  const { control, setValue, setFocus, setError, handleSubmit, formState } = useForm<Values, unknown, Output>(
+    {
+      resolver: zodResolver(schema),
+      values: storedValues,
+      resetOptions: { keepDirtyValues: true },
+    },
+  );
   const dirtyNames = Object.keys(formState.dirtyFields);
 
   const submitForm = handleSubmit((values) => {
@@ -34,6 +36,7 @@ export function useRecordForm<Values extends FieldValues, Output extends FieldVa
     control,
     setValue,
     setFocus,
+    setError,
     screenProps: { isDirty: dirtyNames.length > 0, onSubmit: submitForm },
   };
 }

@@ -4,8 +4,8 @@ import { z } from 'zod';
 
 import type { Role, StoreKind } from '@/api/generated';
 
-import { createEmailSchema } from './form-schemas';
-import { allowBlank, createIntegerSchema, createPriceSchema } from './number-input';
+import { allowBlank, createEmailSchema, createRequiredTextSchema } from './form-schemas';
+import { createIntegerSchema, createPriceSchema } from './number-input';
 
 export const ROLES = ['technician', 'approver', 'admin'] as const satisfies Role[];
 export const STORE_KINDS = ['warehouse', 'crib', 'van'] as const satisfies StoreKind[];
@@ -14,10 +14,6 @@ const BUSINESS_UNIT_CODE_PATTERN = /^[A-Z0-9]{2,8}$/;
 const AUTO_APPROVE_LIMIT_DECIMALS = 2;
 const MIN_SERVICE_LEVEL_PERCENT = 50;
 const MAX_SERVICE_LEVEL_PERCENT = 99;
-
-function createRequiredTextSchema(t: TFunction) {
-  return z.string().trim().min(1, t('forms.required'));
-}
 
 export function createBusinessUnitSchema(t: TFunction, locale: string) {
   return z.object({

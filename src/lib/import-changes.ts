@@ -3,8 +3,9 @@ import type { TFunction } from 'i18next';
 
 import type { ImportField, ImportFieldChange, ImportRowResponse } from '@/api/generated';
 
-import { formatPriceInput } from './number-input';
 import { translateUnit } from './units';
+
+type FormatPrice = (amount: string) => string;
 
 const HEADING_FIELDS: ImportField[] = ['sku', 'name', 'email', 'fullName'];
 const MAX_INLINE_CHANGE_LENGTH = 40;
@@ -36,12 +37,12 @@ function findLabel(labels: Record<string, string>, value: string): string {
   return labels[value] ?? value;
 }
 
-function formatValue(t: TFunction, locale: string, field: ImportField, value: string): string {
+function formatValue(t: TFunction, formatPrice: FormatPrice, field: ImportField, value: string): string {
   switch (field) {
     case 'unitPrice':
     case 'packPrice':
     case 'unitCost':
-      return formatPriceInput(value, locale);
+      return formatPrice(value);
     case 'unitOfMeasure':
       return translateUnit(t, value);
     case 'role':
@@ -54,12 +55,12 @@ function formatValue(t: TFunction, locale: string, field: ImportField, value: st
   }
 }
 
-/** Returns "8.75 → 9.10", or the new value alone when the field was empty. */
+/** Returns "$8.75 → $9.10", or the new value alone when the field was empty. */
 export function describeChange(
   t: TFunction,
-  locale: string,
+  formatPrice: FormatPrice,
   { field, oldValue, newValue }: ImportFieldChange,
 ): string {
   const values = oldValue ? [oldValue, newValue] : [newValue];
-  return values.map((value) => formatValue(t, locale, field, value)).join(' → ');
+  return values.map((value) => formatValue(t, formatPrice, field, value)).join(' → ');
 }

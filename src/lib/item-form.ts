@@ -5,7 +5,8 @@ import { z } from 'zod';
 
 import type { AdminItemResponse, ItemCreateRequest, SupplierSummary } from '@/api/generated';
 
-import { allowBlank, createIntegerSchema, createPriceSchema, formatPriceInput } from './number-input';
+import { allowBlank, createRequiredTextSchema } from './form-schemas';
+import { createIntegerSchema, createPriceSchema, formatPriceInput } from './number-input';
 import type { PickedFile } from './picked-file';
 import { translateUnit } from './units';
 
@@ -90,7 +91,7 @@ export function createItemSchema(
   locale: string,
   storedUnit?: string,
 ): z.ZodType<ItemChanges, ItemFormValues> {
-  const requiredText = z.string().trim().min(1, t('forms.required'));
+  const requiredText = createRequiredTextSchema(t);
   const optionalText = allowBlank(z.string());
 
   return z

@@ -28,6 +28,8 @@ export interface LocaleFormat {
   /** "Today", "Yesterday" or the date. */
   formatDay: (date: string) => string;
   formatDayAndTime: (timestamp: string) => string;
+  /** "9:12 AM" today, otherwise "Jan 8, 9:12 AM". */
+  formatTime: (timestamp: string) => string;
   /** "40 min ago" or "2 h ago" within a day, otherwise the day. */
   formatElapsedTime: (timestamp: string) => string;
 }
@@ -82,6 +84,11 @@ export function createLocaleFormat(t: TFunction, locale: string, defaultCurrency
     return formatDate(isoDate);
   }
 
+  function formatTime(timestamp: string): string {
+    const date = parseISO(timestamp);
+    return isToday(date) ? timeFormat.format(date) : `${formatDate(timestamp)}, ${timeFormat.format(date)}`;
+  }
+
   function formatElapsedTime(timestamp: string): string {
     const minutes = differenceInMinutes(Date.now(), parseISO(timestamp));
     const hours = Math.floor(minutes / MINUTES_PER_HOUR);
@@ -102,6 +109,7 @@ export function createLocaleFormat(t: TFunction, locale: string, defaultCurrency
     formatDate,
     formatDay,
     formatDayAndTime: (timestamp) => `${formatDay(timestamp)}, ${timeFormat.format(parseISO(timestamp))}`,
+    formatTime,
     formatElapsedTime,
   };
 }

@@ -3,6 +3,8 @@ import Big from 'big.js';
 import type { TFunction } from 'i18next';
 import { z } from 'zod';
 
+import { createRequiredTextSchema } from './form-schemas';
+
 const PRICE_PATTERN = /^(\d{1,10}|\d{0,10}[.,]\d+)$/;
 const THOUSANDS_GROUP_PATTERN = /^[1-9]\d{0,2}[.,]\d{3}$/;
 const MAX_PRICE_DECIMALS = 4;
@@ -39,9 +41,7 @@ export function createPriceSchema(
   maxDecimals = MAX_PRICE_DECIMALS,
 ): z.ZodType<string, string> {
   const message = t('forms.priceInvalid', { example: formatPriceInput(EXAMPLE_PRICE, locale), maxDecimals });
-  return z
-    .string()
-    .trim()
+  return createRequiredTextSchema(t)
     .transform((text) => parsePriceInput(text, locale, maxDecimals))
     .pipe(z.string(message));
 }
@@ -54,12 +54,4 @@ export function createIntegerSchema(t: TFunction, min: number, max: number): z.Z
     .regex(/^\d+$/, message)
     .transform(Number)
     .pipe(z.number(message).min(min, message).max(max, message));
-}
-
-/** Makes a text field optional: blank text becomes null, and other text must pass `schema`. */
-export function allowBlank<Output>(schema: z.ZodType<Output, string>): z.ZodType<Output | null, string> {
-  return z
-    .string()
-    .transform((text) => text.trim() || null)
-    .pipe(schema.nullable());
 }

@@ -4,8 +4,9 @@ import { z } from 'zod';
 
 import type { AdminItemResponse, StockLevelResponse, StockSettingsRequest } from '@/api/generated';
 
+import { allowBlank } from './form-schemas';
 import { MAX_LEAD_TIME_DAYS } from './item-form';
-import { allowBlank, createIntegerSchema, createPriceSchema } from './number-input';
+import { createIntegerSchema, createPriceSchema } from './number-input';
 
 const MAX_STOCK_QTY = 9_999_999;
 

@@ -5,8 +5,7 @@ import { z } from 'zod';
 import type { SupplierCreateRequest, SupplierResponse } from '@/api/generated';
 
 import { hasErrorCode } from './api-error';
-import { createEmailSchema } from './form-schemas';
-import { allowBlank } from './number-input';
+import { allowBlank, createEmailSchema, createRequiredTextSchema } from './form-schemas';
 
 const IDENTITY_FIELDS = ['buyerDomain', 'buyerIdentity', 'supplierDomain', 'supplierIdentity'] as const;
 const SERVER_CHECKED_FIELDS = ['punchoutUrl', 'orderUrl', 'sharedSecret', 'ociLogin'] as const;
@@ -21,10 +20,7 @@ export interface SupplierFormValues extends Record<ConnectionFieldName, string> 
   punchoutProtocol: 'none' | 'cxml' | 'oci';
 }
 
-const optionalText = z
-  .string()
-  .trim()
-  .transform((text) => text || null);
+const optionalText = allowBlank(z.string());
 
 /** The secrets start blank, which keeps the stored ones. */
 export function getSupplierFormValues(
@@ -58,7 +54,7 @@ export function createSupplierSchema(
 ): z.ZodType<SupplierCreateRequest, SupplierFormValues> {
   return z
     .object({
-      name: z.string().trim().min(1, t('forms.required')),
+      name: createRequiredTextSchema(t),
       currency: z.string(),
       active: z.boolean(),
       punchoutProtocol: z.enum(['none', 'cxml', 'oci']),

@@ -8,6 +8,7 @@ import { twJoin } from 'tailwind-merge';
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
 import { FLOATING_SHADOW, GAP, TAB_BAR_HEIGHT } from '@/constants/layout';
+import { useIsNarrowLayout } from '@/hooks/use-is-narrow-layout';
 import { useTabBarVisibility } from '@/hooks/use-screen-scroll';
 
 /** Each value is both the tab's icon name and its key under `common.tabs`. */
@@ -31,6 +32,7 @@ function TabButton({
   onPress: () => void;
 }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowLayout();
   const label = t(`common.tabs.${TAB_KEYS[name]}`);
   return (
     <Pressable
@@ -42,7 +44,8 @@ function TabButton({
     >
       <View
         className={twJoin(
-          'h-[30px] w-11 items-center justify-center rounded-full',
+          'h-[30px] items-center justify-center rounded-full',
+          isNarrow ? 'w-10' : 'w-12',
           isSelected ? 'bg-accent' : 'bg-surface',
         )}
       >
@@ -52,7 +55,7 @@ function TabButton({
         variant="label"
         numberOfLines={1}
         maxFontSizeMultiplier={1.1}
-        className={twJoin('text-xs', isSelected && 'text-content')}
+        className={twJoin('text-xs', isNarrow && 'tracking-[-0.2px]', isSelected && 'text-content')}
       >
         {label}
       </Text>
@@ -62,6 +65,7 @@ function TabButton({
 
 export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps) {
   const isHidden = useTabBarVisibility((visibility) => visibility.isHidden);
+  const width = useIsNarrowLayout() ? '95%' : '91%';
   const bottom = Math.max(insets.bottom, GAP);
   const slideStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: withTiming(isHidden ? TAB_BAR_HEIGHT + bottom + GAP : 0) }],
@@ -77,7 +81,7 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
 
   return (
     <Animated.View
-      style={[{ position: 'absolute', bottom, alignSelf: 'center', width: '91%', maxWidth: 440 }, slideStyle]}
+      style={[{ position: 'absolute', bottom, alignSelf: 'center', width, maxWidth: 440 }, slideStyle]}
     >
       <View
         role="tablist"

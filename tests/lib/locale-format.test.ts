@@ -1,3 +1,4 @@
+import { formatIsoDate } from '@/lib/dates';
 import { i18n } from '@/lib/i18n';
 import { createLocaleFormat } from '@/lib/locale-format';
 
@@ -12,4 +13,16 @@ test.each([
 
 test('a plain date keeps its day in any time zone', () => {
   expect(createLocaleFormat(i18n.t, 'en-US', 'USD').formatDate('2020-01-01')).toBe('Jan 1, 2020');
+});
+
+test('a time of today has no date', () => {
+  const { formatTime } = createLocaleFormat(i18n.t, 'en-US', 'USD');
+
+  expect(formatTime(`${formatIsoDate(new Date())}T09:12`)).toMatch(/^9:12\sAM$/);
+});
+
+test('a time of another day has its date', () => {
+  const { formatTime } = createLocaleFormat(i18n.t, 'en-US', 'USD');
+
+  expect(formatTime('2020-01-08T09:12')).toMatch(/^Jan 8, 2020, 9:12\sAM$/);
 });

@@ -1,6 +1,6 @@
+import { allowBlank } from '@/lib/form-schemas';
 import { i18n } from '@/lib/i18n';
 import {
-  allowBlank,
   createIntegerSchema,
   createPriceSchema,
   formatPriceInput,
@@ -42,6 +42,10 @@ test.each(['', '-1', '1e3', '1,234.50', '0.00001', '12345678901'])('%j is not a 
 
 test("a price error shows an example in the user's locale", () => {
   expect(createPriceSchema(t, 'fr-CA').safeParse('abc').error?.issues[0]?.message).toContain('1250,75');
+});
+
+test('a blank price is reported as missing', () => {
+  expect(createPriceSchema(t, 'en-US').safeParse(' ').error?.issues[0]?.message).toBe('Fill in this field.');
 });
 
 test.each(['', '49', '100', '95.5'])('%j is not an integer from 50 to 99', (text) => {

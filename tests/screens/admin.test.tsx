@@ -141,6 +141,38 @@ test('Save is disabled offline', async () => {
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
 });
 
+test("an email that has an account is reported once, in place of the field's hint", async () => {
+  server.overrides.post('/admin/users', (_request, response) => sendError(response, 409, 'account_exists'));
+  await launchSignedInApp('admin/users/new');
+  await fillField('Full name', 'Dana Second');
+  await fillField('Work email', 'dana.ortiz@example.com');
+  await fillField('Employee ID', '20999');
+
+  await pressControl('Send invitation');
+
+  await waitFor(() => expect(screen.queryAllByText(/^The invitation goes here/).length).toBe(0));
+  expect(screen.getAllByText('Account already exists')).toHaveLength(1);
+});
+
+test("a search for one country's time zone does not filter another's", async () => {
+  const americanTimeZones = Array.from({ length: 9 }, (_, index) => `America/City_${index}`);
+  const countries = [
+    { code: 'US', name: 'United States', currencies: ['USD'], timeZones: americanTimeZones },
+    { code: 'ES', name: 'Spain', currencies: ['EUR'], timeZones: ['Europe/Madrid', 'Atlantic/Canary'] },
+  ];
+  server.overrides.get('/admin/region-options', (_request, response) => response.json({ countries }));
+  await launchSignedInApp('admin/business-units/new');
+  await pressControl(/^Time zone/);
+  await fillField('Search', 'city 3');
+  await pressControl(/^City 3/, 'radio');
+  await pressControl(/^Country/);
+  await pressControl('Spain', 'radio');
+
+  await pressControl(/^Time zone/);
+
+  expect(await screen.findByRole('radio', { name: /^Madrid/ })).toBeOnTheScreen();
+});
+
 test('a pending invitation can be resent', async () => {
   user.isInvitationPending = true;
   server.overrides.post('/admin/users/user-2/invitation', (_request, response) => response.sendStatus(204));

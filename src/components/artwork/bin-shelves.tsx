@@ -12,7 +12,7 @@ const VARIANTS = {
   empty: { rows: ['.x', '..'], binColor: white, highlightColor: accent, lineColor: banner },
   home: { rows: ['.x.', '...', '..x'], binColor: '#f7fbdc', highlightColor: banner, lineColor: banner },
   signIn: {
-    rows: ['.x..', '....', '..x.', 'x...'],
+    rows: ['....', '..x.', '....', '...x', '.x..', '....', '..x.', '....'],
     binColor: '#1f1f23',
     highlightColor: accent,
     lineColor: '#3a3a41',

@@ -14,14 +14,19 @@ export function BaseInput({ style, ...props }: BaseInputProps) {
   const palette = usePalette();
   const { SheetTextInput } = useServices();
   const Input = use(IsInSheetContext) ? SheetTextInput : TextInput;
-  const color = props.readOnly ? palette.muted : palette.content;
 
   return (
     <Input
       placeholderTextColor={palette.muted}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
-        { color, minWidth: 0, paddingHorizontal: 0, fontFamily: 'Inter_400Regular', fontSize: 16 },
+        {
+          color: palette.content,
+          minWidth: 0,
+          paddingHorizontal: 0,
+          fontFamily: 'Inter_400Regular',
+          fontSize: 16,
+        },
         style,
       ]}
       {...props}

@@ -19,6 +19,8 @@ const VARIANTS = {
   danger: { className: 'bg-danger-fill', color: 'white' },
 } satisfies Record<string, { className: string; color: ColorName }>;
 
+const DISABLED_STYLE = { className: 'bg-fill opacity-60', color: 'muted' } as const;
+
 export interface ButtonProps {
   label: string;
   onPress: () => void;
@@ -39,7 +41,8 @@ export function Button({
   disabled,
   className,
 }: ButtonProps) {
-  const color = usePalette()[VARIANTS[variant].color];
+  const variantStyle = disabled ? DISABLED_STYLE : VARIANTS[variant];
+  const color = usePalette()[variantStyle.color];
   return (
     <Pressable
       role="button"
@@ -49,8 +52,7 @@ export function Button({
       onPress={() => onPress()}
       className={twMerge(
         'min-h-[54px] max-w-full flex-row items-center justify-center gap-2 rounded-control px-4 py-2 active:opacity-70',
-        VARIANTS[variant].className,
-        disabled && 'opacity-40',
+        variantStyle.className,
         className,
       )}
     >

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
+import { twJoin } from 'tailwind-merge';
 
 import { BinShelves } from '@/components/artwork/bin-shelves';
 import type { IconName } from '@/constants/icons';
@@ -8,20 +9,34 @@ import { Button, type ButtonProps } from './button';
 import { Icon } from './icon';
 import { Text } from './text';
 
+const MIN_TALL_WINDOW_HEIGHT = 780;
+
+function EmptyArtwork({ icon }: { icon: IconName | undefined }) {
+  return (
+    <View className="mb-2 size-44 items-center justify-center rounded-full bg-accent-soft">
+      <BinShelves variant="empty" width={124} />
+      {icon && (
+        <View className="absolute -bottom-1 -end-2 size-[68px] items-center justify-center rounded-full border-4 border-background bg-banner">
+          <Icon name={icon} size={28} color="accent" />
+        </View>
+      )}
+    </View>
+  );
+}
+
 interface EmptyStateProps {
   title: string;
   message?: string;
-  /** Replaces the shelf artwork. */
+  /** Adds a badge to the shelf artwork. */
   icon?: IconName;
   action?: ButtonProps;
 }
 
 export function EmptyState({ title, message, icon, action }: EmptyStateProps) {
+  const isTallWindow = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
   return (
-    <View className="items-center gap-3 px-3 pb-8 pt-14">
-      <View className="mb-2 size-44 items-center justify-center rounded-full bg-accent-soft">
-        {icon ? <Icon name={icon} size={72} color="on-accent" /> : <BinShelves variant="empty" width={124} />}
-      </View>
+    <View className={twJoin('items-center gap-3 px-3 pb-8', isTallWindow ? 'pt-20' : 'pt-6')}>
+      <EmptyArtwork icon={icon} />
       <Text role="heading" variant="heading" className="text-center">
         {title}
       </Text>

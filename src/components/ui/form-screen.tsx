@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type PropsWithChildren, type ReactNode, useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { useIsOnline } from '@/hooks/use-is-online';
 import { presentToast } from '@/stores/active-toast';
@@ -69,7 +70,9 @@ export function FormScreen<Result>({
 
   return (
     <Screen {...titleBarProps} footer={footer}>
-      <ScreenScrollView>{children}</ScreenScrollView>
+      <ScreenScrollView>
+        <View className="gap-4">{children}</View>
+      </ScreenScrollView>
       <UnsavedChangesPrompt hasUnsavedChanges={isDirty && !mutation.isSuccess} />
     </Screen>
   );

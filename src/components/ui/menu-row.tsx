@@ -1,4 +1,5 @@
 import { Pressable, View } from 'react-native';
+import Animated from 'react-native-reanimated';
 import { twJoin } from 'tailwind-merge';
 
 import type { IconName } from '@/constants/icons';
@@ -8,7 +9,9 @@ import { Icon } from './icon';
 import { IconTile } from './icon-tile';
 import { Text } from './text';
 
-const ROW_CLASSES = 'min-h-[58px] flex-row items-center gap-3 py-2 active:opacity-60';
+const ROW_CLASSES = 'min-h-[58px] flex-row items-center gap-3 py-2.5 active:opacity-60';
+const KNOB_TRAVEL = 20;
+const KNOB_DURATION_MS = 150;
 
 interface RowProps {
   icon: IconName;
@@ -70,12 +73,20 @@ export function SwitchRow({ isOn, onChange, disabled, ...rowProps }: SwitchRowPr
       <RowContent {...rowProps} />
       <View
         className={twJoin(
-          'h-[30px] w-[50px] justify-center rounded-full',
-          isOn ? 'items-end border border-muted/60 bg-banner px-[2px]' : 'bg-muted/40 px-[3px]',
+          'h-[30px] w-[50px] items-start justify-center rounded-full border px-[2px]',
+          isOn ? 'border-muted/60 bg-banner' : 'border-transparent bg-muted/40',
           disabled && 'opacity-40',
         )}
       >
-        <View className={twJoin('size-6 rounded-full', isOn ? 'bg-accent' : 'bg-white')} />
+        <Animated.View
+          style={{
+            transform: [{ translateX: isOn ? KNOB_TRAVEL : 0 }],
+            transitionProperty: 'transform',
+            transitionDuration: KNOB_DURATION_MS,
+          }}
+        >
+          <View className={twJoin('size-6 rounded-full', isOn ? 'bg-accent' : 'bg-white')} />
+        </Animated.View>
       </View>
     </Pressable>
   );

@@ -13,7 +13,7 @@ import { Text } from './text';
 const TONES = {
   muted: { icon: 'info', className: 'bg-fill' },
   success: { icon: 'checkCircle', className: 'bg-success/10' },
-  warning: { icon: 'warning', className: 'bg-warning/10' },
+  warning: { icon: 'warning', className: 'bg-warning-fill/15' },
   danger: { icon: 'error', className: 'bg-danger/10' },
 } as const;
 
@@ -47,9 +47,11 @@ export function Notice(props: NoticeProps) {
 }
 
 /** Explains a failed request. It renders nothing without an error. */
-export function ErrorNotice({ error }: { error: Error | null | undefined }) {
+export function ErrorNotice({ error, onRetry }: { error: Error | null | undefined; onRetry?: () => void }) {
   const { t } = useTranslation();
-  return error ? <Notice tone="danger" message={translateError(t, error)} /> : null;
+  if (!error) return null;
+  const action = onRetry && { label: t('common.retry'), onPress: onRetry };
+  return <Notice tone="danger" message={translateError(t, error)} action={action} />;
 }
 
 /** Says why the action beside it is disabled. It renders nothing while online. */

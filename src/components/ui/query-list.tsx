@@ -1,10 +1,8 @@
 import { type ReactNode, useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 
 import { flattenPages, type PagedQuery, useRequestNextPage } from '@/api/paged-query';
-import { translateError } from '@/lib/api-error';
 
-import { Notice } from './notice';
+import { ErrorNotice } from './notice';
 import { QueryPlaceholder, StaleDataBanner } from './query-states';
 import { ScreenList, type ScreenListProps } from './screen-list';
 import { CardListSkeleton } from './skeleton';
@@ -16,11 +14,19 @@ interface QueryListProps<Item> extends Omit<
   query: PagedQuery<Item>;
   emptyState: ReactNode;
   skeleton?: ReactNode;
+  /** Set when a tall header leaves the list little room. See QueryPlaceholder. */
+  isCompact?: boolean;
 }
 
 /** A paged list with its loading, empty, error and offline states. */
-export function QueryList<Item>({ query, emptyState, skeleton, header, ...listProps }: QueryListProps<Item>) {
-  const { t } = useTranslation();
+export function QueryList<Item>({
+  query,
+  emptyState,
+  skeleton,
+  isCompact,
+  header,
+  ...listProps
+}: QueryListProps<Item>) {
   // Rows of the previous filters are shown only while the new rows are being fetched.
   const data = query.isPlaceholderData && !query.isFetching ? undefined : query.data;
   const items = useMemo(() => flattenPages(data), [data]);
@@ -31,18 +37,11 @@ export function QueryList<Item>({ query, emptyState, skeleton, header, ...listPr
       return data && !query.isPlaceholderData ? (
         emptyState
       ) : (
-        <QueryPlaceholder query={query} skeleton={skeleton} />
+        <QueryPlaceholder query={query} skeleton={skeleton} isCompact={isCompact} />
       );
     }
     if (query.isFetchingNextPage) return <CardListSkeleton cardCount={1} />;
-    if (!query.isFetchNextPageError) return null;
-    return (
-      <Notice
-        tone="danger"
-        message={translateError(t, query.error)}
-        action={{ label: t('common.retry'), onPress: query.fetchNextPage }}
-      />
-    );
+    return query.isFetchNextPageError && <ErrorNotice error={query.error} onRetry={query.fetchNextPage} />;
   }
 
   return (

@@ -10,6 +10,7 @@ import { translateError } from '@/lib/api-error';
 
 import { EmptyState } from './empty-state';
 import { Icon } from './icon';
+import { ErrorNotice, Notice } from './notice';
 import { CardListSkeleton } from './skeleton';
 import { Text } from './text';
 
@@ -25,18 +26,24 @@ export interface QueryState<Data = unknown> extends Pick<
 export function QueryPlaceholder({
   query,
   skeleton = <CardListSkeleton />,
+  isCompact,
 }: {
   query: QueryState;
   skeleton?: ReactNode;
+  /** Shows a notice in place of the artwork, for a query that is one section of its screen. */
+  isCompact?: boolean;
 }) {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
 
+  if (!isOnline && isCompact)
+    return <Notice tone="muted" icon="offline" message={t('common.offlineMessage')} />;
   if (!isOnline)
     return (
       <EmptyState icon="offline" title={t('common.offlineTitle')} message={t('common.offlineMessage')} />
     );
   if (!query.error) return skeleton;
+  if (isCompact) return <ErrorNotice error={query.error} onRetry={query.refetch} />;
   return (
     <EmptyState
       icon="warning"
@@ -55,11 +62,11 @@ export function QueryPlaceholder({
 /** Shown above cached data that could not be refreshed: the cause and the time of the last update. */
 export function StaleDataBanner({ query }: { query: QueryState }) {
   const { t } = useTranslation();
-  const { formatDayAndTime } = useLocaleFormat();
+  const { formatTime } = useLocaleFormat();
   const isOnline = useIsOnline();
   if (query.dataUpdatedAt === 0 || (isOnline && !query.error)) return null;
 
-  const updateTime = formatDayAndTime(new Date(query.dataUpdatedAt).toISOString());
+  const updateTime = formatTime(new Date(query.dataUpdatedAt).toISOString());
   return (
     <View
       role="status"

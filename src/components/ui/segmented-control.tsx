@@ -29,7 +29,7 @@ export function SegmentedControl<Value extends string>({
             hitSlop={{ top: 4, bottom: 4 }}
             className={twJoin(
               'min-h-10 min-w-[28%] shrink grow items-center justify-center rounded-xl px-1.5 py-1 active:opacity-60',
-              isSelected ? 'bg-surface' : 'bg-fill',
+              isSelected ? 'bg-raised' : 'bg-fill',
             )}
           >
             <Text

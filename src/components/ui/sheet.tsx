@@ -11,11 +11,14 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { GAP, GUTTER } from '@/constants/layout';
+import { GUTTER } from '@/constants/layout';
 import { useAndroidBackButton } from '@/hooks/use-android-back-button';
 
 import { IsInSheetContext } from './base-input';
 import { Text } from './text';
+
+// Even the tallest sheet leaves a touch target that closes it.
+const MIN_BACKDROP_HEIGHT = 48;
 
 function SheetBackdrop(props: BottomSheetBackdropProps) {
   const { t } = useTranslation();
@@ -92,7 +95,7 @@ export function Sheet({ isOpen, onClose, title, description, children }: PropsWi
       accessibilityRole="none"
       accessibilityLabel={null}
       stackBehavior="push"
-      topInset={insets.top + GAP}
+      topInset={insets.top + MIN_BACKDROP_HEIGHT}
       keyboardBlurBehavior="restore"
       backdropComponent={SheetBackdrop}
       backgroundComponent={SheetBackground}
@@ -107,7 +110,7 @@ export function Sheet({ isOpen, onClose, title, description, children }: PropsWi
           className="w-full max-w-xl gap-3 self-center px-5 pt-2"
           style={{ paddingBottom: insets.bottom + GUTTER }}
         >
-          <View className="gap-0.5">
+          <View className="mb-1 gap-1">
             <Text role="heading" variant="subtitle">
               {title}
             </Text>

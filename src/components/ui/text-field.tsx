@@ -37,14 +37,7 @@ export function TextField({
 
   return (
     <Field label={label} labelAccessory={labelAccessory} hint={hint} error={error}>
-      <View
-        className={twMerge(
-          FIELD_BOX_CLASSES,
-          isFocused && 'border-content',
-          inputProps.readOnly && 'border-border bg-fill',
-          error && 'border-danger',
-        )}
-      >
+      <View className={twMerge(FIELD_BOX_CLASSES, isFocused && 'border-content', error && 'border-danger')}>
         {icon && <Icon name={icon} size={20} color={isFocused ? 'content' : 'muted'} />}
         <BaseInput
           aria-label={label}

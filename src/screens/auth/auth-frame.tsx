@@ -18,6 +18,26 @@ const FADE_COLORS = [PALETTES.dark.brand, `${PALETTES.dark.brand}00`] as const;
 // Keeps the button below the focused field above the keyboard.
 const BUTTON_CLEARANCE = 110;
 
+/** Shelves that fade out under the wordmark at the side and under the buttons at the top. */
+function ShelfBackdrop() {
+  return (
+    <>
+      <View className="absolute -bottom-3 -end-6">
+        <BinShelves variant="signIn" width={280} />
+        <LinearGradient
+          colors={FADE_COLORS}
+          start={{ x: 0.15, y: 0 }}
+          end={{ x: 0.85, y: 0 }}
+          style={StyleSheet.absoluteFill}
+        />
+      </View>
+      <View className="absolute inset-x-0 top-0 h-32">
+        <LinearGradient colors={FADE_COLORS} locations={[0.4, 1]} style={StyleSheet.absoluteFill} />
+      </View>
+    </>
+  );
+}
+
 interface AuthFrameProps {
   title: string;
   description?: string;
@@ -40,18 +60,12 @@ export function AuthFrame({ title, description, onBack, children }: PropsWithChi
         contentContainerStyle={{ flexGrow: 1 }}
       >
         <View className="w-full max-w-xl grow gap-2 self-center overflow-hidden px-6 pb-7 pt-3">
-          <View className="absolute -bottom-3 -right-6">
-            <BinShelves variant="signIn" width={280} />
-            <LinearGradient
-              colors={FADE_COLORS}
-              start={{ x: 0.05, y: 0 }}
-              end={{ x: 0.85, y: 0 }}
-              style={StyleSheet.absoluteFill}
-            />
-          </View>
+          <ShelfBackdrop />
           <View className="grow flex-row justify-between pb-4">
             <View>
-              {onBack && <IconButton icon="chevronLeft" label={t('common.back')} onPress={onBack} />}
+              {onBack && (
+                <IconButton variant="brand" icon="chevronLeft" label={t('common.back')} onPress={onBack} />
+              )}
             </View>
             <LanguageButton />
           </View>
@@ -63,7 +77,10 @@ export function AuthFrame({ title, description, onBack, children }: PropsWithChi
           </View>
           {!onBack && <Text className="text-lg text-white/80">{t('auth.tagline')}</Text>}
         </View>
-        <View className="grow rounded-t-[32px] bg-surface" style={{ paddingBottom: insets.bottom }}>
+        <View
+          className="-mx-px rounded-t-[32px] border-x border-t border-border bg-surface"
+          style={{ paddingBottom: insets.bottom }}
+        >
           <View className="w-full max-w-xl gap-4 self-center px-6 py-7">
             <View className="gap-1">
               <Text role="heading" variant="title">

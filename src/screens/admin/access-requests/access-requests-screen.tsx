@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -7,6 +8,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { QueryList } from '@/components/ui/query-list';
 import { Screen } from '@/components/ui/screen';
 import { SegmentedControl } from '@/components/ui/segmented-control';
+import { CardListSkeleton } from '@/components/ui/skeleton';
 
 import { AccessRequestCard } from './access-request-card';
 
@@ -14,17 +16,25 @@ const STATUSES: AccessRequestStatus[] = ['pending', 'approved', 'rejected'];
 
 function AccessRequestList({ status }: { status: AccessRequestStatus }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const requestsQuery = useAccessRequestsQuery(status);
   return (
     <QueryList
       query={requestsQuery}
       getKey={(accessRequest) => accessRequest.id}
       renderItem={(accessRequest) => <AccessRequestCard accessRequest={accessRequest} />}
+      skeleton={<CardListSkeleton hasIconTile />}
       emptyState={
         <EmptyState
           icon="key"
           title={t(`admin.requests.empty.${status}`)}
           message={t('admin.requests.emptyHint')}
+          action={{
+            label: t('admin.users.invite'),
+            icon: 'userAdd',
+            variant: 'secondary',
+            onPress: () => navigation.navigate('InviteUser'),
+          }}
         />
       }
     />

@@ -11,6 +11,7 @@ import { EmptyState, NoResultsState } from '@/components/ui/empty-state';
 import { FilterChip } from '@/components/ui/filter-chip';
 import { QueryList } from '@/components/ui/query-list';
 import { Screen } from '@/components/ui/screen';
+import { CardListSkeleton } from '@/components/ui/skeleton';
 
 import { ActorChip } from './actor-chip';
 import { AuditEntryCard } from './audit-entry-card';
@@ -65,6 +66,7 @@ export function AuditScreen({
         getKey={(entry) => String(entry.id)}
         renderItem={(entry) => <AuditEntryCard entry={entry} />}
         scrollResetKey={JSON.stringify(filters)}
+        skeleton={<CardListSkeleton hasIconTile />}
         emptyState={
           Object.values(filters).some(Boolean) ? (
             <NoResultsState onClear={clearFilters} />

@@ -2,17 +2,14 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 
-import {
-  useBusinessUnitActivationMutation,
-  useBusinessUnitQuery,
-  useSaveBusinessUnitMutation,
-} from '@/api/business-units';
+import { useBusinessUnitActivationMutation, useBusinessUnitQuery } from '@/api/business-units';
 import type { BusinessUnitResponse } from '@/api/generated';
 import { ActivationButton } from '@/components/admin/activation-button';
 import { HistoryButton } from '@/components/admin/history-button';
 import { FormScreen } from '@/components/ui/form-screen';
 import { Notice } from '@/components/ui/notice';
 import { PlaceholderScreen } from '@/components/ui/placeholder-screen';
+import { FormSkeleton } from '@/components/ui/skeleton';
 import { useCurrentUser } from '@/stores/session-store';
 
 import { BusinessUnitFields } from './business-unit-fields';
@@ -20,13 +17,12 @@ import { useBusinessUnitForm } from './use-business-unit-form';
 
 export function NewBusinessUnitScreen() {
   const { t } = useTranslation();
-  const saveMutation = useSaveBusinessUnitMutation(undefined);
-  const form = useBusinessUnitForm(undefined, saveMutation.mutate);
+  const form = useBusinessUnitForm(undefined);
   return (
     <FormScreen
       {...form.screenProps}
       title={t('admin.units.new')}
-      mutation={saveMutation}
+      mutation={form.mutation}
       savedMessage={t('admin.units.added')}
     >
       <BusinessUnitFields form={form} />
@@ -52,16 +48,15 @@ function BusinessUnitEditor({ businessUnit }: { businessUnit: BusinessUnitRespon
   const { t } = useTranslation();
   const { id, name, active } = businessUnit;
   const isOwnBusinessUnit = useCurrentUser().businessUnitId === id;
-  const saveMutation = useSaveBusinessUnitMutation(id);
   const activationMutation = useBusinessUnitActivationMutation(id);
-  const form = useBusinessUnitForm(businessUnit, saveMutation.mutate);
+  const form = useBusinessUnitForm(businessUnit);
 
   return (
     <FormScreen
       {...form.screenProps}
       title={name}
       actions={<HistoryButton entityId={id} entityName={name} />}
-      mutation={saveMutation}
+      mutation={form.mutation}
     >
       {!active && <Notice tone="warning" icon="block" message={t('admin.units.inactiveNotice')} />}
       <BusinessUnitFields form={form} businessUnit={businessUnit} />
@@ -80,6 +75,7 @@ function BusinessUnitEditor({ businessUnit }: { businessUnit: BusinessUnitRespon
 export function BusinessUnitScreen({ route }: StaticScreenProps<{ businessUnitId: string }>) {
   const { t } = useTranslation();
   const query = useBusinessUnitQuery(route.params.businessUnitId);
-  if (!query.data) return <PlaceholderScreen title={t('admin.units.unit')} query={query} />;
+  if (!query.data)
+    return <PlaceholderScreen title={t('admin.units.unit')} query={query} skeleton={<FormSkeleton />} />;
   return <BusinessUnitEditor key={query.data.id} businessUnit={query.data} />;
 }

@@ -11,6 +11,7 @@ import { IconTile } from '@/components/ui/icon-tile';
 import { QueryPlaceholder, StaleDataBanner } from '@/components/ui/query-states';
 import { Screen } from '@/components/ui/screen';
 import { ScreenList } from '@/components/ui/screen-list';
+import { CardListSkeleton } from '@/components/ui/skeleton';
 import { joinParts } from '@/lib/text';
 
 // Deeper levels would leave no room for the name on a narrow phone.
@@ -22,7 +23,7 @@ function BusinessUnitRow({ node }: { node: BusinessUnitNode }) {
   return (
     <View className="flex-row">
       {Array.from({ length: Math.min(node.depth, MAX_INDENT_COUNT) }, (_, index) => (
-        <View key={index} className="-mb-3 me-2.5 ms-2 w-0.5 bg-muted/25" />
+        <View key={index} className="-mt-3 me-2.5 ms-2 w-0.5 bg-muted/25" />
       ))}
       <View className="flex-1">
         <RecordCard
@@ -62,7 +63,11 @@ export function BusinessUnitsScreen() {
         getKey={(node) => node.id}
         renderItem={(node) => <BusinessUnitRow node={node} />}
         header={<StaleDataBanner query={treeQuery} />}
-        footer={!treeQuery.data && <QueryPlaceholder query={treeQuery} />}
+        footer={
+          !treeQuery.data && (
+            <QueryPlaceholder query={treeQuery} skeleton={<CardListSkeleton hasIconTile />} />
+          )
+        }
         onRefresh={treeQuery.refetch}
       />
     </Screen>

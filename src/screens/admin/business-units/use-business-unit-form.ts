@@ -1,23 +1,27 @@
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 
-import type { BusinessUnitCreateRequest, BusinessUnitResponse } from '@/api/generated';
+import { useSaveBusinessUnitMutation } from '@/api/business-units';
+import type { BusinessUnitResponse } from '@/api/generated';
+import { useFieldError } from '@/hooks/use-field-error';
 import { useLocaleFormat } from '@/hooks/use-locale-format';
 import { type RecordForm, useRecordForm } from '@/hooks/use-record-form';
 import { type BusinessUnitSchema, createBusinessUnitSchema } from '@/lib/admin-schemas';
-import type { FormSubmission } from '@/lib/form-submission';
+import { hasErrorCode } from '@/lib/api-error';
 import { formatPriceInput } from '@/lib/number-input';
 import { useCurrentUser } from '@/stores/session-store';
 
 const DEFAULT_SERVICE_LEVEL_PERCENT = 95;
 
-export type BusinessUnitForm = RecordForm<z.input<BusinessUnitSchema>, z.output<BusinessUnitSchema>>;
+export interface BusinessUnitForm extends RecordForm<
+  z.input<BusinessUnitSchema>,
+  z.output<BusinessUnitSchema>
+> {
+  mutation: ReturnType<typeof useSaveBusinessUnitMutation>;
+}
 
 /** A new business unit starts below the administrator's own, in the same region. */
-export function useBusinessUnitForm(
-  businessUnit: BusinessUnitResponse | undefined,
-  onSubmit: (submission: FormSubmission<BusinessUnitCreateRequest>) => void,
-): BusinessUnitForm {
+export function useBusinessUnitForm(businessUnit: BusinessUnitResponse | undefined): BusinessUnitForm {
   const { t } = useTranslation();
   const { locale } = useLocaleFormat();
   const ownBusinessUnit = useCurrentUser().businessUnit;
@@ -34,5 +38,9 @@ export function useBusinessUnitForm(
     serviceLevelPercent: String(businessUnit?.serviceLevelPercent ?? DEFAULT_SERVICE_LEVEL_PERCENT),
     billingAddress: businessUnit?.billingAddress ?? '',
   };
-  return useRecordForm(createBusinessUnitSchema(t, locale), storedValues, onSubmit);
+  const saveMutation = useSaveBusinessUnitMutation(businessUnit?.id);
+  const form = useRecordForm(createBusinessUnitSchema(t, locale), storedValues, saveMutation.mutate);
+  const isCodeTaken = hasErrorCode(saveMutation.error, 'duplicate_business_unit_code');
+  const mutation = useFieldError(saveMutation, form.setError, isCodeTaken && 'code');
+  return { ...form, mutation };
 }

@@ -11,6 +11,7 @@ import { Notice } from '@/components/ui/notice';
 import { PlaceholderScreen } from '@/components/ui/placeholder-screen';
 import { Screen } from '@/components/ui/screen';
 import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
+import { FormSkeleton } from '@/components/ui/skeleton';
 import { useLocaleFormat } from '@/hooks/use-locale-format';
 import { joinParts } from '@/lib/text';
 import { describePriceUnit } from '@/lib/units';
@@ -82,7 +83,10 @@ export function EditItemScreen({ route }: StaticScreenProps<{ itemId: string }>)
   const itemQuery = useAdminItemQuery(route.params.itemId);
 
   const item = itemQuery.data;
-  if (!item) return <PlaceholderScreen title={t('itemEditor.editTitle')} query={itemQuery} />;
+  if (!item)
+    return (
+      <PlaceholderScreen title={t('itemEditor.editTitle')} query={itemQuery} skeleton={<FormSkeleton />} />
+    );
   if (!item.canEdit) return <ReadOnlyItem item={item} />;
   return (
     <ItemForm title={t('itemEditor.editTitle')} item={item} actions={<ArchiveButton item={item} />}>

@@ -7,9 +7,10 @@ import { useSaveItemMutation } from '@/api/admin-items';
 import type { AdminItemResponse } from '@/api/generated';
 import { FormScreen } from '@/components/ui/form-screen';
 import { Notice } from '@/components/ui/notice';
+import { useFieldError } from '@/hooks/use-field-error';
 import { useLocaleFormat } from '@/hooks/use-locale-format';
-import { hasErrorCode, translateError } from '@/lib/api-error';
-import { createItemFormValues, createItemSchema, type ItemChanges } from '@/lib/item-form';
+import { hasErrorCode } from '@/lib/api-error';
+import { createItemFormValues, createItemSchema } from '@/lib/item-form';
 
 import { DetailFields, IdentityFields, PriceFields, SupplierFields } from './item-fields';
 import { PhotoField } from './photo-field';
@@ -35,23 +36,15 @@ export function ItemForm({ item, children, ...screenProps }: PropsWithChildren<I
     defaultValues: createItemFormValues(t, locale, item),
   });
   const isSkuTaken = hasErrorCode(saveMutation.error, 'sku_taken');
+  const mutation = useFieldError(saveMutation, setError, isSkuTaken && 'sku');
   const isCreatedWithoutPhoto = itemId !== item.id && saveMutation.isError;
-
-  function showSkuError(error: Error): void {
-    if (hasErrorCode(error, 'sku_taken'))
-      setError('sku', { message: translateError(t, error) }, { shouldFocus: true });
-  }
-
-  function saveItem(changes: ItemChanges): void {
-    saveMutation.mutate(changes, { onError: showSkuError });
-  }
 
   return (
     <FormScreen
       {...screenProps}
       isDirty={formState.isDirty}
-      mutation={{ ...saveMutation, error: isSkuTaken ? null : saveMutation.error }}
-      onSubmit={handleSubmit(saveItem)}
+      mutation={mutation}
+      onSubmit={handleSubmit((changes) => saveMutation.mutate(changes))}
     >
       {isCreatedWithoutPhoto && <Notice tone="warning" message={t('itemEditor.photo.notSaved')} />}
       <PhotoField control={control} storedUrl={item.thumbnailUrl ?? null} />

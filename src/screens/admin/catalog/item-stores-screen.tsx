@@ -6,29 +6,40 @@ import { useAdminItemQuery, useItemStoresQuery } from '@/api/admin-items';
 import type { StockLevelResponse, StoreStockSettings } from '@/api/generated';
 import { Button } from '@/components/ui/button';
 import { Card, Divider } from '@/components/ui/card';
-import { SplitRow, Statistic } from '@/components/ui/detail-row';
+import { Statistic } from '@/components/ui/detail-row';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Icon } from '@/components/ui/icon';
 import { IconTile } from '@/components/ui/icon-tile';
 import { QueryList } from '@/components/ui/query-list';
 import { Screen } from '@/components/ui/screen';
+import { CardListSkeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { STORE_ICONS } from '@/constants/icons';
+import { useIsNarrowLayout } from '@/hooks/use-is-narrow-layout';
 import { useLocaleFormat } from '@/hooks/use-locale-format';
 import { joinParts } from '@/lib/text';
 
 function LevelFigures({ level }: { level: StockLevelResponse }) {
   const { t } = useTranslation();
   const { formatNumber } = useLocaleFormat();
+  const isNarrow = useIsNarrowLayout();
+  const figures = [
+    { label: t('itemEditor.stock.onHand'), qty: level.onHand },
+    { label: t('item.reorderPoint'), qty: level.reorderPoint },
+    { label: t('item.min'), qty: level.min },
+    { label: t('item.max'), qty: level.max },
+  ];
+
   return (
     <>
       <Divider />
-      <SplitRow>
-        <Statistic label={t('itemEditor.stock.onHand')} value={formatNumber(level.onHand)} />
-        <Statistic label={t('item.min')} value={formatNumber(level.min)} />
-        <Statistic label={t('item.max')} value={formatNumber(level.max)} />
-        <Statistic label={t('item.reorderPoint')} value={formatNumber(level.reorderPoint)} />
-      </SplitRow>
+      <View className="flex-row flex-wrap justify-between gap-y-2">
+        {figures.map(({ label, qty }) => (
+          <View key={label} className={isNarrow ? 'w-1/2' : 'pe-2'}>
+            <Statistic label={label} value={formatNumber(qty)} />
+          </View>
+        ))}
+      </View>
     </>
   );
 }
@@ -72,8 +83,18 @@ export function ItemStoresScreen({ route }: StaticScreenProps<{ itemId: string }
         query={storesQuery}
         getKey={({ store }) => store.id}
         renderItem={(settings) => <StoreCard itemId={itemId} settings={settings} />}
+        skeleton={<CardListSkeleton hasIconTile />}
         emptyState={
-          <EmptyState title={t('itemEditor.stock.noStores')} message={t('itemEditor.stock.noStoresHint')} />
+          <EmptyState
+            title={t('itemEditor.stock.noStores')}
+            message={t('itemEditor.stock.noStoresHint')}
+            action={{
+              label: t('admin.sites.title'),
+              icon: 'site',
+              variant: 'secondary',
+              onPress: () => navigation.navigate('Sites'),
+            }}
+          />
         }
       />
     </Screen>

@@ -72,18 +72,20 @@ export function PhotoField({ control, storedUrl }: { control: ItemFormControl; s
 
   return (
     <>
-      <Card aria-label={label} onPress={sheet.open} className="flex-row items-center p-3 pe-4">
-        <PhotoPreview photo={photo} storedUrl={storedUrl} />
+      <Card aria-label={label} onPress={sheet.open} className="flex-row items-center gap-5 p-3 pe-4">
+        <View>
+          <PhotoPreview photo={photo} storedUrl={storedUrl} />
+          <View className="absolute -bottom-1.5 -end-2.5 size-9 items-center justify-center rounded-full border-2 border-surface bg-accent">
+            {pickMutation.isPending ? (
+              <ActivityIndicator aria-hidden color={palette['on-accent']} />
+            ) : (
+              <Icon name="camera" size={18} color="on-accent" />
+            )}
+          </View>
+        </View>
         <View className="flex-1">
           <Text variant="strong">{label}</Text>
           <Text variant="caption">{t('itemEditor.photo.hint')}</Text>
-        </View>
-        <View className="size-11 items-center justify-center rounded-full bg-fill">
-          {pickMutation.isPending ? (
-            <ActivityIndicator aria-hidden color={palette.content} />
-          ) : (
-            <Icon name="camera" />
-          )}
         </View>
       </Card>
       <PickerErrorNotice error={pickMutation.error} />

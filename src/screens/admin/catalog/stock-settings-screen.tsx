@@ -14,6 +14,7 @@ import { FormScreen } from '@/components/ui/form-screen';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { PlaceholderScreen } from '@/components/ui/placeholder-screen';
 import { SectionTitle } from '@/components/ui/section-title';
+import { FormSkeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { MAX_BIN_LENGTH } from '@/constants/limits';
 import { useLocaleFormat } from '@/hooks/use-locale-format';
@@ -135,6 +136,7 @@ export function StockSettingsScreen({ route }: StaticScreenProps<{ itemId: strin
       <PlaceholderScreen
         title={t('itemEditor.stock.title')}
         query={itemQuery.data ? settingsQuery : itemQuery}
+        skeleton={<FormSkeleton />}
       />
     );
   return <StockSettingsForm item={itemQuery.data} settings={settingsQuery.data} />;

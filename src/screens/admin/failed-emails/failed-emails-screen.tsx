@@ -4,6 +4,7 @@ import { useFailedEmailsQuery } from '@/api/failed-emails';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryList } from '@/components/ui/query-list';
 import { Screen } from '@/components/ui/screen';
+import { CardListSkeleton } from '@/components/ui/skeleton';
 
 import { FailedEmailCard } from './failed-email-card';
 
@@ -16,6 +17,7 @@ export function FailedEmailsScreen() {
         query={emailsQuery}
         getKey={(failedEmail) => failedEmail.id}
         renderItem={(failedEmail) => <FailedEmailCard failedEmail={failedEmail} />}
+        skeleton={<CardListSkeleton hasIconTile />}
         emptyState={
           <EmptyState icon="email" title={t('admin.emails.empty')} message={t('admin.emails.emptyHint')} />
         }

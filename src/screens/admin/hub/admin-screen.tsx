@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useAdminOverviewQuery } from '@/api/admin';
 import { RowGroup } from '@/components/ui/card';
 import { MenuRow } from '@/components/ui/menu-row';
-import { Notice } from '@/components/ui/notice';
+import { ErrorNotice } from '@/components/ui/notice';
 import { StaleDataBanner } from '@/components/ui/query-states';
 import { Screen } from '@/components/ui/screen';
 import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
 import { GroupTitle } from '@/components/ui/section-title';
-import { translateError } from '@/lib/api-error';
 import { useCurrentUser } from '@/stores/session-store';
 
 import { PartsSection } from './parts-section';
@@ -88,11 +87,7 @@ export function AdminScreen() {
       <ScreenScrollView onRefresh={overviewQuery.refetch}>
         <StaleDataBanner query={overviewQuery} />
         {overviewQuery.isLoadingError && (
-          <Notice
-            tone="danger"
-            message={translateError(t, overviewQuery.error)}
-            action={{ label: t('common.retry'), onPress: overviewQuery.refetch }}
-          />
+          <ErrorNotice error={overviewQuery.error} onRetry={overviewQuery.refetch} />
         )}
         {overview && <SetupSection checklist={overview.checklist} />}
         <OrganizationSection requestCount={overview?.pendingAccessRequestCount} />

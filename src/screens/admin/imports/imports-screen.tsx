@@ -105,7 +105,8 @@ export function ImportsScreen({ route }: StaticScreenProps<{ kind?: ImportKind }
         query={importsQuery}
         getKey={(job) => job.id}
         renderItem={(job) => <ImportCard job={job} />}
-        skeleton={<CardListSkeleton cardCount={2} />}
+        skeleton={<CardListSkeleton cardCount={2} hasIconTile />}
+        isCompact
         header={
           <>
             <KindIntroduction kind={kind} />

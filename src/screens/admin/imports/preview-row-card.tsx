@@ -1,18 +1,28 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { ImportFieldChange, ImportFieldOption, ImportRowResponse } from '@/api/generated';
+import type { ImportFieldChange, ImportResponse, ImportRowResponse } from '@/api/generated';
 import { Card, Divider } from '@/components/ui/card';
 import { DetailRow } from '@/components/ui/detail-row';
 import { InlineMessage } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { useLocaleFormat } from '@/hooks/use-locale-format';
 import { describeChange, isLongChange, listDisplayedChanges } from '@/lib/import-changes';
+import { formatPriceInput } from '@/lib/number-input';
 
-function ChangeRow({ label, change }: { label: string; change: ImportFieldChange }) {
+function ChangeRow({ job, change }: { job: ImportResponse; change: ImportFieldChange }) {
   const { t } = useTranslation();
-  const { locale } = useLocaleFormat();
-  if (!isLongChange(change)) return <DetailRow label={label} value={describeChange(t, locale, change)} />;
+  const { locale, formatMoney } = useLocaleFormat();
+  const label = job.fields.find(({ field }) => field === change.field)?.label ?? '';
+
+  function formatPrice(amount: string): string {
+    // When each row names its store, the currency can differ from row to row.
+    const hasOneCurrency = job.kind === 'items' || job.store !== null;
+    return hasOneCurrency ? formatMoney(amount, job.currency) : formatPriceInput(amount, locale);
+  }
+
+  if (!isLongChange(change))
+    return <DetailRow label={label} value={describeChange(t, formatPrice, change)} />;
 
   return (
     <View className="gap-0.5">
@@ -27,7 +37,7 @@ function ChangeRow({ label, change }: { label: string; change: ImportFieldChange
   );
 }
 
-export function PreviewRowCard({ row, fields }: { row: ImportRowResponse; fields: ImportFieldOption[] }) {
+export function PreviewRowCard({ job, row }: { job: ImportResponse; row: ImportRowResponse }) {
   const { t } = useTranslation();
   const changes = listDisplayedChanges(row);
 
@@ -46,11 +56,7 @@ export function PreviewRowCard({ row, fields }: { row: ImportRowResponse; fields
       </View>
       {changes.length > 0 && <Divider />}
       {changes.map((change) => (
-        <ChangeRow
-          key={change.field}
-          label={fields.find(({ field }) => field === change.field)?.label ?? ''}
-          change={change}
-        />
+        <ChangeRow key={change.field} job={job} change={change} />
       ))}
       {row.refusals.map(({ message }) => (
         <InlineMessage key={message} tone="danger" message={message} />

@@ -57,7 +57,8 @@ export function PreviewStep({ job, counts, onRemap }: PreviewStepProps) {
       <QueryList
         query={rowsQuery}
         getKey={(row) => String(row.rowNumber)}
-        renderItem={(row) => <PreviewRowCard row={row} fields={job.fields} />}
+        renderItem={(row) => <PreviewRowCard job={job} row={row} />}
+        isCompact
         header={header}
         skeleton={<CardListSkeleton cardCount={3} />}
         emptyState={

@@ -11,6 +11,7 @@ import { FormScreen } from '@/components/ui/form-screen';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { createNextKeyProps } from '@/components/ui/next-key-props';
 import { PlaceholderScreen } from '@/components/ui/placeholder-screen';
+import { FormSkeleton } from '@/components/ui/skeleton';
 import { MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '@/constants/limits';
 import { useRecordForm } from '@/hooks/use-record-form';
 import { createSiteSchema } from '@/lib/admin-schemas';
@@ -111,6 +112,7 @@ export function NewSiteScreen() {
 export function EditSiteScreen({ route }: StaticScreenProps<{ siteId: string }>) {
   const { t } = useTranslation();
   const siteQuery = useAdminSiteQuery(route.params.siteId);
-  if (!siteQuery.data) return <PlaceholderScreen title={t('admin.sites.edit')} query={siteQuery} />;
+  if (!siteQuery.data)
+    return <PlaceholderScreen title={t('admin.sites.edit')} query={siteQuery} skeleton={<FormSkeleton />} />;
   return <SiteEditor key={siteQuery.data.id} title={t('admin.sites.edit')} site={siteQuery.data} />;
 }

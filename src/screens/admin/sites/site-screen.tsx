@@ -3,12 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useAdminSiteQuery } from '@/api/admin-sites';
 import { useSiteStoresQuery } from '@/api/admin-stores';
-import type { AdminSiteResponse, AdminStoreResponse, StoreKind } from '@/api/generated';
+import type { AdminSiteResponse, AdminStoreResponse } from '@/api/generated';
 import { RecordCard } from '@/components/admin/record-card';
 import { StatusBadge } from '@/components/orders/status-badge';
 import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { DetailRow } from '@/components/ui/detail-row';
+import { Card, Divider } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { Field } from '@/components/ui/field';
 import { IconButton } from '@/components/ui/icon-button';
@@ -18,11 +17,9 @@ import { PlaceholderScreen } from '@/components/ui/placeholder-screen';
 import { QueryList } from '@/components/ui/query-list';
 import { Screen } from '@/components/ui/screen';
 import { SectionTitle } from '@/components/ui/section-title';
+import { CardListSkeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
-import type { IconName } from '@/constants/icons';
-import { joinParts } from '@/lib/text';
-
-const STORE_ICONS: Record<StoreKind, IconName> = { warehouse: 'store', crib: 'tool', van: 'truck' };
+import { STORE_ICONS } from '@/constants/icons';
 
 function StoreCard({ store }: { store: AdminStoreResponse }) {
   const { t } = useTranslation();
@@ -31,10 +28,8 @@ function StoreCard({ store }: { store: AdminStoreResponse }) {
     <RecordCard
       leading={<IconTile icon={STORE_ICONS[store.kind]} tint={store.active ? 'blue' : 'grey'} />}
       title={store.name}
-      description={joinParts(
-        t(`common.storeKinds.${store.kind}`),
-        store.selfService && t('admin.stores.selfService'),
-      )}
+      description={t(`common.storeKinds.${store.kind}`)}
+      detail={store.selfService ? t('admin.stores.selfService') : undefined}
       badge={!store.active && <StatusBadge status="cancelled" label={t('admin.inactive')} />}
       onPress={() => navigation.navigate('EditStore', { storeId: store.id })}
     />
@@ -54,7 +49,14 @@ function SiteDetails({ site }: { site: AdminSiteResponse }) {
             <InlineMessage tone="warning" message={t('admin.sites.noDeliveryAddress')} />
           )}
         </Field>
-        <DetailRow label={t('admin.sites.externalId')} value={site.externalSiteId} />
+        {site.externalSiteId ? (
+          <>
+            <Divider />
+            <Field label={t('admin.sites.externalId')}>
+              <Text selectable>{site.externalSiteId}</Text>
+            </Field>
+          </>
+        ) : null}
       </Card>
       <SectionTitle title={t('admin.stores.title')} />
     </>
@@ -94,6 +96,7 @@ export function SiteScreen({ route }: StaticScreenProps<{ siteId: string }>) {
         getKey={(store) => store.id}
         renderItem={(store) => <StoreCard store={store} />}
         header={<SiteDetails site={site} />}
+        skeleton={<CardListSkeleton hasIconTile />}
         emptyState={<EmptyState title={t('admin.stores.empty')} message={t('admin.stores.emptyHint')} />}
       />
     </Screen>

@@ -14,6 +14,7 @@ import { EmptyState, NoResultsState } from '@/components/ui/empty-state';
 import { IconTile } from '@/components/ui/icon-tile';
 import { QueryList } from '@/components/ui/query-list';
 import { Screen } from '@/components/ui/screen';
+import { CardListSkeleton } from '@/components/ui/skeleton';
 
 function SiteCard({ site }: { site: AdminSiteResponse }) {
   const { t } = useTranslation();
@@ -63,6 +64,7 @@ export function SitesScreen() {
         getKey={(site) => site.id}
         renderItem={(site) => <SiteCard site={site} />}
         scrollResetKey={JSON.stringify(filters)}
+        skeleton={<CardListSkeleton hasIconTile />}
         emptyState={
           filters.q || businessUnitId ? (
             <NoResultsState onClear={clearFilters} />

@@ -14,6 +14,7 @@ import { FormTextField } from '@/components/ui/form-text-field';
 import { Notice } from '@/components/ui/notice';
 import { PlaceholderScreen } from '@/components/ui/placeholder-screen';
 import { RadioField } from '@/components/ui/radio-field';
+import { FormSkeleton } from '@/components/ui/skeleton';
 import { MAX_NAME_LENGTH } from '@/constants/limits';
 import { useRecordForm } from '@/hooks/use-record-form';
 import { createStoreSchema, STORE_KINDS } from '@/lib/admin-schemas';
@@ -97,7 +98,8 @@ function StoreEditor({ site, store }: { site: SiteSummary; store?: AdminStoreRes
 export function NewStoreScreen({ route }: StaticScreenProps<{ siteId: string }>) {
   const { t } = useTranslation();
   const siteQuery = useAdminSiteQuery(route.params.siteId);
-  if (!siteQuery.data) return <PlaceholderScreen title={t('admin.stores.new')} query={siteQuery} />;
+  if (!siteQuery.data)
+    return <PlaceholderScreen title={t('admin.stores.new')} query={siteQuery} skeleton={<FormSkeleton />} />;
   return <StoreEditor site={siteQuery.data} />;
 }
 
@@ -105,6 +107,9 @@ export function EditStoreScreen({ route }: StaticScreenProps<{ storeId: string }
   const { t } = useTranslation();
   const storeQuery = useAdminStoreQuery(route.params.storeId);
   const store = storeQuery.data;
-  if (!store) return <PlaceholderScreen title={t('admin.stores.store')} query={storeQuery} />;
+  if (!store)
+    return (
+      <PlaceholderScreen title={t('admin.stores.store')} query={storeQuery} skeleton={<FormSkeleton />} />
+    );
   return <StoreEditor key={store.id} site={store.site} store={store} />;
 }

@@ -12,6 +12,7 @@ import { EmptyState, NoResultsState } from '@/components/ui/empty-state';
 import { IconTile } from '@/components/ui/icon-tile';
 import { QueryList } from '@/components/ui/query-list';
 import { Screen } from '@/components/ui/screen';
+import { CardListSkeleton } from '@/components/ui/skeleton';
 import { joinParts } from '@/lib/text';
 import { useCurrentUser } from '@/stores/session-store';
 
@@ -59,6 +60,7 @@ export function AdminSuppliersScreen() {
         getKey={(supplier) => supplier.id}
         renderItem={(supplier) => <SupplierCard supplier={supplier} />}
         scrollResetKey={q}
+        skeleton={<CardListSkeleton hasIconTile />}
         emptyState={
           q ? (
             <NoResultsState onClear={() => setQ('')} />

@@ -12,8 +12,9 @@ import { FormSelectField } from '@/components/ui/form-select-field';
 import { FormSwitchRow } from '@/components/ui/form-switch-row';
 import { FormTextField } from '@/components/ui/form-text-field';
 import { PlaceholderScreen } from '@/components/ui/placeholder-screen';
+import { FormSkeleton } from '@/components/ui/skeleton';
 import { MAX_NAME_LENGTH } from '@/constants/limits';
-import { translateError } from '@/lib/api-error';
+import { useFieldError } from '@/hooks/use-field-error';
 import { createSupplierSchema, findRefusedField, getSupplierFormValues } from '@/lib/supplier-form';
 import { useCurrentUser } from '@/stores/session-store';
 
@@ -37,19 +38,14 @@ function SupplierEditor({ supplier, ...screenProps }: SupplierEditorProps) {
     resolver: zodResolver(createSupplierSchema(t, supplier?.hasSharedSecret ?? false)),
     defaultValues: getSupplierFormValues(supplier, businessUnit.currency),
   });
-  const formError = findRefusedField(saveMutation.error) ? null : saveMutation.error;
-
-  function showFieldError(error: Error): void {
-    const field = findRefusedField(error);
-    if (field) setError(field, { message: translateError(t, error) }, { shouldFocus: true });
-  }
+  const mutation = useFieldError(saveMutation, setError, findRefusedField(saveMutation.error));
 
   return (
     <FormScreen
       {...screenProps}
       isDirty={formState.isDirty}
-      mutation={{ ...saveMutation, error: formError }}
-      onSubmit={handleSubmit((request) => saveMutation.mutate(request, { onError: showFieldError }))}
+      mutation={mutation}
+      onSubmit={handleSubmit((request) => saveMutation.mutate(request))}
     >
       <FormTextField
         control={control}
@@ -101,6 +97,9 @@ export function EditSupplierScreen({ route }: StaticScreenProps<{ supplierId: st
   const { t } = useTranslation();
   const supplierQuery = useSupplierQuery(route.params.supplierId);
   const supplier = supplierQuery.data;
-  if (!supplier) return <PlaceholderScreen title={t('supplierAdmin.edit')} query={supplierQuery} />;
+  if (!supplier)
+    return (
+      <PlaceholderScreen title={t('supplierAdmin.edit')} query={supplierQuery} skeleton={<FormSkeleton />} />
+    );
   return <SupplierEditor key={supplier.id} title={t('supplierAdmin.edit')} supplier={supplier} />;
 }

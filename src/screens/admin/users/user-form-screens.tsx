@@ -16,7 +16,10 @@ import { FormScreen } from '@/components/ui/form-screen';
 import { FormSelectField } from '@/components/ui/form-select-field';
 import { InlineMessage, Notice } from '@/components/ui/notice';
 import { PlaceholderScreen } from '@/components/ui/placeholder-screen';
+import { FormSkeleton } from '@/components/ui/skeleton';
+import { useFieldError } from '@/hooks/use-field-error';
 import { useIsOnline } from '@/hooks/use-is-online';
+import { hasErrorCode } from '@/lib/api-error';
 import { LANGUAGE_OPTIONS } from '@/locales';
 import { presentErrorToast, presentToast } from '@/stores/active-toast';
 import { useCurrentUser } from '@/stores/session-store';
@@ -28,11 +31,13 @@ export function InviteUserScreen() {
   const { t } = useTranslation();
   const inviteMutation = useSaveUserMutation(undefined);
   const form = useUserForm(undefined, inviteMutation.mutate);
+  const isEmailTaken = hasErrorCode(inviteMutation.error, 'account_exists');
+  const mutation = useFieldError(inviteMutation, form.setError, isEmailTaken && 'email');
   return (
     <FormScreen
       {...form.screenProps}
       title={t('admin.users.invite')}
-      mutation={inviteMutation}
+      mutation={mutation}
       submitLabel={t('admin.users.sendInvitation')}
       savedMessage={t('admin.users.invitationSent')}
     >
@@ -107,6 +112,7 @@ function UserEditor({ user }: { user: AdminUserResponse }) {
 export function UserScreen({ route }: StaticScreenProps<{ userId: string }>) {
   const { t } = useTranslation();
   const userQuery = useUserQuery(route.params.userId);
-  if (!userQuery.data) return <PlaceholderScreen title={t('admin.users.user')} query={userQuery} />;
+  if (!userQuery.data)
+    return <PlaceholderScreen title={t('admin.users.user')} query={userQuery} skeleton={<FormSkeleton />} />;
   return <UserEditor key={userQuery.data.id} user={userQuery.data} />;
 }

@@ -13,6 +13,7 @@ import { FilterChip } from '@/components/ui/filter-chip';
 import { IconButton } from '@/components/ui/icon-button';
 import { QueryList } from '@/components/ui/query-list';
 import { Screen } from '@/components/ui/screen';
+import { CardListSkeleton } from '@/components/ui/skeleton';
 import { ROLES } from '@/lib/admin-schemas';
 
 import { UserCard } from './user-card';
@@ -96,6 +97,7 @@ export function UsersScreen() {
         getKey={(user) => user.id}
         renderItem={(user) => <UserCard user={user} />}
         scrollResetKey={JSON.stringify(filters)}
+        skeleton={<CardListSkeleton hasIconTile />}
         emptyState={<NoResultsState onClear={clearFilters} />}
       />
     </Screen>
