@@ -1,7 +1,7 @@
 """Writes to the search index. Whatever creates, edits or archives an item calls `index_items`."""
 
-from collections import Counter
-from collections.abc import Collection, Iterable, Iterator, Sequence
+from collections import Counter, defaultdict
+from collections.abc import Collection, Iterable, Sequence
 from typing import NamedTuple
 from uuid import UUID
 
@@ -68,12 +68,19 @@ def _create_document(item: ItemText) -> DocumentValues:
     )
 
 
-def _iterate_terms(documents: Iterable[DocumentValues]) -> Iterator[TermKey]:
+def _count_terms(documents: Iterable[DocumentValues]) -> Counter[TermKey]:
+    values_by_group: defaultdict[tuple[str, TermKind], list[str]] = defaultdict(list)
     for document in documents:
-        yield TermKey(document.currency, TermKind.CATEGORY, document.category)
-        yield TermKey(document.currency, TermKind.ITEM_TYPE, document.item_type)
-        for word in filter(str.isalpha, document.lexemes.split("'")):
-            yield TermKey(document.currency, TermKind.WORD, word)
+        values_by_group[document.currency, TermKind.CATEGORY].append(document.category)
+        values_by_group[document.currency, TermKind.ITEM_TYPE].append(document.item_type)
+        values_by_group[document.currency, TermKind.WORD] += filter(str.isalpha, document.lexemes.split("'"))
+    return Counter(
+        {
+            TermKey(currency, kind, value): count
+            for (currency, kind), values in values_by_group.items()
+            for value, count in Counter(values).items()
+        }
+    )
 
 
 def _index_batch(db_session: Session, item_ids: Sequence[UUID]) -> Counter[TermKey]:
@@ -107,8 +114,8 @@ def _index_batch(db_session: Session, item_ids: Sequence[UUID]) -> Counter[TermK
         )
         connection.execute(upsert)
 
-    term_deltas = Counter(_iterate_terms(new_documents))
-    term_deltas.subtract(_iterate_terms(stale_documents))
+    term_deltas = _count_terms(new_documents)
+    term_deltas.subtract(_count_terms(stale_documents))
     return term_deltas
 
 

@@ -29,10 +29,13 @@ def _extract_words(text: str) -> frozenset[str]:
     return frozenset(words)
 
 
+@lru_cache(maxsize=10_000)
+def _create_word_prefixes(word: str, marker: str, min_length: int) -> frozenset[str]:
+    return frozenset(marker + word[:length] for length in range(min_length, len(word) + 1))
+
+
 def _create_prefixes(text: str, *, marker: str, min_length: int) -> set[str]:
-    return {
-        marker + word[:length] for word in _extract_words(text) for length in range(min_length, len(word) + 1)
-    }
+    return set().union(*(_create_word_prefixes(word, marker, min_length) for word in _extract_words(text)))
 
 
 def create_lexemes(

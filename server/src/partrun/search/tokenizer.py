@@ -28,11 +28,12 @@ ASCII_EQUIVALENTS = str.maketrans(
 UNIT_AFTER_NUMBER = re.compile(rf"(\d)[ -]?({'|'.join(UNITS_BY_SPELLING)})(?![\w/])\.?")
 # Applied in order, after the unit is attached to its number.
 NUMBER_REPLACEMENTS = [
-    (re.compile(r"(\d)(?:\"|'')"), r"\1"),  # 20" -> 20
-    (re.compile(r"(\d),(?=\d\d?(?![\d/]))"), r"\1."),  # 1,5 -> 1.5
-    (re.compile(r"(\d)\s*x\s*(?=\d|$)"), r"\1x"),  # 20 x 25 -> 20x25
-    (re.compile(r"(?<![\d/.])(\d)[ -](?=\d\d?/(?:2|4|8|16|32)(?!\d))"), r"\1+"),  # 1-1/2 -> 1+1/2
+    (re.compile(r"(?<=\d)(?:\"|'')"), ""),  # 20" -> 20
+    (re.compile(r"(?<=\d),(?=\d\d?(?![\d/]))"), "."),  # 1,5 -> 1.5
+    (re.compile(r"(?<=\d)\s*x\s*(?=\d|$)"), "x"),  # 20 x 25 -> 20x25
+    (re.compile(r"(?<=(?<![\d/.])\d)[ -](?=\d\d?/(?:2|4|8|16|32)(?!\d))"), "+"),  # 1-1/2 -> 1+1/2
 ]
+DIGIT = re.compile(r"\d")
 # Words joined by dashes. A word keeps the punctuation of a decimal (1.5) or a fraction (3/4, 1+1/2).
 COMPOUND = re.compile(r"[^\W_]+(?:(?:-|(?<=\d)[./+](?=\d))[^\W_]+)*")
 NON_ALPHANUMERIC = re.compile(r"[\W_]+")
@@ -51,10 +52,16 @@ def normalize_part_number(part_number: str) -> str:
     return NON_ALPHANUMERIC.sub("", fold_text(part_number))[:MAX_PART_NUMBER_LENGTH]
 
 
-def split_compounds(text: str) -> list[list[str]]:
-    """Return the words of `text`, grouped by compound: "V-belt 24 V" becomes [["v", "belt"], ["24v"]]."""
-    text = " ".join(fold_text(text).split())
+def _normalize_measurements(text: str) -> str:
     text = UNIT_AFTER_NUMBER.sub(lambda match: match[1] + UNITS_BY_SPELLING[match[2]], text)
     for pattern, replacement in NUMBER_REPLACEMENTS:
         text = pattern.sub(replacement, text)
+    return text
+
+
+def split_compounds(text: str) -> list[list[str]]:
+    """Return the words of `text`, grouped by compound: "V-belt 24 V" becomes [["v", "belt"], ["24v"]]."""
+    text = " ".join(fold_text(text).split())
+    if DIGIT.search(text):
+        text = _normalize_measurements(text)
     return [compound[:MAX_WORD_LENGTH].rstrip("-").split("-") for compound in COMPOUND.findall(text)]

@@ -3,7 +3,7 @@
 import re
 from datetime import date
 from decimal import Decimal
-from functools import cached_property
+from functools import cached_property, lru_cache
 
 from openpyxl.utils import get_column_letter
 from pydantic import TypeAdapter, ValidationError
@@ -44,6 +44,8 @@ class ColumnParser:
         self._is_name = value_type is Name
         self._choices = get_choices(field)
         self._adapter: TypeAdapter[object] = TypeAdapter(value_type)
+        # Most columns repeat a few values, such as categories, units and quantities.
+        self._parse_cached_value = lru_cache(maxsize=1000)(self._parse_value)
         self._table = table
         self._index = index
         header_match = HEADER_CURRENCY_PATTERN.search(table.headers[index])
@@ -57,14 +59,17 @@ class ColumnParser:
         return parse_number(str(cell)).currency or self._header_currency
 
     def parse_cell(self, cell: Cell, row_number: int) -> object:
+        if cell == UNCALCULATED_FORMULA:
+            cell_reference = f"{get_column_letter(self._index + 1)}{row_number}"
+            raise RowError(RefusalCause.UNCALCULATED_FORMULA, self.field, cell_reference)
+        return self._parse_cached_value(cell)
+
+    def _parse_value(self, cell: Cell) -> object:
         if isinstance(cell, date):
             raise RowError(RefusalCause.CONVERTED_VALUE, self.field, f"{cell:%Y-%m-%d}")
         if isinstance(cell, Decimal):
             if self._is_part_number and cell > MAX_EXACT_INTEGER:
                 raise RowError(RefusalCause.CONVERTED_VALUE, self.field, cell)
-        elif cell == UNCALCULATED_FORMULA:
-            cell_reference = f"{get_column_letter(self._index + 1)}{row_number}"
-            raise RowError(RefusalCause.UNCALCULATED_FORMULA, self.field, cell_reference)
         elif FORMULA_ERROR_PATTERN.fullmatch(cell):
             raise RowError(RefusalCause.FORMULA_ERROR, self.field, cell)
         value = self._parse_number(cell) if self._is_number else self._parse_text(str(cell))

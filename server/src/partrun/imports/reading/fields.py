@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from enum import StrEnum
+from functools import cached_property
 
 from typing_extensions import TypeForm
 
@@ -63,7 +64,7 @@ class ImportField(StrEnum):
     HOME_STORE = "homeStore"
     LANGUAGE = "language"
 
-    @property
+    @cached_property
     def attribute_name(self) -> str:
         """The field's key in a row's values, which is also its model attribute."""
         return self.name.lower()
