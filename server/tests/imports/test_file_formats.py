@@ -49,6 +49,20 @@ def test_zero_padded_number_format_keeps_leading_zeros(validate_content):
     assert validate_content(workbook)["rows"][0]["sku"] == "00123"
 
 
+def test_merged_cell_applies_to_each_of_its_rows(validate_content):
+    workbook = create_workbook(Parts=[["SKU", "Category"], ["A", "HVAC"], ["B"], ["C"]])
+    workbook["Parts"].merge_cells("B2:B3")
+
+    assert [row.get("category") for row in validate_content(workbook)["rows"]] == ["HVAC", "HVAC", None]
+
+
+def test_record_merged_over_two_rows_is_one_row(validate_content):
+    workbook = create_workbook(Parts=[["SKU", "Name"], ["A", "Filter"]])
+    workbook["Parts"].merge_cells("A2:A3")
+
+    assert validate_content(workbook) == {"rows": [{"sku": "A", "name": "Filter"}], "errors": []}
+
+
 def test_numeric_workbook_cell_is_not_ambiguous(validate_content):
     workbook = create_workbook(Parts=[HEADER, ["A", "Screw", 1.234]])
 
