@@ -1,12 +1,12 @@
 /** The ordering screens with 120-character names, 200 lines and seven-digit prices. */
-import type { APIRequestContext, Page } from '@playwright/test';
+import { type APIRequestContext, expect, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import { defineScenes } from './scene';
 import { MAX_LINE_COUNT } from '../../src/constants/limits';
 import { APPROVER, TECHNICIAN } from '../support/accounts';
 import { API_URL } from '../support/addresses';
-import { getItem, getJson } from '../support/ordering';
+import { getItem, getOrderPath } from '../support/ordering';
 
 const LONGEST_NAME =
   'Semi-hermetic screw compressor assembly with oil separator, economizer and suction service valve, 460 V 3-phase, R1234ze';
@@ -43,29 +43,30 @@ function registerRoutes(page: Page) {
   });
 }
 
-async function getOrderPath(api: APIRequestContext, status = 'partially_delivered') {
-  const { items } = await getJson(api, `/orders?status=${status}`);
-  return `/orders/${items[0].id}`;
-}
-
 async function reorderIntoCart(page: Page, t: TFunction) {
   await page.getByRole('button', { name: t('favorites.reorder') }).click();
   await page.getByRole('button', { name: t('cart.submit') }).waitFor();
 }
 
+async function submitWithoutWorkOrder(page: Page, t: TFunction) {
+  await reorderIntoCart(page, t);
+  await page.getByRole('button', { name: t('cart.submit') }).click();
+  await expect(page.getByText(t('cart.workOrder.invalid'))).toBeInViewport();
+}
+
+const getDeliveredOrderPath = (api: APIRequestContext) => getOrderPath(api, 'delivered');
+
 const scenes = [
+  { name: 'favorites', path: '/favorites' },
   { name: 'catalog', path: '/catalog' },
   {
     name: 'item',
     path: async (api: APIRequestContext) => `/items/${(await getItem(api, 'FLT-20252-M13')).id}`,
   },
-  {
-    name: 'cart',
-    path: (api: APIRequestContext) => getOrderPath(api, 'delivered'),
-    prepare: reorderIntoCart,
-  },
+  { name: 'cart', path: getDeliveredOrderPath, prepare: reorderIntoCart },
+  { name: 'cart-end', path: getDeliveredOrderPath, prepare: submitWithoutWorkOrder },
   { name: 'orders', path: '/orders' },
-  { name: 'order', path: getOrderPath },
+  { name: 'order', path: (api: APIRequestContext) => getOrderPath(api, 'partially_delivered') },
   {
     name: 'receive',
     path: async (api: APIRequestContext) => `${await getOrderPath(api, 'ordered')}/receive`,

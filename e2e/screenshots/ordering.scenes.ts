@@ -3,15 +3,19 @@ import type { TFunction } from 'i18next';
 
 import { defineScenes } from './scene';
 import { APPROVER, TECHNICIAN } from '../support/accounts';
+import { API_URL } from '../support/addresses';
+import { getItem, getOrderPath } from '../support/ordering';
 
 async function getFilterPath(api: APIRequestContext) {
-  const { items } = await (await api.get('/items?q=FLT-20252-M13')).json();
-  return `/items/${items[0].id}`;
+  return `/items/${(await getItem(api, 'FLT-20252-M13')).id}`;
 }
 
-async function getPartlyDeliveredOrderPath(api: APIRequestContext) {
-  const { items } = await (await api.get('/orders?status=partially_delivered')).json();
-  return `/orders/${items[0].id}`;
+function createOrderPathGetter(status: string, suffix = '') {
+  return async (api: APIRequestContext) => `${await getOrderPath(api, status)}${suffix}`;
+}
+
+function pressButton(page: Page, name: string) {
+  return page.getByRole('button', { name }).first().click();
 }
 
 async function addToCart(page: Page, t: TFunction, name: string, searchText = name) {
@@ -27,29 +31,52 @@ async function openFilledCart(page: Page, t: TFunction) {
   await page.getByText(`${t('cart.workOrder.open')} · `).waitFor();
 }
 
+async function submitRefusedCart(page: Page, t: TFunction, code: string, details = {}) {
+  await openFilledCart(page, t);
+  await page.route(`${API_URL}/orders`, (route) =>
+    route.fulfill({ status: 409, json: { code, message: '', details } }),
+  );
+  await pressButton(page, t('cart.submit'));
+  await page.getByRole('dialog').waitFor();
+}
+
+async function searchWithoutResults(page: Page, t: TFunction) {
+  await page.getByRole('searchbox').fill('turbine');
+  await page.getByText(t('common.noResults')).waitFor();
+}
+
+async function enterPartialReceipt(page: Page, t: TFunction) {
+  await page
+    .getByLabel(t('common.quantity.label', { name: '' }))
+    .first()
+    .fill('1');
+}
+
+const catalog = { account: TECHNICIAN, path: '/catalog' };
+const receive = { account: TECHNICIAN, path: createOrderPathGetter('partially_delivered', '/receive') };
+const pendingOrder = { account: TECHNICIAN, path: createOrderPathGetter('pending_approval') };
+
 defineScenes('ordering', [
   { name: 'sign-in', path: '/' },
   { name: 'home', account: TECHNICIAN, path: '/home', states: ['loading', 'error', 'offline'] },
   { name: 'home-without-store', account: 'Noah Reed', path: '/home' },
   {
+    ...catalog,
     name: 'catalog',
-    account: TECHNICIAN,
-    path: '/catalog',
     states: ['loading', 'empty', 'error', 'offline'],
   },
   {
+    ...catalog,
     name: 'catalog-search',
-    account: TECHNICIAN,
-    path: '/catalog',
     prepare: (page, t) => addToCart(page, t, 'Pleated filter 20x25x2 MERV 13', '20x25 fitler'),
   },
   {
+    ...catalog,
     name: 'catalog-filter',
-    account: TECHNICIAN,
-    path: '/catalog',
     prepare: (page, t) => page.getByRole('button', { name: t('catalog.category') }).click(),
   },
-  { name: 'item', account: TECHNICIAN, path: getFilterPath, states: ['loading', 'error'] },
+  { ...catalog, name: 'catalog-no-results', prepare: searchWithoutResults },
+  { name: 'item', account: TECHNICIAN, path: getFilterPath, states: ['loading', 'error', 'offline'] },
   {
     name: 'item-details',
     account: TECHNICIAN,
@@ -62,17 +89,39 @@ defineScenes('ordering', [
     path: getFilterPath,
     prepare: (page, t) => page.getByRole('tab', { name: t('item.tabs.inventory') }).click(),
   },
-  { name: 'cart', account: TECHNICIAN, path: '/catalog', prepare: openFilledCart, states: ['offline'] },
+  { ...catalog, name: 'cart', prepare: openFilledCart, states: ['offline'] },
   { name: 'cart-empty', account: TECHNICIAN, path: '/cart' },
   {
+    ...catalog,
     name: 'cart-source',
-    account: TECHNICIAN,
-    path: '/catalog',
     prepare: async (page, t) => {
       await openFilledCart(page, t);
       await page.getByRole('button', { name: /^Pleated filter/ }).click();
     },
   },
+  {
+    ...catalog,
+    name: 'cart-options',
+    prepare: async (page, t) => {
+      await openFilledCart(page, t);
+      await pressButton(page, t('cart.options'));
+      await page.getByLabel(t('orders.note'), { exact: true }).fill('Leave at the loading dock');
+    },
+  },
+  {
+    ...catalog,
+    name: 'cart-price-change',
+    prepare: (page, t) =>
+      submitRefusedCart(page, t, 'price_changed', {
+        lines: [{ lineIndex: 0, poUnitPrice: '11.25', packSize: 1 }],
+      }),
+  },
+  {
+    ...catalog,
+    name: 'cart-resubmission',
+    prepare: (page, t) => submitRefusedCart(page, t, 'idempotency_key_reused'),
+  },
+  { name: 'orders-no-results', account: TECHNICIAN, path: '/orders', prepare: searchWithoutResults },
   { name: 'orders', account: TECHNICIAN, path: '/orders', states: ['loading', 'empty', 'error', 'offline'] },
   {
     name: 'orders-dates',
@@ -83,14 +132,15 @@ defineScenes('ordering', [
   {
     name: 'order',
     account: TECHNICIAN,
-    path: getPartlyDeliveredOrderPath,
+    path: createOrderPathGetter('partially_delivered'),
     states: ['loading', 'error', 'offline'],
   },
-  {
-    name: 'receive',
-    account: TECHNICIAN,
-    path: async (api) => `${await getPartlyDeliveredOrderPath(api)}/receive`,
-  },
+  { ...pendingOrder, name: 'order-to-approve', account: APPROVER },
+  { ...pendingOrder, name: 'order-cancel', prepare: (page, t) => pressButton(page, t('orders.cancel')) },
+  { name: 'order-rejected', account: APPROVER, path: createOrderPathGetter('rejected') },
+  { ...receive, name: 'receive', states: ['loading', 'error', 'offline'] },
+  { ...receive, name: 'receive-part', prepare: enterPartialReceipt },
+  { ...receive, name: 'receive-nothing', path: createOrderPathGetter('delivered', '/receive') },
   {
     name: 'approvals',
     account: APPROVER,
@@ -102,10 +152,7 @@ defineScenes('ordering', [
     account: APPROVER,
     path: '/approvals',
     prepare: async (page, t) => {
-      await page
-        .getByRole('button', { name: t('approvals.reject') })
-        .first()
-        .click();
+      await pressButton(page, t('approvals.reject'));
       await page.getByLabel(t('common.reason')).fill('No');
       await page
         .getByRole('dialog')

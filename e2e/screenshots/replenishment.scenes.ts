@@ -75,9 +75,14 @@ defineScenes('replenishment', [
     name: 'deliveries',
     account: APPROVER,
     path: createHomeStorePath('/stores/:storeId/deliveries'),
-    states: ['empty'],
+    states: ['loading', 'empty', 'error', 'offline'],
   },
-  { name: 'pick-list', account: APPROVER, path: arrangePickList, states: ['empty', 'offline'] },
+  {
+    name: 'pick-list',
+    account: APPROVER,
+    path: arrangePickList,
+    states: ['loading', 'empty', 'error', 'offline'],
+  },
   { name: 'bin-labels', account: APPROVER, path: createHomeStorePath('/stores/:storeId/labels') },
   {
     name: 'suggestions',

@@ -12,6 +12,12 @@ export function getItem(api: APIRequestContext, sku: string) {
   return getJson(api, `/items/lookup?code=${sku}`);
 }
 
+/** Returns the path of the newest order with `status`, in both the API and the app. */
+export async function getOrderPath(api: APIRequestContext, status: string) {
+  const { items } = await getJson(api, `/orders?status=${status}`);
+  return `/orders/${items[0].id}`;
+}
+
 /** Returns the item's stock level at the user's home store. */
 export async function getHomeStockLevel(api: APIRequestContext, sku: string) {
   const item = await getItem(api, sku);

@@ -5,7 +5,6 @@ import type { IconName } from '@/constants/icons';
 import type { TileTint } from '@/constants/palettes';
 
 import type { LocaleFormat } from './locale-format';
-import { describeLines } from './order-text';
 import { joinParts } from './text';
 
 export interface EntryDescription {
@@ -13,6 +12,15 @@ export interface EntryDescription {
   tint: TileTint;
   title: string;
   detail: string;
+}
+
+/** Returns "V-belt A42", or "V-belt A42 and 2 more" for three lines. */
+function describeLines(
+  t: TFunction,
+  { firstLineDescription, lineCount }: { firstLineDescription: string; lineCount: number },
+): string {
+  if (lineCount === 1) return firstLineDescription;
+  return `${firstLineDescription} ${t('orders.otherLines', { count: lineCount - 1 })}`;
 }
 
 export function describeInboxEntry(

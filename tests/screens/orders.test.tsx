@@ -23,6 +23,24 @@ test('Orders without an order points to the catalog', async () => {
   expect(await screen.findByText('No orders yet — search the catalog')).toBeOnTheScreen();
 });
 
+test('Orders without an order hides its search field', async () => {
+  await launchSignedInApp('orders');
+
+  await screen.findByText('No orders yet — search the catalog');
+  expect(screen.queryByPlaceholderText('Order or work order number')).toBeNull();
+});
+
+test('an order line opens its part', async () => {
+  const [item] = server.state.items;
+  const order = buildOrder({ lines: [buildOrderLine({ itemId: item.id })] });
+  server.state.orders = [order];
+  await launchSignedInApp(`orders/${order.id}`);
+
+  await pressControl(/Line 1/);
+
+  expect(await screen.findByText(item.sku)).toBeOnTheScreen();
+});
+
 test('a failed load shows the cause and not an empty list', async () => {
   server.overrides.get('/orders', (request) => request.socket.destroy());
 

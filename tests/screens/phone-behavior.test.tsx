@@ -6,12 +6,14 @@ import { navigationRef } from '@/lib/deferred-navigation';
 import { DeviceDatePicker } from '@/services/date-picker';
 import { presentToast } from '@/stores/active-toast';
 
-import { launchSignedInApp, pressControl } from '../support/render-app';
+import { buildOrder } from '../../dev/in-memory-server/records';
+import { launchSignedInApp, pressControl, server } from '../support/render-app';
 
 const testOnAndroid = Platform.OS === 'android' ? test : test.skip;
 const testOnIos = Platform.OS === 'ios' ? test : test.skip;
 
 async function openDateSheet() {
+  server.state.orders = [buildOrder()];
   await launchSignedInApp('orders');
   await pressControl('Filter by date');
   await screen.findByText('Last 7 days');

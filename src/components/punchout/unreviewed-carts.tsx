@@ -12,13 +12,13 @@ import { joinParts } from '@/lib/text';
 export function UnreviewedCarts({ maxCount = 1 }: { maxCount?: number }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatMoney, formatDayAndTime } = useLocaleFormat();
+  const { formatMoney, formatElapsedTime } = useLocaleFormat();
   const punchouts = flattenPages(useUnreviewedPunchoutsQuery().data).slice(0, maxCount);
   if (punchouts.length === 0) return null;
 
   return (
     <RowGroup>
-      {punchouts.map(({ id, supplier, lineCount, supplierTotal, returnedAt }) => (
+      {punchouts.map(({ id, supplier, supplierTotal, returnedAt }) => (
         <MenuRow
           key={id}
           icon="cart"
@@ -26,9 +26,8 @@ export function UnreviewedCarts({ maxCount = 1 }: { maxCount?: number }) {
           label={t('punchout.cartToReview')}
           description={joinParts(
             supplier.name,
-            t('punchout.lineCount', { count: lineCount }),
             formatMoney(supplierTotal),
-            returnedAt && formatDayAndTime(returnedAt),
+            returnedAt && formatElapsedTime(returnedAt),
           )}
           onPress={() => navigation.navigate('PunchoutReview', { punchoutId: id })}
         />

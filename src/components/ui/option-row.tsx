@@ -64,7 +64,7 @@ export function OptionRow({
     >
       <SelectionMark isSelected={isSelected} />
       <View className="flex-1">
-        <View className="flex-row items-center justify-between gap-2">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2">
           <Text variant="strong" className="shrink">
             {label}
           </Text>

@@ -17,20 +17,20 @@ export function ApprovalLine({ order, line }: { order: Approval; line: Approval[
   return (
     <View className="gap-1.5">
       <View>
-        <View className="flex-row flex-wrap justify-end gap-x-3">
-          <Text numberOfLines={4} className="min-w-32 flex-1 text-[14px]">
-            {line.description}
+        <Text numberOfLines={3} className="text-[14px]">
+          {line.description}
+        </Text>
+        <View className="flex-row items-baseline gap-3">
+          <Text variant="caption" className="flex-1">
+            {t('approvals.poUnitPrice', {
+              qty: describePacks(t, line) ?? line.qty,
+              price: formatMoney(line.poUnitPrice, order.currency),
+            })}
           </Text>
           <Text variant="amount" className="text-base">
             {formatMoney(roundAmount(line.lineTotal), order.currency)}
           </Text>
         </View>
-        <Text variant="caption">
-          {t('approvals.poUnitPrice', {
-            qty: describePacks(t, line) ?? line.qty,
-            price: formatMoney(line.poUnitPrice, order.currency),
-          })}
-        </Text>
         {line.quotedAt ? (
           <Text variant="caption">
             {joinParts(line.supplier?.name, t('cart.quotedOn', { date: formatDate(line.quotedAt) }))}

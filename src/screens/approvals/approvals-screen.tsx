@@ -14,6 +14,7 @@ import { Text } from '@/components/ui/text';
 import { joinParts } from '@/lib/text';
 
 import { ApprovalCard } from './approval-card';
+import { ApprovalsSkeleton } from './approvals-skeleton';
 import { BulkApprovalFooter } from './bulk-approval-footer';
 import { BulkApprovalResultSheet } from './bulk-approval-result-sheet';
 import { type BulkApproval, MAX_BULK_APPROVAL_COUNT, useBulkApproval } from './use-bulk-approval';
@@ -84,6 +85,7 @@ export function ApprovalsScreen() {
         header={
           pendingOrders.length > 0 && <ListHeader pendingOrders={pendingOrders} bulkApproval={bulkApproval} />
         }
+        skeleton={<ApprovalsSkeleton />}
         emptyState={
           <EmptyState
             icon="checkAll"

@@ -1,11 +1,12 @@
-import { type ReactNode, type Ref, useRef } from 'react';
+import { type Ref, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type TextInput, View } from 'react-native';
+import type { TextInput } from 'react-native';
 
 import { useSearchCatalogAction } from '@/components/catalog/use-search-catalog-action';
 import { useStoreOptions } from '@/components/stores/use-store-options';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
+import { IconButton } from '@/components/ui/icon-button';
 import { Screen } from '@/components/ui/screen';
 import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
 import { SelectField } from '@/components/ui/select-field';
@@ -23,14 +24,16 @@ import { ResubmissionSheet } from './resubmission-sheet';
 import { SourceSheet } from './source-sheet';
 import { type Checkout, useCheckout } from './use-checkout';
 
-function EmptyCartScreen({ scanButton }: { scanButton: ReactNode }) {
+function EmptyCartScreen({ onScan }: { onScan: () => void }) {
   const { t } = useTranslation();
   const searchCatalogAction = useSearchCatalogAction();
   return (
-    <Screen title={t('cart.title')}>
+    <Screen
+      title={t('cart.title')}
+      actions={<IconButton variant="accent" icon="scan" label={t('scanner.title')} onPress={onScan} />}
+    >
       <ScreenScrollView>
         <EmptyState title={t('cart.empty')} message={t('cart.emptyHint')} action={searchCatalogAction} />
-        <View className="-mt-8 items-center">{scanButton}</View>
       </ScreenScrollView>
     </Screen>
   );
@@ -50,21 +53,26 @@ function CartWorkOrderField({ checkout, ref }: { checkout: Checkout; ref: Ref<Te
   );
 }
 
-function CartContent({ scanButton }: { scanButton: ReactNode }) {
+function CartContent({ onScan }: { onScan: () => void }) {
   const { t } = useTranslation();
-  const isEmpty = useCartStore((cart) => cart.lines.length === 0);
+  const lineCount = useCartStore((cart) => cart.lines.length);
   const workOrderInputRef = useRef<TextInput>(null);
   const checkout = useCheckout(workOrderInputRef);
   const sourceLine = useCartStore((cart) => cart.lines.find(({ id }) => id === checkout.sourceLineId));
   const storeOptions = useStoreOptions(checkout.deliveryStore?.id, ({ id, name }) =>
     updateCart({ deliveryStore: { id, name } }),
   );
-  if (isEmpty) return <EmptyCartScreen scanButton={scanButton} />;
+  if (lineCount === 0) return <EmptyCartScreen onScan={onScan} />;
 
   return (
-    <Screen title={t('cart.title')} actions={<CartMenu />} footer={<CheckoutFooter checkout={checkout} />}>
+    <Screen
+      title={t('cart.title')}
+      subtitle={t('punchout.lineCount', { count: lineCount })}
+      actions={<CartMenu />}
+      footer={<CheckoutFooter checkout={checkout} />}
+    >
       <CartLineList onChangeSource={checkout.setSourceLineId}>
-        {scanButton}
+        <Button variant="secondary" icon="scan" label={t('scanner.title')} onPress={onScan} />
         <CartWorkOrderField ref={workOrderInputRef} checkout={checkout} />
         <SelectField
           {...storeOptions}
@@ -84,21 +92,10 @@ function CartContent({ scanButton }: { scanButton: ReactNode }) {
 
 /** The scanner is outside the content, so that it stays open when the first scan fills an empty cart. */
 export function CartScreen() {
-  const { t } = useTranslation();
   const scanner = useDisclosure();
   return (
     <>
-      <CartContent
-        scanButton={
-          <Button
-            variant="secondary"
-            icon="scan"
-            label={t('scanner.title')}
-            onPress={scanner.open}
-            className="px-7"
-          />
-        }
-      />
+      <CartContent onScan={scanner.open} />
       <CartScannerSheet isOpen={scanner.isOpen} onClose={scanner.close} />
     </>
   );

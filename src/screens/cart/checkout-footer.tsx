@@ -6,6 +6,7 @@ import { SplitRow } from '@/components/ui/detail-row';
 import { ErrorNotice, Notice, OfflineHint } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { MAX_LINE_COUNT } from '@/constants/limits';
+import { useIsNarrowLayout } from '@/hooks/use-is-narrow-layout';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useLocaleFormat } from '@/hooks/use-locale-format';
 import { predictApproval } from '@/lib/approval-rules';
@@ -25,6 +26,8 @@ export function CheckoutFooter({ checkout }: { checkout: Checkout }) {
   const total = calculateTotal(lines);
   const hasTooManyLines = lines.length > MAX_LINE_COUNT;
   const saveDraft = useSaveDraft();
+  // Two stacked buttons would leave no room for a field above the keyboard. The cart's menu also saves a draft.
+  const showsSaveDraft = !useIsNarrowLayout() && !isOnline;
 
   return (
     <>
@@ -47,7 +50,7 @@ export function CheckoutFooter({ checkout }: { checkout: Checkout }) {
         </Text>
       </SplitRow>
       <ButtonRow>
-        {!isOnline && (
+        {showsSaveDraft && (
           <Button variant="secondary" label={t('orders.drafts.save')} onPress={saveDraft} className="grow" />
         )}
         <Button

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { useDeleteFavoriteMutation } from '@/api/favorites';
 import type { FavoriteResponse } from '@/api/generated';
 import { ItemHeading } from '@/components/catalog/item-heading';
 import { RenameFavoriteSheet } from '@/components/favorites/favorite-name-sheets';
 import { ReorderButton } from '@/components/favorites/reorder-button';
+import { LinesSummary } from '@/components/orders/lines-summary';
 import { Card, Divider } from '@/components/ui/card';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { SplitRow } from '@/components/ui/detail-row';
@@ -13,7 +13,6 @@ import { OverflowMenu } from '@/components/ui/overflow-menu';
 import { Text } from '@/components/ui/text';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { useLocaleFormat } from '@/hooks/use-locale-format';
-import { describeLines } from '@/lib/order-text';
 import { presentErrorToast, presentToast } from '@/stores/active-toast';
 
 function FavoriteMenu({ favorite }: { favorite: FavoriteResponse }) {
@@ -63,16 +62,16 @@ export function FavoriteCard({ favorite }: { favorite: FavoriteResponse }) {
       <ItemHeading
         name={name}
         thumbnailUrl={favorite.thumbnailUrl}
-        caption={describeLines(t, favorite)}
+        caption={t('punchout.lineCount', { count: lineCount })}
         trailing={<FavoriteMenu favorite={favorite} />}
       />
+      <LinesSummary firstDescription={favorite.firstLineDescription} lineCount={lineCount} />
       <Divider />
       <SplitRow>
         {/* The total takes the spare width, so the button grows only when it wraps to its own row. */}
-        <View className="grow-[100]">
-          <Text variant="amount">{formatMoney(favorite.total, favorite.currency)}</Text>
-          <Text variant="caption">{t('punchout.lineCount', { count: lineCount })}</Text>
-        </View>
+        <Text variant="amount" className="grow-[100]">
+          {formatMoney(favorite.total, favorite.currency)}
+        </Text>
         <ReorderButton source={{ favoriteId: favorite.id }} className="min-h-12 grow" />
       </SplitRow>
     </Card>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, Pressable, ScrollView, View } from 'react-native';
+import { twJoin } from 'tailwind-merge';
 
 import { useFavoritesQuery } from '@/api/favorites';
 import type { FavoriteResponse } from '@/api/generated';
@@ -25,7 +26,7 @@ import { presentToast } from '@/stores/active-toast';
 const MAX_TILE_COUNT = 8;
 
 /** The whole tile is the reorder button. */
-function FavoriteTile({ favorite }: { favorite: FavoriteResponse }) {
+function FavoriteTile({ favorite, className }: { favorite: FavoriteResponse; className?: string }) {
   const { t } = useTranslation();
   const { formatMoney } = useLocaleFormat();
   const palette = usePalette();
@@ -47,10 +48,10 @@ function FavoriteTile({ favorite }: { favorite: FavoriteResponse }) {
         aria-busy={isPending}
         accessibilityHint={summary}
         onPress={isOnline ? startReorder : presentOfflineToast}
-        className="max-w-[280px] flex-row items-center p-3"
+        className={twJoin('flex-row items-center p-3', className)}
       >
         <ItemImage url={favorite.thumbnailUrl} size={48} />
-        <View className="shrink">
+        <View className="shrink grow">
           <Text variant="strong" numberOfLines={1}>
             {favorite.name}
           </Text>
@@ -74,13 +75,15 @@ function FavoriteTiles() {
   const navigation = useNavigation();
   const { data, error, isPaused, refetch } = useFavoritesQuery();
   const favorites = flattenPages(data).slice(0, MAX_TILE_COUNT);
+  const [firstFavorite] = favorites;
 
-  if (favorites.length > 0) {
+  if (firstFavorite && favorites.length === 1) return <FavoriteTile favorite={firstFavorite} />;
+  if (favorites.length > 1) {
     return (
       <View className="-mx-5">
         <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerClassName="gap-3 px-5">
           {favorites.map((favorite) => (
-            <FavoriteTile key={favorite.id} favorite={favorite} />
+            <FavoriteTile key={favorite.id} favorite={favorite} className="max-w-[280px]" />
           ))}
         </ScrollView>
       </View>

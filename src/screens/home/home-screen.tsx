@@ -12,13 +12,13 @@ import { Icon } from '@/components/ui/icon';
 import { QueryPlaceholder, StaleDataBanner } from '@/components/ui/query-states';
 import { Screen } from '@/components/ui/screen';
 import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
-import { CardListSkeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { getFirstName } from '@/lib/text';
 import { useCurrentUser, useIsAdmin } from '@/stores/session-store';
 
 import { CountCards } from './count-cards';
 import { FavoritesStrip } from './favorites-strip';
+import { HomeSkeleton } from './home-skeleton';
 import { HomeStoreCard } from './home-store-card';
 import { HomeTitleBar } from './home-title-bar';
 import { IncomingOrders } from './incoming-orders';
@@ -78,7 +78,7 @@ export function HomeScreen() {
             <IncomingOrders orders={dashboard.incomingOrders} />
           </>
         ) : (
-          <QueryPlaceholder query={dashboardQuery} skeleton={<CardListSkeleton cardCount={3} />} />
+          <QueryPlaceholder query={dashboardQuery} skeleton={<HomeSkeleton />} />
         )}
       </ScreenScrollView>
     </Screen>

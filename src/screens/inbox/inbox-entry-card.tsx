@@ -31,7 +31,7 @@ export function InboxEntryCard({ entry }: { entry: InboxEntry }) {
           </Text>
           {entry.unread && <View className="mt-1.5 size-2.5 rounded-full bg-content" />}
         </View>
-        <Text tone={entry.unread ? 'content' : 'muted'} numberOfLines={3}>
+        <Text tone={entry.unread ? 'content' : 'muted'} numberOfLines={3} className="text-[14px]">
           {detail}
         </Text>
         <Text variant="caption" className="mt-0.5">

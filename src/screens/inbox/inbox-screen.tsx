@@ -6,6 +6,7 @@ import { EmptyState } from '@/components/ui/empty-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { QueryList } from '@/components/ui/query-list';
 import { Screen } from '@/components/ui/screen';
+import { CardListSkeleton } from '@/components/ui/skeleton';
 import { presentErrorToast, presentToast } from '@/stores/active-toast';
 
 import { InboxEntryCard } from './inbox-entry-card';
@@ -38,6 +39,7 @@ export function InboxScreen() {
         query={inboxQuery}
         getKey={(entry) => entry.id}
         renderItem={(entry) => <InboxEntryCard entry={entry} />}
+        skeleton={<CardListSkeleton hasImage />}
         emptyState={
           <EmptyState
             icon="bell"

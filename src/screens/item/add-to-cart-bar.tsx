@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 
 import type { SourcedItem } from '@/api/generated';
 import { Button, ButtonRow } from '@/components/ui/button';
+import { SplitRow } from '@/components/ui/detail-row';
 import { QuantityStepper } from '@/components/ui/quantity-stepper';
 import { Text } from '@/components/ui/text';
 import { MAX_QTY } from '@/constants/limits';
+import { useIsNarrowLayout } from '@/hooks/use-is-narrow-layout';
 import { useLocaleFormat } from '@/hooks/use-locale-format';
 import { countUnits, resizeCartLine } from '@/lib/cart-lines';
 import { calculateTotal } from '@/lib/money';
@@ -19,10 +21,12 @@ export function AddToCartBar({ item }: { item: SourcedItem }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney } = useLocaleFormat();
+  const isNarrow = useIsNarrowLayout();
   const cartLine = useItemCartLine(item.id);
   const [enteredUnitQty, setEnteredUnitQty] = useState<number | null>(null);
   const line =
     cartLine && enteredUnitQty === null ? cartLine : resizeCartLine(item, cartLine, enteredUnitQty ?? 1);
+  const total = formatMoney(calculateTotal([line]));
 
   function saveToCart(): void {
     if (!setItemQty(item, countUnits(line))) return;
@@ -32,9 +36,12 @@ export function AddToCartBar({ item }: { item: SourcedItem }) {
 
   return (
     <>
-      <Text variant="caption">
-        {joinParts(t(`cart.sources.${line.source}`), line.sourceStore?.name, describePacks(t, line))}
-      </Text>
+      <SplitRow>
+        <Text variant="caption" className="shrink">
+          {joinParts(t(`cart.sources.${line.source}`), line.sourceStore?.name, describePacks(t, line))}
+        </Text>
+        {isNarrow && <Text variant="strong">{total}</Text>}
+      </SplitRow>
       <ButtonRow>
         <QuantityStepper
           name={item.name}
@@ -53,10 +60,7 @@ export function AddToCartBar({ item }: { item: SourcedItem }) {
           />
         ) : (
           <Button
-            label={joinParts(
-              t(cartLine ? 'item.updateCart' : 'item.addToCart'),
-              formatMoney(calculateTotal([line])),
-            )}
+            label={joinParts(t(cartLine ? 'item.updateCart' : 'item.addToCart'), !isNarrow && total)}
             onPress={saveToCart}
             className="flex-1 px-2"
           />

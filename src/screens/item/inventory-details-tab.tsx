@@ -1,15 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import { twJoin } from 'tailwind-merge';
 
 import type { StockLevelResponse } from '@/api/generated';
 import { flattenPages, loadNextPage, type PagedQuery } from '@/api/paged-query';
 import { Card } from '@/components/ui/card';
-import { SplitRow, Statistic } from '@/components/ui/detail-row';
+import { Statistic } from '@/components/ui/detail-row';
 import { Icon } from '@/components/ui/icon';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { SelectMenu } from '@/components/ui/select-menu';
 import { Text } from '@/components/ui/text';
+import { useIsNarrowLayout } from '@/hooks/use-is-narrow-layout';
 import { useLocaleFormat } from '@/hooks/use-locale-format';
 
 import { NoStockLevels } from './no-stock-levels';
@@ -33,6 +35,29 @@ function StockGauge({ level }: { level: StockLevelResponse }) {
           className="absolute h-5 w-0.5 rounded-full bg-content"
           style={{ left: `${(qty / scaleMax) * 100}%` }}
         />
+      ))}
+    </View>
+  );
+}
+
+/** Four figures in one row, or in two rows of two in a narrow layout. */
+function StockSettings({ level }: { level: StockLevelResponse }) {
+  const { t } = useTranslation();
+  const { formatNumber } = useLocaleFormat();
+  const isNarrow = useIsNarrowLayout();
+  const statistics = [
+    { label: t('item.min'), value: formatNumber(level.min) },
+    { label: t('item.reorderPoint'), value: formatNumber(level.reorderPoint) },
+    { label: t('item.max'), value: formatNumber(level.max) },
+    { label: t('item.leadTime'), value: t('common.dayCount', { count: level.leadTimeDays }) },
+  ];
+
+  return (
+    <View className="flex-row flex-wrap justify-between gap-y-2">
+      {statistics.map((statistic) => (
+        <View key={statistic.label} className={twJoin(isNarrow && 'w-1/2')}>
+          <Statistic {...statistic} />
+        </View>
       ))}
     </View>
   );
@@ -80,12 +105,7 @@ export function InventoryDetailsTab({ levelsQuery }: { levelsQuery: PagedQuery<S
           </Text>
         </View>
         <StockGauge level={level} />
-        <SplitRow>
-          <Statistic label={t('item.min')} value={formatNumber(level.min)} />
-          <Statistic label={t('item.reorderPoint')} value={formatNumber(level.reorderPoint)} />
-          <Statistic label={t('item.max')} value={formatNumber(level.max)} />
-          <Statistic label={t('item.leadTime')} value={t('common.dayCount', { count: level.leadTimeDays })} />
-        </SplitRow>
+        <StockSettings level={level} />
       </Card>
       <UsageSection level={level} />
     </>

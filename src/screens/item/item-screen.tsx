@@ -17,6 +17,7 @@ import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
+import { useActiveColorScheme } from '@/hooks/use-palette';
 import { useCurrentUser } from '@/stores/session-store';
 
 import { AddToCartBar } from './add-to-cart-bar';
@@ -41,6 +42,7 @@ function ItemSkeleton() {
 export function ItemScreen({ route }: StaticScreenProps<{ itemId: string }>) {
   const { t } = useTranslation();
   const { businessUnit } = useCurrentUser();
+  const colorScheme = useActiveColorScheme();
   const itemQuery = useItemQuery(route.params.itemId);
   const levelsQuery = useItemStockLevelsQuery(route.params.itemId);
   const [tab, setTab] = useState<(typeof TABS)[number]>('summary');
@@ -64,7 +66,12 @@ export function ItemScreen({ route }: StaticScreenProps<{ itemId: string }>) {
       <ScreenScrollView onRefresh={() => Promise.all([itemQuery.refetch(), levelsQuery.refetch()])}>
         <StaleDataBanner query={itemQuery} />
         <View className="items-center rounded-card bg-surface p-3">
-          <ItemImage url={item.imageUrl} size={136} />
+          <ItemImage
+            url={item.imageUrl}
+            placeholderUrl={item.thumbnailUrl}
+            size={136}
+            isPlain={colorScheme === 'light'}
+          />
         </View>
         <View>
           <Text role="heading" variant="subtitle">

@@ -1,11 +1,13 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import type { OrderLineResponse, OrderResponse } from '@/api/generated';
 import { ItemHeading } from '@/components/catalog/item-heading';
 import { StatusBadge } from '@/components/orders/status-badge';
 import { Card } from '@/components/ui/card';
 import { SplitRow } from '@/components/ui/detail-row';
+import { Icon } from '@/components/ui/icon';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { useLocaleFormat } from '@/hooks/use-locale-format';
@@ -14,6 +16,31 @@ import { describePriceUnit } from '@/lib/units';
 
 import { CloseRemainderButton } from './close-remainder-button';
 import { LineSupplierUpdates } from './line-supplier-updates';
+
+/** Opens the line's part. A supplier line that matches no catalog item has none. */
+function OrderLineHeading({ line }: { line: OrderLineResponse }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { itemId } = line;
+  const heading = (
+    <ItemHeading
+      name={line.description}
+      thumbnailUrl={line.thumbnailUrl}
+      caption={joinParts(line.refOrderNo, t('orders.line', { refLineNo: line.refLineNo }))}
+      trailing={itemId !== null && <Icon name="chevronRight" size={18} color="muted" />}
+    />
+  );
+  if (itemId === null) return heading;
+  return (
+    <Pressable
+      role="button"
+      onPress={() => navigation.navigate('Item', { itemId })}
+      className="active:opacity-60"
+    >
+      {heading}
+    </Pressable>
+  );
+}
 
 export function OrderLineCard({ order, line }: { order: OrderResponse; line: OrderLineResponse }) {
   const { t } = useTranslation();
@@ -29,11 +56,7 @@ export function OrderLineCard({ order, line }: { order: OrderResponse; line: Ord
 
   return (
     <Card className="gap-2.5">
-      <ItemHeading
-        name={line.description}
-        thumbnailUrl={line.thumbnailUrl}
-        caption={joinParts(line.refOrderNo, t('orders.line', { refLineNo: line.refLineNo }))}
-      />
+      <OrderLineHeading line={line} />
       <ProgressBar value={line.qtyDelivered} max={line.qty} />
       <View className="gap-1">
         <SplitRow>

@@ -12,6 +12,7 @@ import { OrderActions } from './order-actions';
 import { OrderLineCard } from './order-line-card';
 import { OrderMenu } from './order-menu';
 import { OrderOverview } from './order-overview';
+import { OrderSkeleton } from './order-skeleton';
 import { OrderTimeline } from './order-timeline';
 import { PurchaseOrders } from './purchase-orders';
 import { ShortfallCards } from './shortfall-cards';
@@ -20,7 +21,8 @@ export function OrderScreen({ route }: StaticScreenProps<{ orderId: string }>) {
   const { t } = useTranslation();
   const orderQuery = useOrderQuery(route.params.orderId);
   const order = orderQuery.data;
-  if (!order) return <PlaceholderScreen title={t('orders.order')} query={orderQuery} />;
+  if (!order)
+    return <PlaceholderScreen title={t('orders.order')} query={orderQuery} skeleton={<OrderSkeleton />} />;
   // A replenishment order has no work order, so it cannot return to the cart.
   const canReorder = order.kind !== 'replenishment';
   const hasActions = canReorder || Object.values(order.permissions).some(Boolean);

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useDashboardQuery } from '@/api/dashboard';
 import { useOrdersQuery } from '@/api/orders';
+import { flattenPages } from '@/api/paged-query';
 import { useSearchCatalogAction } from '@/components/catalog/use-search-catalog-action';
 import { OrderCard } from '@/components/orders/order-card';
 import { Chip, ChipRow } from '@/components/ui/chip';
@@ -12,6 +13,7 @@ import { DebouncedSearchField } from '@/components/ui/debounced-search-field';
 import { EmptyState, NoResultsState } from '@/components/ui/empty-state';
 import { QueryList } from '@/components/ui/query-list';
 import { Screen } from '@/components/ui/screen';
+import { useDraftsStore } from '@/stores/drafts-store';
 
 import { ApprovalsShortcut } from './approvals-shortcut';
 import { DraftList } from './draft-list';
@@ -31,6 +33,10 @@ export function OrdersScreen({ route }: StaticScreenProps<{ status?: StatusFilte
   const hasStatusOrDateFilter =
     statusFilter.name !== 'all' || Boolean(dateRange.dateFrom || dateRange.dateTo);
   const isFiltered = hasStatusOrDateFilter || q !== '';
+  const hasDrafts = useDraftsStore((state) => state.savedDrafts.length > 0);
+  const isListEmpty =
+    ordersQuery.isSuccess && !ordersQuery.isPlaceholderData && flattenPages(ordersQuery.data).length === 0;
+  const showsFilters = isFiltered || hasDrafts || !isListEmpty;
   const selectStatus = (status: StatusFilter) => navigation.dispatch(CommonActions.setParams({ status }));
 
   function clearFilters(): void {
@@ -43,27 +49,29 @@ export function OrdersScreen({ route }: StaticScreenProps<{ status?: StatusFilte
     <Screen
       title={t('common.tabs.orders')}
       subtitle={openOrderCount ? t('orders.openCount', { count: openOrderCount }) : undefined}
-      actions={<DateFilterButton range={dateRange} onChange={setDateRange} />}
+      actions={showsFilters && <DateFilterButton range={dateRange} onChange={setDateRange} />}
       toolbar={
-        <>
-          <DebouncedSearchField
-            placeholder={t('orders.searchPlaceholder')}
-            autoCapitalize="characters"
-            q={q}
-            onSearch={setQ}
-          />
-          <ChipRow>
-            <DateFilterChip range={dateRange} onChange={setDateRange} />
-            {STATUS_FILTERS.map(({ name }) => (
-              <Chip
-                key={name}
-                label={t(`orders.filters.${name}`)}
-                isSelected={name === statusFilter.name}
-                onPress={() => selectStatus(name)}
-              />
-            ))}
-          </ChipRow>
-        </>
+        showsFilters && (
+          <>
+            <DebouncedSearchField
+              placeholder={t('orders.searchPlaceholder')}
+              autoCapitalize="characters"
+              q={q}
+              onSearch={setQ}
+            />
+            <ChipRow>
+              <DateFilterChip range={dateRange} onChange={setDateRange} />
+              {STATUS_FILTERS.map(({ name }) => (
+                <Chip
+                  key={name}
+                  label={t(`orders.filters.${name}`)}
+                  isSelected={name === statusFilter.name}
+                  onPress={() => selectStatus(name)}
+                />
+              ))}
+            </ChipRow>
+          </>
+        )
       }
     >
       <QueryList

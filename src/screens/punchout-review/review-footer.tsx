@@ -40,7 +40,7 @@ export function ReviewFooter({ review, result }: { review: PunchoutReview; resul
       )}
       <SplitRow>
         <Text tone="muted">{t('common.total')}</Text>
-        <View className="flex-row items-baseline gap-1.5">
+        <View className="shrink flex-row flex-wrap items-baseline gap-x-1.5">
           {isPositiveAmount(result.amountSaved) && (
             <Text
               tone="muted"

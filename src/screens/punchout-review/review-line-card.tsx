@@ -85,12 +85,15 @@ export function ReviewLineCard(props: ReviewLineCardProps) {
           line={line}
           trailing={
             <Text variant="amount" className="text-base">
-              {formatMoney(line.unitPrice)}
+              {formatMoney(roundAmount(line.lineTotal))}
             </Text>
           }
         />
         <Divider />
-        <Text variant="caption">{t('punchout.review.notInCatalog')}</Text>
+        <View>
+          {line.qty > 1 && <Text variant="caption">{`${line.qty} × ${formatMoney(line.unitPrice)}`}</Text>}
+          <Text variant="caption">{t('punchout.review.notInCatalog')}</Text>
+        </View>
       </Card>
     );
   }

@@ -1,5 +1,6 @@
 import { type Dispatch, memo, type SetStateAction } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import type { OrderLineResponse } from '@/api/generated';
 import { ItemHeading } from '@/components/catalog/item-heading';
@@ -25,6 +26,7 @@ export const ReceiveLineCard = memo(function ReceiveLineCard({
   const { t } = useTranslation();
   const outstandingLabel =
     describePacks(t, { qty: line.qtyOutstanding, packSize: line.packSize }) ?? line.qtyOutstanding;
+  const remainingQty = line.qtyOutstanding - qty;
 
   return (
     <Card>
@@ -37,9 +39,16 @@ export const ReceiveLineCard = memo(function ReceiveLineCard({
         )}
       />
       <SplitRow>
-        <Text variant="label" tone={qty === line.qtyOutstanding ? 'success' : 'warning'}>
-          {t('orders.receive.outstanding', { qty: outstandingLabel })}
-        </Text>
+        <View className="min-w-24 flex-1">
+          <Text variant="label" tone="content">
+            {t('orders.receive.outstanding', { qty: outstandingLabel })}
+          </Text>
+          <Text variant="label" tone={remainingQty > 0 ? 'warning' : 'success'}>
+            {remainingQty > 0
+              ? t('orders.receive.remaining', { qty: remainingQty })
+              : t('orders.receive.lineComplete')}
+          </Text>
+        </View>
         <QuantityStepper
           name={line.description}
           value={qty}

@@ -7,18 +7,17 @@ import { useOrderQuery, useReceiveOrderMutation } from '@/api/orders';
 import { presentReceiptToast } from '@/components/orders/receipt-toast';
 import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
-import { LinkButton } from '@/components/ui/link-button';
 import { ErrorNotice, OfflineHint } from '@/components/ui/notice';
 import { PlaceholderScreen } from '@/components/ui/placeholder-screen';
 import { Screen } from '@/components/ui/screen';
 import { ScreenList } from '@/components/ui/screen-list';
 import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
-import { SectionTitle } from '@/components/ui/section-title';
 import { CardListSkeleton } from '@/components/ui/skeleton';
 import { UnsavedChangesPrompt } from '@/components/ui/unsaved-changes-prompt';
 import { useIsOnline } from '@/hooks/use-is-online';
 import type { QtyByLineId } from '@/lib/receipt-scans';
 
+import { ReceiveHeader } from './receive-header';
 import { ReceiveLineCard } from './receive-line-card';
 import { ReceiveScanButton } from './receive-scan-button';
 
@@ -109,17 +108,7 @@ function ReceiveForm({ order }: { order: OrderResponse }) {
           <ReceiveLineCard line={line} qty={getQty(line)} setQtyByLineId={setQtyByLineId} />
         )}
         extraData={qtyByLineId}
-        header={
-          <SectionTitle
-            title={t('orders.receive.prompt')}
-            accessory={
-              <LinkButton
-                label={t(isComplete ? 'orders.receive.clearAll' : 'orders.receive.fillAll')}
-                onPress={toggleAllQuantities}
-              />
-            }
-          />
-        }
+        header={<ReceiveHeader order={order} isComplete={isComplete} onToggleAll={toggleAllQuantities} />}
       />
       <UnsavedChangesPrompt hasUnsavedChanges={!isComplete && totalQty > 0 && !isSubmitted} />
     </Screen>
