@@ -38,14 +38,20 @@ from partrun.stock.router import router as stock_router
 from partrun.storeroom.router import router as storeroom_router
 from partrun.work_orders.router import router as work_orders_router
 
+# A request is matched against the routers in order, so the most requested ones are first.
 ROUTERS = [
+    search_router,
+    stock_router,
+    organization_router,
+    orders_router,
+    dashboard_router,
+    storeroom_router,
     access_request_router,
     administration_router,
     app_link_router,
     approval_router,
     auth_router,
     catalog_admin_router,
-    dashboard_router,
     demand_router,
     employee_report_router,
     export_router,
@@ -55,16 +61,11 @@ ROUTERS = [
     line_closing_router,
     live_router,
     notifications_router,
-    orders_router,
-    organization_router,
     overview_router,
     punchout_router,
     purchasing_router,
     replenishment_router,
-    search_router,
     sso_router,
-    stock_router,
-    storeroom_router,
     supplier_router,
     work_orders_router,
 ]

@@ -1,4 +1,5 @@
 import asyncio
+import gc
 from collections.abc import AsyncIterator
 from contextlib import aclosing, asynccontextmanager
 
@@ -22,6 +23,8 @@ MAX_CONCURRENT_SIGN_IN_COUNT = 4
 MAX_WEBSOCKET_MESSAGE_BYTES = 4096
 # Longer than a proxy's usual 60 s idle timeout, so that no request is sent on a closing connection.
 KEEP_ALIVE_SECONDS = 75
+# At the default of 700, the garbage collector runs several times per request over objects still in use.
+GC_ALLOCATION_THRESHOLD = 10_000
 
 
 def create_app(runtime: Runtime, *, work_order_transport: httpx2.AsyncBaseTransport | None = None) -> FastAPI:
@@ -61,6 +64,9 @@ def create_app(runtime: Runtime, *, work_order_transport: httpx2.AsyncBaseTransp
 
 
 def serve_app(app: FastAPI, *, host: str, port: int) -> None:
+    # Modules and routes live as long as the process, so full collections need not traverse them.
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
     uvicorn.run(
         app,
         host=host,

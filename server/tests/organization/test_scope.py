@@ -3,7 +3,7 @@ from sqlalchemy import select
 
 from partrun.organization.approvers import select_approvers
 from partrun.organization.models import BusinessUnit, Role
-from partrun.organization.scope import is_in_scope
+from partrun.organization.scope import can_see_business_unit, is_in_scope
 from tests.factories import create_business_unit, create_user
 
 
@@ -30,6 +30,19 @@ def test_scope_depends_on_role(db_session, business_units, role, code, expected_
     codes = db_session.scalars(select(BusinessUnit.code).where(is_in_scope(BusinessUnit.id, user)))
 
     assert set(codes) == expected_codes
+
+
+@pytest.mark.parametrize(
+    ("role", "expected_codes"), [(Role.APPROVER, {"EAST"}), (Role.ADMIN, {"EAST", "EAST1"})]
+)
+def test_single_business_unit_check_follows_the_scope(db_session, business_units, role, expected_codes):
+    user = create_user(db_session, business_units["EAST"], role=role)
+
+    codes = {
+        code for code, unit in business_units.items() if can_see_business_unit(db_session, unit.id, user)
+    }
+
+    assert codes == expected_codes
 
 
 def test_approvers_are_own_approvers_and_admins_of_ancestors(db_session, business_units):

@@ -28,6 +28,13 @@ def test_token_expires_after_90_days(technician_client, age_days, expected_statu
         assert technician_client.get("/me").status_code == expected_status_code
 
 
+def test_token_that_was_accepted_before_still_expires(technician_client):
+    technician_client.get("/me").raise_for_status()
+
+    with time_machine.travel(timedelta(days=91)):
+        assert get_error(technician_client.get("/me")) == (401, "unauthenticated")
+
+
 def test_sign_out_revokes_token(technician_client):
     technician_client.post("/auth/logout")
 

@@ -5,16 +5,13 @@ from sqlalchemy.orm import Session
 
 from partrun.core.errors import NotFoundError
 from partrun.organization.models import BusinessUnit, Site, User
-from partrun.organization.scope import is_in_scope
+from partrun.organization.scope import can_see_business_unit, is_in_scope
 
 
 def get_visible_business_unit(db_session: Session, *, business_unit_id: UUID, user: User) -> BusinessUnit:
-    business_unit = db_session.scalar(
-        select(BusinessUnit).where(BusinessUnit.id == business_unit_id, is_in_scope(BusinessUnit.id, user))
-    )
-    if business_unit is None:
+    if not can_see_business_unit(db_session, business_unit_id, user):
         raise NotFoundError(f"business_unit_id={business_unit_id} not found")
-    return business_unit
+    return db_session.get_one(BusinessUnit, business_unit_id)
 
 
 def lock_business_unit(db_session: Session, business_unit_id: UUID) -> BusinessUnit:

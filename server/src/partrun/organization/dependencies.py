@@ -30,7 +30,6 @@ def get_current_user(session_id: CurrentSessionId, db_session: DatabaseSession) 
 
 
 def get_detached_user(session_id: CurrentSessionId, runtime: CurrentRuntime) -> User:
-    # The transaction commits, because a rollback discards the connection's prepared statements.
     with runtime.session_factory.begin() as db_session:
         return get_session_user(db_session, session_id)
 

@@ -3,7 +3,8 @@
 from functools import lru_cache
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, SQLColumnExpression, select
+from sqlalchemy import ColumnElement, Select, SQLColumnExpression, literal, select
+from sqlalchemy.orm import Session
 
 from partrun.organization.models import BusinessUnit, Role, User
 
@@ -23,3 +24,10 @@ def is_in_scope(business_unit_id: SQLColumnExpression[UUID | None], user: User) 
     if user.role == Role.ADMIN:
         return business_unit_id.in_(select_subtree_ids(user.business_unit_id))
     return business_unit_id == user.business_unit_id
+
+
+def can_see_business_unit(db_session: Session, business_unit_id: UUID, user: User) -> bool:
+    """Evaluate `is_in_scope` for one id. The user's own business unit needs no query."""
+    if business_unit_id == user.business_unit_id:
+        return True
+    return db_session.scalars(select(is_in_scope(literal(business_unit_id), user))).one()

@@ -1,7 +1,7 @@
 from collections.abc import Collection
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, select
+from sqlalchemy import ColumnElement, bindparam, select
 from sqlalchemy.orm import Session, contains_eager
 
 from partrun.core.errors import NotFoundError
@@ -9,9 +9,10 @@ from partrun.core.pagination import PageRequest, RowPage, paginate_rows
 from partrun.organization.errors import StoreUnavailableError
 from partrun.organization.models import Site, Store, User
 from partrun.organization.schemas import StoreFilters
-from partrun.organization.scope import is_in_scope
+from partrun.organization.scope import can_see_business_unit, is_in_scope
 
 STORE_QUERY = select(Store).join(Store.site).options(contains_eager(Store.site))
+STORE_BY_ID_QUERY = STORE_QUERY.where(Store.id == bindparam("store_id"))
 IS_ACTIVE_STORE = Store.active & Site.active
 
 
@@ -48,10 +49,8 @@ def paginate_stores(
 
 
 def get_visible_store(db_session: Session, *, store_id: UUID, user: User) -> Store:
-    store = db_session.scalar(
-        STORE_QUERY.where(Store.id == store_id, is_in_scope(Site.business_unit_id, user))
-    )
-    if store is None:
+    store = db_session.scalar(STORE_BY_ID_QUERY, {"store_id": store_id})
+    if store is None or not can_see_business_unit(db_session, store.site.business_unit_id, user):
         raise NotFoundError(f"store_id={store_id} not found")
     return store
 
