@@ -17,10 +17,7 @@ def round_unit_price(amount: Decimal) -> Decimal:
 
 def serialize_money(amount: Decimal) -> str:
     """Return `amount` with two decimals, or with up to four when they are significant. Zero has no sign."""
-    rounded_amount = round_unit_price(amount)
-    if rounded_amount == round_total(amount):
-        return f"{rounded_amount:z.2f}"
-    return f"{rounded_amount.normalize():f}"
+    return f"{round_unit_price(amount):z.4f}".removesuffix("0").removesuffix("0")
 
 
 # An amount in a response.
