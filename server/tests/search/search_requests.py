@@ -8,8 +8,8 @@ def search_names(client, text="", **parameters):
     return [item["name"] for item in search_items(client, text, **parameters)["items"]]
 
 
-def search_all_pages(client, text, *, limit):
-    pages = [search_items(client, text, limit=limit)]
+def search_all_pages(client, text, **parameters):
+    pages = [search_items(client, text, **parameters)]
     while cursor := pages[-1]["nextCursor"]:
-        pages.append(search_items(client, text, limit=limit, cursor=cursor))
+        pages.append(search_items(client, text, cursor=cursor, **parameters))
     return pages

@@ -1,8 +1,8 @@
 import pytest
 from hypothesis import HealthCheck, given, settings, strategies
-from sqlalchemy import or_, select
+from sqlalchemy import select
 
-from partrun.search.matching import create_tier_conditions
+from partrun.search.matching import IS_TEXT_MATCH, create_match_parameters
 from partrun.search.models import SearchDocument
 from tests.search.search_requests import search_names
 
@@ -103,10 +103,10 @@ def test_item_is_found_by_its_own_name(technician_client, create_indexed_item, t
 
 
 @pytest.mark.parametrize(("query", "expected_names"), [("belts", ["belt"]), ("fil", ["filter"]), ("%", [])])
-def test_tier_conditions_filter_another_statement(db_session, create_indexed_item, query, expected_names):
+def test_text_match_filters_another_statement(db_session, create_indexed_item, query, expected_names):
     create_indexed_item("Belt")
     create_indexed_item("Filter")
 
-    statement = select(SearchDocument.sort_name).where(or_(*create_tier_conditions(query)))
+    statement = select(SearchDocument.sort_name).where(IS_TEXT_MATCH)
 
-    assert db_session.scalars(statement).all() == expected_names
+    assert db_session.scalars(statement, create_match_parameters(query)).all() == expected_names

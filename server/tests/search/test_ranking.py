@@ -1,11 +1,13 @@
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import update
+from sqlalchemy import select, update
 
+from partrun.catalog.models import Item
 from partrun.core.pagination import encode_cursor
 from partrun.search import ranking
 from partrun.search.models import SearchDocument
+from tests.factories import create_stock_level
 from tests.order_requests import build_catalog_line, submit_order
 from tests.search.search_requests import search_all_pages, search_names
 
@@ -48,6 +50,16 @@ def test_pages_hold_each_result_once(technician_client, ranked_names, limit):
 @pytest.mark.usefixtures("low_match_thresholds")
 def test_common_query_has_the_same_order(technician_client, ranked_names):
     pages = search_all_pages(technician_client, "6203", limit=2)
+
+    assert [item["name"] for page in pages for item in page["items"]] == ranked_names
+
+
+@pytest.mark.parametrize("limit", [2, 25])
+def test_search_in_a_store_has_the_same_order(technician_client, ranked_names, db_session, store, limit):
+    for item in db_session.scalars(select(Item)).all():
+        create_stock_level(db_session, item, store)
+
+    pages = search_all_pages(technician_client, "6203", limit=limit, store=store.id)
 
     assert [item["name"] for page in pages for item in page["items"]] == ranked_names
 

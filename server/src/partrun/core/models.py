@@ -4,11 +4,14 @@ from decimal import Decimal
 from typing import Annotated, Any, ClassVar
 from uuid import UUID, uuid4
 
-from sqlalchemy import DateTime, Enum, MetaData, Numeric, Text, func
+from sqlalchemy import DateTime, Enum, MetaData, Numeric, Row, Select, Text, func
 from sqlalchemy.dialects.postgresql import JSONB
 from sqlalchemy.orm import DeclarativeBase, mapped_column
 
 JsonObject = dict[str, Any]
+# A statement and its result row, whose columns are read by name.
+ColumnQuery = Select[*tuple[Any, ...]]
+ColumnRow = Row[*tuple[Any, ...]]
 
 
 def get_current_time() -> datetime:

@@ -3,7 +3,7 @@
 from collections.abc import Iterable, Sequence
 from enum import IntEnum
 
-from sqlalchemy import ColumnElement, bindparam, cast
+from sqlalchemy import ColumnElement, bindparam, cast, or_
 from sqlalchemy.dialects.postgresql import TSQUERY
 
 from partrun.search.lexemes import (
@@ -30,6 +30,22 @@ class Tier(IntEnum):
     PARTIAL_PART_NUMBER = 2
     NAME_PREFIXES = 3
     ANY_FIELD = 4
+
+
+def _match_tier(tier: Tier) -> ColumnElement[bool]:
+    if tier == Tier.PARTIAL_PART_NUMBER:
+        return SearchDocument.part_numbers.like(bindparam(tier.name))
+    return SearchDocument.lexemes.bool_op("@@")(cast(bindparam(tier.name), TSQUERY))
+
+
+# A statement with these conditions takes the result of `create_match_parameters`.
+TIER_CONDITIONS = [_match_tier(tier) for tier in Tier]
+# ANY_FIELD includes the matches of both name tiers.
+IS_TEXT_MATCH = or_(
+    TIER_CONDITIONS[Tier.ANY_FIELD],
+    TIER_CONDITIONS[Tier.EXACT_PART_NUMBER],
+    TIER_CONDITIONS[Tier.PARTIAL_PART_NUMBER],
+)
 
 
 def get_singular_forms(word: str) -> set[str]:
@@ -74,7 +90,7 @@ def _format_tsquery(
 
 
 def create_match_parameters(text: str) -> dict[str, str | None]:
-    """Return each tier's tsquery or LIKE pattern for `text`, best tier first. None matches nothing."""
+    """Return each tier's tsquery or LIKE pattern for `text`. None matches nothing."""
     compounds = split_compounds(text)
     keywords = [compound for compound in compounds if "".join(compound) not in STOP_WORDS] or compounds
     part_number = normalize_part_number(text)
@@ -90,13 +106,3 @@ def create_match_parameters(text: str) -> dict[str, str | None]:
             keywords, word_marker=WORD_MARKER, prefix_markers=[NAME_PREFIX_MARKER, MANUFACTURER_PREFIX_MARKER]
         ),
     }
-
-
-def create_tier_conditions(text: str) -> list[ColumnElement[bool]]:
-    """Return the conditions that match `text`, best tier first, each with one named parameter."""
-    return [
-        SearchDocument.part_numbers.like(bindparam(name, value))
-        if name == Tier.PARTIAL_PART_NUMBER.name
-        else SearchDocument.lexemes.bool_op("@@")(cast(bindparam(name, value), TSQUERY))
-        for name, value in create_match_parameters(text).items()
-    ]

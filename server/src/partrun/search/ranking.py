@@ -17,6 +17,7 @@ from sqlalchemy import (
     Subquery,
     and_,
     bindparam,
+    case,
     func,
     literal_column,
     select,
@@ -24,12 +25,12 @@ from sqlalchemy import (
     union_all,
 )
 
+from partrun.catalog.items import ITEM_SUMMARY_COLUMNS
 from partrun.catalog.models import Item
-from partrun.search.matching import Tier, create_tier_conditions
+from partrun.core.models import ColumnQuery
+from partrun.search.matching import IS_TEXT_MATCH, TIER_CONDITIONS, Tier
 from partrun.search.models import IS_POPULAR, SearchDocument
 
-# Each execution replaces the parameter values with those of its own text.
-TIER_CONDITIONS = create_tier_conditions("")
 # A tier with no more matches than this is sorted whole.
 COMMON_MATCH_COUNT = 2000
 # The number of best-ranked documents that are tested before a common tier is sorted whole.
@@ -37,7 +38,8 @@ RANK_SCAN_ROW_COUNT = 5000
 
 Conditions = tuple[ColumnElement[bool], ...]
 PositionQuery = Select[int, int, str, UUID]
-RankedItemQuery = Select[Item, int, int, str, UUID]
+# A row has ITEM_SUMMARY_COLUMNS and the fields of a Position.
+RankedItemQuery = ColumnQuery
 
 
 class Position(NamedTuple):
@@ -53,16 +55,18 @@ START_POSITION = Position(tier=-1, popularity_rank=0, sort_name="", item_id=UUID
 SORT_COLUMN_NAMES = Position._fields[1:]
 SORT_COLUMNS = SearchDocument.__table__.c[SORT_COLUMN_NAMES]
 LIMIT = bindparam("limit", type_=Integer)
+# The previous page's last Position, as parameters named after its fields.
+LAST_TIER = bindparam("tier", type_=Integer)
+LAST_SORT_KEY = [bindparam(column.name, type_=column.type) for column in SORT_COLUMNS]
+IS_IN_CATALOG = SearchDocument.currency == bindparam("currency")
 
 
 def _select_positions(tier: int) -> PositionQuery:
-    """Select the documents that follow the position given by the parameters named after its fields."""
+    """Select the documents that, in `tier`, would follow the last position."""
     tier_column = literal_column(str(tier), Integer)
-    last_tier = bindparam("tier", type_=Integer)
-    last_sort_key = tuple_(*(bindparam(column.name, type_=column.type) for column in SORT_COLUMNS))
+    is_later_in_tier = (tier_column == LAST_TIER) & (tuple_(*SORT_COLUMNS) > tuple_(*LAST_SORT_KEY))
     return select(tier_column.label("tier"), *SORT_COLUMNS).where(
-        SearchDocument.currency == bindparam("currency"),
-        (tier_column > last_tier) | ((tier_column == last_tier) & (tuple_(*SORT_COLUMNS) > last_sort_key)),
+        IS_IN_CATALOG, (tier_column > LAST_TIER) | is_later_in_tier
     )
 
 
@@ -113,7 +117,11 @@ def _select_tier(tier: int, conditions: Conditions) -> PositionQuery:
 
 
 def _select_items(positions: Subquery) -> RankedItemQuery:
-    return select(Item, *positions.c).join(positions, positions.c.item_id == Item.id).order_by(*positions.c)
+    return (
+        select(*ITEM_SUMMARY_COLUMNS, *positions.c)
+        .join(positions, positions.c.item_id == Item.id)
+        .order_by(*positions.c)
+    )
 
 
 @cache
@@ -121,6 +129,20 @@ def create_search_statement(conditions: Conditions) -> RankedItemQuery:
     """Needs a non-parallel plan, which runs the branches of UNION ALL in order and stops at the limit."""
     branches = [_select_tier(tier, conditions) for tier in Tier]
     return _select_items(union_all(*branches).limit(LIMIT).subquery())
+
+
+@cache
+def create_store_search_statement(conditions: Conditions) -> RankedItemQuery:
+    """One store holds few of the items, so all its matches are found in one pass and sorted."""
+    tier_column = case(*zip(TIER_CONDITIONS, map(int, Tier), strict=True)).label("tier")
+    matches = (
+        select(tier_column, *SORT_COLUMNS)
+        .where(IS_IN_CATALOG, IS_TEXT_MATCH, *conditions)
+        .cte()
+        .prefix_with("MATERIALIZED")
+    )
+    positions = select(matches).where(tuple_(*matches.c) > tuple_(LAST_TIER, *LAST_SORT_KEY))
+    return _select_items(positions.order_by(*matches.c).limit(LIMIT).subquery())
 
 
 @cache

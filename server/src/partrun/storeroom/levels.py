@@ -1,9 +1,9 @@
 """A store's stock levels with their quantities on order."""
 
-from collections.abc import Sequence
+from collections import Counter
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, func, or_, select
+from sqlalchemy import ARRAY, Select, Uuid, any_, bindparam, exists, func, select
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.orm import Session, contains_eager
 
@@ -11,11 +11,13 @@ from partrun.catalog.items import get_visible_item
 from partrun.catalog.models import Item
 from partrun.core.errors import NotFoundError
 from partrun.core.pagination import Page, PageRequest, paginate_rows
+from partrun.core.planner import force_custom_plans
 from partrun.orders.enums import OPEN_STATUSES, OrderKind
 from partrun.orders.models import Order, OrderLine
 from partrun.organization.business_units import lock_business_unit
 from partrun.organization.models import Store, User
-from partrun.search.matching import create_tier_conditions
+from partrun.organization.schemas import StoreResponse
+from partrun.search.matching import IS_TEXT_MATCH, create_match_parameters
 from partrun.search.models import SearchDocument
 from partrun.stock.errors import ItemNotStockedError
 from partrun.stock.levels import STOCK_LEVEL_QUERY
@@ -23,11 +25,20 @@ from partrun.stock.models import DAYS_LEFT_SORT_KEY, StockKey, StockLevel
 from partrun.storeroom.schemas import StoreStockFilters, StoreStockResponse, StoreStockView
 
 STORE_STOCK_QUERY = STOCK_LEVEL_QUERY.join(StockLevel.item).options(contains_eager(StockLevel.item))
+STORE_STOCK_BY_KEY_QUERY = STORE_STOCK_QUERY.where(
+    StockLevel.item_id == bindparam("item_id"), StockLevel.store_id == bindparam("store_id")
+)
 _is_archived = (
     select(Item.archived).where(Item.id == StockLevel.item_id).correlate(StockLevel).scalar_subquery()
 )
 # An archived item stays listed until its remaining stock is gone.
 IS_LISTED_LEVEL = (StockLevel.on_hand > 0) | ~_is_archived
+LISTED_LEVEL_QUERY = (
+    select(StockLevel).join(StockLevel.item).where(IS_LISTED_LEVEL).options(contains_eager(StockLevel.item))
+)
+# With a custom plan, PostgreSQL reads a rare word's matches from the search index. For a common word, it
+# tests the levels in sort order until the page is full.
+IS_ITEM_MATCH = exists().where(SearchDocument.item_id == StockLevel.item_id, IS_TEXT_MATCH)
 
 
 def select_on_order_quantities() -> Select[UUID | None, UUID, int]:
@@ -44,37 +55,35 @@ def select_on_order_quantities() -> Select[UUID | None, UUID, int]:
     )
 
 
+ON_ORDER_QUANTITY_QUERY = select_on_order_quantities().where(
+    Order.delivery_store_id == bindparam("store_id"),
+    OrderLine.item_id == any_(bindparam("item_ids", type_=ARRAY(Uuid))),
+)
+
+
 def create_stock_response(level: StockLevel, on_order_qty: int) -> StoreStockResponse:
     return StoreStockResponse.from_row(level, on_order_qty=on_order_qty)
 
 
-def _attach_on_order_quantities(
-    db_session: Session, levels: Sequence[StockLevel], store_id: UUID
-) -> list[StoreStockResponse]:
-    statement = select_on_order_quantities().where(
-        Order.delivery_store_id == store_id, OrderLine.item_id.in_([level.item_id for level in levels])
-    )
-    quantities = {row.item_id: row.qty for row in db_session.execute(statement)}
-    return [create_stock_response(level, quantities.get(level.item_id, 0)) for level in levels]
+def _get_on_order_quantities(db_session: Session, store_id: UUID, item_ids: list[UUID]) -> Counter[UUID]:
+    rows = db_session.execute(ON_ORDER_QUANTITY_QUERY, {"store_id": store_id, "item_ids": item_ids})
+    return Counter({row.item_id: row.qty for row in rows})
 
 
-def _matches_text(text: str) -> ColumnElement[bool]:
-    """Match an item as the catalog search does, or a bin by prefix.
-
-    A scalar subquery is evaluated per level in sort order, so the scan stops when the page is full.
-    """
-    is_item_match = select(or_(*create_tier_conditions(text))).where(
-        SearchDocument.item_id == StockLevel.item_id
-    )
-    return is_item_match.scalar_subquery() | StockLevel.bin.istartswith(text, autoescape=True)
+def _filter_by_text(statement: Select[StockLevel], text: str) -> Select[StockLevel]:
+    """Match an item as the catalog search does, or a bin by prefix."""
+    # Case folding is much slower in the bin's own ICU collation.
+    is_bin_match = StockLevel.bin.collate("default").istartswith(text, autoescape=True)
+    return statement.where(IS_ITEM_MATCH | is_bin_match).params(create_match_parameters(text))
 
 
 def list_store_stock(
     db_session: Session, store: Store, *, filters: StoreStockFilters, page: PageRequest
 ) -> Page[StoreStockResponse]:
-    statement = STORE_STOCK_QUERY.where(StockLevel.store_id == store.id, IS_LISTED_LEVEL)
+    statement = LISTED_LEVEL_QUERY.where(StockLevel.store_id == store.id)
     if filters.q:
-        statement = statement.where(_matches_text(filters.q))
+        force_custom_plans(db_session)
+        statement = _filter_by_text(statement, filters.q)
     is_low_view = filters.view == StoreStockView.LOW
     if is_low_view:
         statement = statement.where(StockLevel.is_low, ~Item.archived)
@@ -82,17 +91,21 @@ def list_store_stock(
     level_page = paginate_rows(
         db_session, statement, sort_columns=[*urgency_columns, StockLevel.bin, StockLevel.item_id], page=page
     )
-    items = _attach_on_order_quantities(db_session, level_page.items, store.id)
+    quantities = _get_on_order_quantities(db_session, store.id, [level.item_id for level in level_page.items])
+    store_response = StoreResponse.from_row(store)
+    items = [
+        StoreStockResponse.from_row(level, store=store_response, on_order_qty=quantities[level.item_id])
+        for level in level_page.items
+    ]
     return Page(items=items, next_cursor=level_page.next_cursor)
 
 
 def get_store_stock(db_session: Session, key: StockKey) -> StoreStockResponse:
-    level = db_session.scalar(
-        STORE_STOCK_QUERY.where(StockLevel.item_id == key.item_id, StockLevel.store_id == key.store_id)
-    )
+    level = db_session.scalar(STORE_STOCK_BY_KEY_QUERY, key._asdict())
     if level is None:
         raise ItemNotStockedError(f"No stock level exists for {key}", **key._asdict())
-    return _attach_on_order_quantities(db_session, [level], key.store_id)[0]
+    quantities = _get_on_order_quantities(db_session, key.store_id, [key.item_id])
+    return create_stock_response(level, quantities[key.item_id])
 
 
 def ensure_stock_level(db_session: Session, store: Store, *, item_id: UUID, user: User) -> StockKey:

@@ -33,7 +33,7 @@ from partrun.storeroom.errors import (
     ReversalStockUnavailableError,
 )
 from partrun.storeroom.history import is_reversible
-from partrun.storeroom.returns import is_work_order_movement, lock_work_order
+from partrun.storeroom.returns import IS_WORK_ORDER_MOVEMENT, lock_work_order
 
 
 def _require_permission(user: User, entry: StockMovement | Receipt) -> None:
@@ -51,12 +51,13 @@ def _require_no_later_return(
     lock_work_order(db_session, key)
     return_id = db_session.scalar(
         select(StockMovement.id).where(
-            is_work_order_movement(key),
+            IS_WORK_ORDER_MOVEMENT,
             StockMovement.kind == MovementKind.RETURN,
             StockMovement.item_id.in_(item_ids),
             StockMovement.created_at >= created_at,
             IS_EFFECTIVE_MOVEMENT,
-        )
+        ),
+        key._asdict(),
     )
     if return_id:
         raise ReversalBlockedByReturnError(
