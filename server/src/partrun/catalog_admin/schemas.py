@@ -6,7 +6,7 @@ from uuid import UUID
 from pydantic import AfterValidator, ConfigDict, Field, StringConstraints, model_validator
 
 from partrun.catalog.schemas import ItemDetails
-from partrun.core.money import Price
+from partrun.core.money import CurrencyCode, Price
 from partrun.core.schemas import ApiModel, SearchText, constrain_text
 from partrun.organization.schemas import StoreResponse
 from partrun.stock.schemas import StockLevelResponse
@@ -38,7 +38,6 @@ ItemText = Annotated[
 ]
 Description = Annotated[str, constrain_text(max_length=5000)]
 Bin = Annotated[str, constrain_text(max_length=100), AfterValidator(normalize_line)]
-CurrencyCode = Annotated[str, StringConstraints(to_upper=True, pattern=r"^[A-Za-z]{3}$")]
 ImageUrl = Annotated[str, StringConstraints(max_length=2000, pattern=r"^https?://[^\s\x00]+$")]
 PackSize = Annotated[int, Field(ge=1, le=100_000)]
 LeadTimeDays = Annotated[int, Field(ge=0, le=999)]

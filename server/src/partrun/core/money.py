@@ -1,7 +1,7 @@
 from decimal import ROUND_HALF_UP, Decimal
 from typing import Annotated
 
-from pydantic import Field, PlainSerializer, WithJsonSchema
+from pydantic import Field, PlainSerializer, StringConstraints, WithJsonSchema
 
 TOTAL_PRECISION = Decimal("0.01")
 UNIT_PRICE_PRECISION = Decimal("0.0001")
@@ -21,6 +21,7 @@ def serialize_money(amount: Decimal) -> str:
 
 
 # An amount in a response.
+CurrencyCode = Annotated[str, StringConstraints(to_upper=True, pattern=r"^[A-Za-z]{3}$")]
 Money = Annotated[Decimal, PlainSerializer(serialize_money, return_type=str, when_used="json")]
 
 # A price or cost in a request, bounded to numeric(14, 4).

@@ -6,8 +6,8 @@ from fastapi import APIRouter, Query
 from fastapi.responses import StreamingResponse
 
 from partrun.catalog_admin.items import resolve_currency
-from partrun.catalog_admin.schemas import CurrencyCode
 from partrun.core.database import DatabaseSession
+from partrun.core.money import CurrencyCode
 from partrun.core.spreadsheets import (
     SPREADSHEET_RESPONSES,
     RequestedFormat,

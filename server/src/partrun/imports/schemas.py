@@ -3,8 +3,8 @@ from uuid import UUID
 
 from pydantic import Field, NonNegativeInt
 
-from partrun.catalog_admin.schemas import CurrencyCode
 from partrun.core.models import JsonObject
+from partrun.core.money import CurrencyCode
 from partrun.core.schemas import ApiModel
 from partrun.imports.models import ImportStatus, RowAction
 from partrun.imports.reading.fields import ImportField, ImportKind

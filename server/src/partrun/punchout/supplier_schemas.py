@@ -5,6 +5,7 @@ from pydantic import Field, StringConstraints, model_validator
 
 from partrun.catalog.models import PunchoutProtocol
 from partrun.catalog.schemas import SupplierSummary
+from partrun.core.money import CurrencyCode
 from partrun.core.schemas import ApiModel, Email, Name, SearchText
 from partrun.punchout.models import TransmissionFailure
 
@@ -14,7 +15,6 @@ ConnectionText = Annotated[
         strip_whitespace=True, min_length=1, max_length=1000, pattern=r"^[^\x00-\x1f\uFFFE\uFFFF]*$"
     ),
 ]
-CurrencyCode = Annotated[str, StringConstraints(pattern=r"^[A-Z]{3}$")]
 
 
 class SupplierUpdateRequest(ApiModel):

@@ -8,7 +8,6 @@ from typing_extensions import TypeForm
 
 from partrun.catalog_admin.schemas import (
     Bin,
-    CurrencyCode,
     Description,
     ItemText,
     LeadTimeDays,
@@ -16,7 +15,7 @@ from partrun.catalog_admin.schemas import (
     PartNumber,
     StockQty,
 )
-from partrun.core.money import Price
+from partrun.core.money import CurrencyCode, Price
 from partrun.core.schemas import Email, Name
 from partrun.organization.models import Language, Role
 from partrun.organization.schemas import EmployeeId
