@@ -12,6 +12,15 @@ test('the request transfers the surplus and buys the rest in whole packs', () =>
   });
 });
 
+test.each([
+  [40, 4],
+  [41, 5],
+])('a need of %i in packs of 10 buys %i packs', (neededQty, expectedPackQty) => {
+  const stock = { ...suggestion.stock, item: { ...suggestion.stock.item, packSize: 10 } };
+
+  expect(createPlanLine({ stock, neededQty, transfer: null }, true).packQty).toBe(expectedPackQty);
+});
+
 test('a smaller transfer raises the purchase', () => {
   expect(createPlanLine(suggestion, true, { transferQty: 1 }).packQty).toBe(3);
 });

@@ -18,6 +18,11 @@ def approved_order(approver_client, order):
     return approver_client.post(f"/orders/{order['id']}/approve").json()
 
 
+@pytest.fixture
+def rejected_order(approver_client, order):
+    return approver_client.post(f"/orders/{order['id']}/reject", json={"reason": "Wrong size"}).json()
+
+
 def test_approver_gets_inbox_entry_for_new_order(approver_client, order):
     [payload] = list_payloads(approver_client)
 
@@ -69,22 +74,27 @@ def test_auto_approved_order_requests_no_approval(
     assert list_payloads(approver_client) == []
 
 
-def test_requester_is_told_of_approval(technician_client, db_session, technician, approver, approved_order):
+def test_inbox_entry_of_approval_names_approver(technician_client, approver, approved_order):
     assert list_payloads(technician_client)[0]["approverName"] == approver.full_name
+
+
+def test_requester_is_emailed_approval(db_session, technician, approved_order):
     assert list_email_recipients(db_session, "order_approved") == [technician.email]
 
 
-def test_requester_is_told_of_rejection(technician_client, approver_client, db_session, technician, order):
-    approver_client.post(f"/orders/{order['id']}/reject", json={"reason": "Wrong size"})
-
+def test_inbox_entry_of_rejection_has_reason(technician_client, rejected_order):
     assert list_payloads(technician_client)[0]["reason"] == "Wrong size"
+
+
+def test_requester_is_emailed_rejection(db_session, technician, rejected_order):
     assert list_email_recipients(db_session, "order_rejected") == [technician.email]
 
 
 @pytest.mark.parametrize(("notify_partial_email", "expected_email_count"), [(False, 0), (True, 1)])
-def test_acceptance_9_partial_delivery_email_follows_preference(
+def test_partial_delivery_email_follows_preference(
     technician_client, db_session, approved_order, notify_partial_email, expected_email_count
 ):
+    """Acceptance check 9."""
     technician_client.patch("/me", json={"notifyPartialEmail": notify_partial_email})
 
     response = post_receipt(technician_client, approved_order, [2, 0])

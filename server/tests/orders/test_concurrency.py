@@ -70,6 +70,22 @@ def test_one_of_approval_and_cancellation_succeeds(technician_client, approver_c
     assert conflict.json()["details"]["status"] == success.json()["status"]
 
 
+def test_overlapping_bulk_approvals_approve_each_order_once(
+    technician_client, approver_client, admin_client, store, item
+):
+    order_ids = [submit_order(technician_client, store, [build_catalog_line(item)])["id"] for _ in range(4)]
+
+    responses = run_concurrently(
+        [
+            partial(approver_client.post, "/approvals/approve", json={"orderIds": order_ids}),
+            partial(admin_client.post, "/approvals/approve", json={"orderIds": order_ids[::-1]}),
+        ]
+    )
+
+    outcomes = [result["outcome"] for response in responses for result in response.json()["results"]]
+    assert Counter(outcomes) == {"approved": 4, "order_status_conflict": 4}
+
+
 def test_receipts_cannot_exceed_ordered_qty(technician_client, approver_client, db_session, stock_level):
     order = submit_inventory_order(technician_client, stock_level, qty=5)
     approver_client.post(f"/orders/{order['id']}/approve")

@@ -58,6 +58,10 @@ def test_approvals_omit_orders_outside_scope(sibling_admin_client):
     assert get_page_values(sibling_admin_client.get("/approvals"), "id") == []
 
 
+def test_reorder_outside_scope_is_not_found(sibling_admin_client, pending_order):
+    assert get_error(sibling_admin_client.get(f"/orders/{pending_order['id']}/reorder")) == (404, "not_found")
+
+
 @pytest.mark.parametrize("action", ["approve", "reject", "cancel", "mark-ordered"])
 def test_action_outside_scope_is_not_found(sibling_admin_client, pending_order, action):
     response = sibling_admin_client.post(

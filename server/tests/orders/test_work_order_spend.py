@@ -33,10 +33,10 @@ def test_spend_adds_approved_orders_and_direct_issues(
 
 
 def test_spend_excludes_other_business_units(db_session, technician_client, approver_client, store, item):
-    other_unit = create_business_unit(db_session, currency="CAD")
-    other_store = create_store(db_session, create_site(db_session, other_unit))
+    other_business_unit = create_business_unit(db_session, currency="CAD")
+    other_store = create_store(db_session, create_site(db_session, other_business_unit))
     create_approved_order(
-        db_session, create_user(db_session, other_unit, home_store=other_store), build_line(item)
+        db_session, create_user(db_session, other_business_unit, home_store=other_store), build_line(item)
     )
     submit_order(technician_client, store, [build_catalog_line(item)])
 

@@ -9,10 +9,11 @@ from partrun.core.background import get_pending_messages, get_task_name
 from partrun.core.encryption import encrypt_secret
 from partrun.notifications.models import Notification
 from partrun.orders.approval import approve_order
+from partrun.organization.models import Role
 from partrun.purchasing.tasks import send_purchase_order
 from partrun.purchasing.transmission import claim_purchase_order
 from tests.concurrency import run_concurrently
-from tests.factories import create_supplier
+from tests.factories import create_business_unit, create_supplier, create_user
 from tests.order_requests import build_catalog_line, post_receipt, submit_order
 from tests.storeroom.stock_requests import post_receipt_reversal
 
@@ -172,6 +173,22 @@ def test_status_4xx_is_final(
 def test_final_failure_notifies_approver_and_requester(failed_order, db_session, approver, technician):
     statement = select(Notification.user_id).filter_by(kind="purchase_order_failed", channel="email")
 
+    assert set(db_session.scalars(statement)) == {approver.id, technician.id}
+
+
+def test_failure_notifies_approver_of_the_order_after_its_requester_moved(
+    create_approved_order, cxml_supplier, send_due_purchase_orders, db_session, settings, approver, technician
+):
+    create_approved_order(cxml_supplier)
+    cxml_supplier.encrypted_shared_secret = encrypt_secret(settings, "wrong")
+    new_business_unit = create_business_unit(db_session)
+    create_user(db_session, new_business_unit, role=Role.APPROVER)
+    technician.business_unit_id = new_business_unit.id
+    db_session.commit()
+
+    send_due_purchase_orders()
+
+    statement = select(Notification.user_id).filter_by(kind="purchase_order_failed", channel="email")
     assert set(db_session.scalars(statement)) == {approver.id, technician.id}
 
 

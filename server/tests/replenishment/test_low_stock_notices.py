@@ -55,7 +55,7 @@ def test_one_notice_covers_several_stores(runtime, db_session, site, item, appro
     assert (notice.payload["itemCount"], notice.payload["storeId"]) == (2, None)
 
 
-def test_parent_administrator_is_notified_for_a_unit_without_approver(
+def test_parent_administrator_is_notified_for_a_business_unit_without_approver(
     runtime, db_session, business_unit, item, admin
 ):
     child_site = create_site(db_session, create_business_unit(db_session, parent_id=business_unit.id))

@@ -125,6 +125,12 @@ def test_order_stores_normalized_number(technician_client, store, lines, configu
     assert post_order(technician_client, store, lines, workOrderNo="012").json()["workOrderNo"] == "WO-12"
 
 
+def test_order_stores_description_without_nul(technician_client, store, lines, configure_system):
+    configure_system("http", RecordingHandler(json={"status": "open", "description": "Pump 2\x00"}))
+
+    assert post_order(technician_client, store, lines).json()["workOrderDescription"] == "Pump 2"
+
+
 def test_system_none_returns_unchecked_without_request(technician_client, configure_system):
     handler = RecordingHandler()
     configure_system("none", handler)

@@ -14,7 +14,7 @@ from partrun.favorites.schemas import (
     ReorderResponse,
     SavedLine,
 )
-from partrun.orders.queries import get_visible_order
+from partrun.orders.queries import list_visible_order_lines
 from partrun.organization.dependencies import CurrentUser
 
 router = APIRouter(tags=["favorites"])
@@ -59,5 +59,5 @@ def reprice_favorite(favorite_id: UUID, db_session: DatabaseSession, user: Curre
 
 @router.get("/orders/{order_id}/reorder")
 def reprice_order(order_id: UUID, db_session: DatabaseSession, user: CurrentUser) -> ReorderResponse:
-    order = get_visible_order(db_session, order_id=order_id, user=user)
-    return reprice_lines(db_session, [SavedLine.model_validate(line) for line in order.lines], user)
+    lines = list_visible_order_lines(db_session, order_id=order_id, user=user)
+    return reprice_lines(db_session, [SavedLine.from_row(line) for line in lines], user)

@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import ColumnElement, select
 from sqlalchemy.orm import Session
 
 from partrun.core.models import JsonObject
@@ -46,12 +46,11 @@ def find_nearest_admins(db_session: Session, business_unit_id: UUID | None) -> l
     return []
 
 
-def find_nearest_approvers(db_session: Session, requester: User) -> list[User]:
-    """Return the others who can approve in the requester's business unit, or else the nearest admins."""
+def find_business_unit_approvers(
+    db_session: Session, business_unit: BusinessUnit, *conditions: ColumnElement[bool]
+) -> list[User]:
+    """Return the business unit's matching approvers and administrators, or else the nearest ones above it."""
     statement = ACTIVE_USER_QUERY.where(
-        User.business_unit_id == requester.business_unit_id,
-        User.role.in_(APPROVER_ROLES),
-        User.id != requester.id,
+        User.business_unit_id == business_unit.id, User.role.in_(APPROVER_ROLES), *conditions
     )
-    approvers = list(db_session.scalars(statement))
-    return approvers or find_nearest_admins(db_session, requester.business_unit.parent_id)
+    return list(db_session.scalars(statement)) or find_nearest_admins(db_session, business_unit.parent_id)

@@ -5,8 +5,7 @@ from fastapi import APIRouter
 from partrun.core.database import DatabaseSession
 from partrun.core.pagination import Page, RequestedPage
 from partrun.orders import approval, bulk_approval
-from partrun.orders.approval_schemas import PendingOrder
-from partrun.orders.bulk_approval import BulkApprovalRequest, BulkApprovalResponse
+from partrun.orders.approval_schemas import BulkApprovalRequest, BulkApprovalResponse, PendingOrder
 from partrun.orders.pending_orders import list_pending_orders
 from partrun.orders.responses import create_order_response
 from partrun.orders.schemas import OrderResponse, RejectionRequest

@@ -1,9 +1,16 @@
 from datetime import date, datetime
+from enum import StrEnum
 from uuid import UUID
 
+from pydantic import Field
+
 from partrun.catalog.schemas import SupplierSummary
+from partrun.core.errors import NotFoundError
 from partrun.core.money import Money
+from partrun.core.pagination import MAX_PAGE_SIZE
 from partrun.core.schemas import ApiModel
+from partrun.orders.enums import OrderStatus
+from partrun.orders.errors import OrderStatusConflictError, SelfApprovalError
 from partrun.organization.schemas import StoreSummary, UserSummary
 from partrun.stock.schemas import SourceStock
 
@@ -48,3 +55,29 @@ class PendingOrder(ApiModel):
     line_count: int
     lines: list[PendingOrderLine]
     stock_hints: list[StockHint]
+
+
+class ApprovalOutcome(StrEnum):
+    """Each refusal has the value of the error code with which the single approval is refused."""
+
+    APPROVED = "approved"
+    NOT_FOUND = NotFoundError.code
+    SELF_APPROVAL = SelfApprovalError.code
+    ORDER_STATUS_CONFLICT = OrderStatusConflictError.code
+
+
+class BulkApprovalRequest(ApiModel):
+    order_ids: list[UUID] = Field(min_length=1, max_length=MAX_PAGE_SIZE)
+
+
+class ApprovalResult(ApiModel):
+    """With order_status_conflict, actorName is the user who moved the order to status first."""
+
+    order_id: UUID
+    outcome: ApprovalOutcome
+    status: OrderStatus | None = None
+    actor_name: str | None = None
+
+
+class BulkApprovalResponse(ApiModel):
+    results: list[ApprovalResult]

@@ -6,11 +6,11 @@ from partrun.notifications import contents
 from partrun.notifications.events import Audience, publish_event
 from partrun.notifications.inbox import add_inbox_entries
 from partrun.notifications.outbox import queue_email, queue_emails
-from partrun.notifications.recipients import find_nearest_approvers
+from partrun.notifications.recipients import find_business_unit_approvers
 from partrun.notifications.schemas import EventType
 from partrun.orders.enums import OrderAction, OrderStatus
 from partrun.orders.models import Order, OrderEvent
-from partrun.organization.models import APPROVER_ROLES
+from partrun.organization.models import APPROVER_ROLES, User
 
 
 def publish_order_change(db_session: Session, order: Order) -> None:
@@ -18,6 +18,11 @@ def publish_order_change(db_session: Session, order: Order) -> None:
         user_ids=[order.user_id], business_unit_id=order.business_unit_id, roles=APPROVER_ROLES
     )
     publish_event(db_session, EventType.ORDER, [order.id], audience)
+
+
+def find_order_approvers(db_session: Session, order: Order) -> list[User]:
+    """Use the order's business unit, because its requester can have moved to another one."""
+    return find_business_unit_approvers(db_session, order.business_unit, User.id != order.user_id)
 
 
 def request_approval(db_session: Session, order: Order) -> None:
@@ -32,7 +37,7 @@ def request_approval(db_session: Session, order: Order) -> None:
         currency=order.currency,
         urgent=order.urgent,
     )
-    approvers = find_nearest_approvers(db_session, order.requester)
+    approvers = find_order_approvers(db_session, order)
     add_inbox_entries(db_session, approvers, content)
     queue_emails(db_session, approvers, content)
     publish_order_change(db_session, order)

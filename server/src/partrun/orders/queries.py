@@ -1,5 +1,6 @@
 """Read access to orders within a user's scope."""
 
+from collections.abc import Collection, Sequence
 from datetime import date, datetime, time, timedelta, timezone
 from uuid import UUID
 
@@ -86,12 +87,38 @@ def get_visible_order(db_session: Session, *, order_id: UUID, user: User) -> Ord
     return order
 
 
+def list_visible_order_lines(db_session: Session, *, order_id: UUID, user: User) -> Sequence[OrderLine]:
+    lines = db_session.scalars(
+        select(OrderLine)
+        .join(OrderLine.order)
+        .where(Order.id == order_id, is_visible_order(user))
+        .order_by(OrderLine.ref_line_no)
+    ).all()
+    # Every order has a line.
+    if not lines:
+        raise NotFoundError(f"order_id={order_id} not found")
+    return lines
+
+
+def lock_visible_orders(db_session: Session, *, order_ids: Collection[UUID], user: User) -> dict[UUID, Order]:
+    """Lock the orders, then load them, so that joined rows reflect the previous lock holder's commit."""
+    # Lock rows in id order to prevent deadlocks.
+    locked_ids = db_session.scalars(
+        select(Order.id)
+        .where(Order.id.in_(order_ids), is_visible_order(user))
+        .order_by(Order.id)
+        .with_for_update(key_share=True)
+    ).all()
+    return {
+        order.id: order for order in db_session.scalars(ORDER_DETAILS_QUERY.where(Order.id.in_(locked_ids)))
+    }
+
+
 def lock_visible_order(db_session: Session, *, order_id: UUID, user: User) -> Order:
-    """Lock the order, then load it, so that joined rows reflect the previous lock holder's commit."""
-    db_session.execute(
-        select(Order.id).where(Order.id == order_id, is_visible_order(user)).with_for_update(key_share=True)
-    )
-    return get_visible_order(db_session, order_id=order_id, user=user)
+    order = lock_visible_orders(db_session, order_ids=[order_id], user=user).get(order_id)
+    if order is None:
+        raise NotFoundError(f"order_id={order_id} not found")
+    return order
 
 
 def count_orders(db_session: Session, *conditions: ColumnElement[bool]) -> int:

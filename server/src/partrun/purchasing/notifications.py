@@ -9,7 +9,8 @@ from partrun.notifications.contents import (
 )
 from partrun.notifications.inbox import add_inbox_entries
 from partrun.notifications.outbox import queue_emails
-from partrun.notifications.recipients import find_nearest_admins, find_nearest_approvers
+from partrun.notifications.recipients import find_nearest_admins
+from partrun.orders.notifications import find_order_approvers
 from partrun.organization.models import User
 from partrun.punchout.models import TransmissionFailure
 from partrun.purchasing.fulfillment_documents import ShipNotice
@@ -29,7 +30,7 @@ def _report_problem(
         ref_order_no=order.ref_order_no,
         supplier_name=supplier_order.purchase_order.supplier.name,
     )
-    users = [*find_nearest_approvers(db_session, order.requester), order.requester, *admins]
+    users = [*find_order_approvers(db_session, order), order.requester, *admins]
     recipients = [user for user in dict.fromkeys(users) if user.active]
     add_inbox_entries(db_session, recipients, content)
     queue_emails(db_session, recipients, content)

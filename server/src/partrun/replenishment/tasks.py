@@ -11,10 +11,9 @@ from partrun.core.models import get_current_time
 from partrun.core.runtime import Runtime
 from partrun.notifications.contents import LowStockContent
 from partrun.notifications.inbox import add_inbox_entries
-from partrun.notifications.recipients import find_nearest_admins
-from partrun.organization.approvers import select_approvers
+from partrun.notifications.recipients import find_business_unit_approvers
 from partrun.organization.daily_runs import claim_daily_run
-from partrun.organization.models import BusinessUnit, Site, User
+from partrun.organization.models import BusinessUnit, Site
 from partrun.replenishment.due_levels import list_due_stores
 from partrun.replenishment.models import LowStockCheck
 
@@ -31,12 +30,7 @@ def _notify_approvers(db_session: Session, business_unit: BusinessUnit) -> None:
         store_id=only_store.id if only_store else None,
         store_name=only_store.name if only_store else None,
     )
-    approvers = db_session.scalars(
-        select_approvers(business_unit.id).where(User.business_unit_id == business_unit.id)
-    ).all()
-    add_inbox_entries(
-        db_session, approvers or find_nearest_admins(db_session, business_unit.parent_id), content
-    )
+    add_inbox_entries(db_session, find_business_unit_approvers(db_session, business_unit), content)
 
 
 @register_task(interval=timedelta(minutes=15))

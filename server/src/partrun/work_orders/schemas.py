@@ -2,13 +2,18 @@ from enum import StrEnum
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import StringConstraints
+from pydantic import AfterValidator, StringConstraints
 
 from partrun.core.schemas import ApiModel
 
 WorkOrderNo = Annotated[
     str, StringConstraints(strip_whitespace=True, to_upper=True, pattern=r"^[A-Za-z0-9-]{3,30}$")
 ]
+
+
+def _remove_nul_characters(text: str) -> str:
+    """PostgreSQL cannot store NUL, and an order stores its work order's description."""
+    return text.replace("\x00", "")
 
 
 class WorkOrderStatus(StrEnum):
@@ -31,7 +36,7 @@ class WorkOrderCheckRequest(ApiModel):
 class WorkOrderCheck(ApiModel):
     work_order_no: str
     status: WorkOrderStatus
-    description: str | None = None
+    description: Annotated[str, AfterValidator(_remove_nul_characters)] | None = None
 
     @property
     def is_accepted(self) -> bool:
