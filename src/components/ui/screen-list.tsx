@@ -59,8 +59,7 @@ export function ScreenList<Item>({
   const scrollProps = useScreenScroll();
   const refreshProps = usePullToRefresh(onRefresh);
   const keyboardClearance = useKeyboardClearance();
-  // Legend List keeps the height of its last rows when it empties, so the footer then follows the header.
-  const isEmpty = items.length === 0;
+  const footerContent = <View className="gap-3">{footer}</View>;
   // A grouped row's corners depend on its index, which changes when a row is added or removed.
   const groupedRowCount = isGrouped ? items.length : 0;
   const rowDependencies = useMemo(() => [extraData, groupedRowCount], [extraData, groupedRowCount]);
@@ -94,11 +93,12 @@ export function ScreenList<Item>({
         // The empty last child adds the gap below the header only when the header renders something.
         <View className="gap-3">
           {header}
-          {isEmpty && footer}
           <View />
         </View>
       }
-      ListFooterComponent={<View className="gap-3">{!isEmpty && footer}</View>}
+      // Without an empty component, an emptied list keeps the height of its last rows above the footer.
+      ListEmptyComponent={footerContent}
+      ListFooterComponent={items.length > 0 ? footerContent : null}
       onEndReached={onEndReached}
       renderScrollComponent={
         ListScrollView &&
