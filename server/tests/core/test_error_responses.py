@@ -38,6 +38,17 @@ def test_database_failure_is_service_unavailable(technician_client, monkeypatch,
     assert get_error(technician_client.get("/stores")) == (503, "service_unavailable")
 
 
+def test_unhandled_exception_returns_the_error_body(client):
+    response = client.get("/test/failures/s3cret")
+
+    assert response.status_code == 500
+    assert response.json() == {
+        "code": "internal_error",
+        "message": "Unhandled exception",
+        "details": {"requestId": response.headers["X-Request-ID"]},
+    }
+
+
 def test_error_codes_are_unique():
     codes = [error_class.code for error_class in ApiError.__subclasses__()]
 

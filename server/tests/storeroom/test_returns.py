@@ -58,6 +58,14 @@ def test_received_inventory_line_is_returnable_once(technician_client, approver_
     assert [entry["qty"] for entry in returnable_items] == [2]
 
 
+def test_delivery_of_another_users_order_is_not_returnable(
+    technician_client, approver_client, admin_client, store, item, stock_level
+):
+    approve_and_receive(admin_client, submit_order(approver_client, store, [build_catalog_line(item)]), [1])
+
+    assert get_error(post_return(technician_client, stock_level, 1)) == (409, "qty_exceeds_returnable")
+
+
 def test_rest_of_a_purchased_pack_can_be_returned_to_a_store(
     technician_client, approver_client, db_session, business_unit, store
 ):

@@ -1,6 +1,5 @@
 from concurrent.futures import ThreadPoolExecutor
 from functools import partial
-from time import monotonic, sleep
 
 import pytest
 from sqlalchemy import text
@@ -16,6 +15,7 @@ from tests.order_requests import (
     submit_inventory_order,
     submit_order,
 )
+from tests.processes import wait_until
 from tests.storeroom.invariants import assert_stock_invariants
 from tests.storeroom.stock_requests import (
     approve_and_receive,
@@ -36,22 +36,13 @@ from tests.storeroom.stock_requests import (
 )
 
 pytestmark = pytest.mark.committed
-LOCK_WAIT_TIMEOUT_SECONDS = 10
+COUNT_BLOCKED_TRANSACTIONS = text(
+    "SELECT count(*) FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
+)
 
 
 def run_twice_concurrently(operation):
     return sorted(response.status_code for response in run_concurrently([operation, operation]))
-
-
-def wait_until_blocking(db_session):
-    """Wait until another transaction waits for a lock that `db_session` holds."""
-    deadline = monotonic() + LOCK_WAIT_TIMEOUT_SECONDS
-    query = text(
-        "SELECT count(*) FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY(pg_blocking_pids(pid))"
-    )
-    while not db_session.scalar(query):
-        assert monotonic() < deadline
-        sleep(0.01)
 
 
 def test_one_of_two_simultaneous_issues_gets_the_last_unit(technician_client, stock_level):
@@ -91,7 +82,7 @@ def test_cancellation_that_waits_for_a_count_releases_the_shrunk_reservation(
 
     with ThreadPoolExecutor() as executor:
         cancellation = executor.submit(technician_client.post, f"/orders/{order['id']}/cancel")
-        wait_until_blocking(db_session)
+        wait_until(lambda: db_session.scalar(COUNT_BLOCKED_TRANSACTIONS))
         apply_count(db_session, stock_level, qty_delta=-5, user=admin)
         db_session.commit()
 

@@ -63,6 +63,23 @@ def test_search_matches_name_sku_and_bin(technician_client, store, create_level,
     assert list_bins(technician_client, store, q=query) == expected_bins
 
 
+@pytest.mark.parametrize(("query", "bin_name"), [("a-1", "A-10"), ("éta", "ÉTAGE-2")])
+def test_search_matches_a_bin_prefix_ignoring_case(technician_client, store, create_level, query, bin_name):
+    create_level(bin_name)
+
+    assert list_bins(technician_client, store, q=query) == [bin_name]
+
+
+def test_search_continues_on_the_next_page(technician_client, store, create_level):
+    for bin_name, name in [("A-1", "Belt"), ("A-2", "Filter"), ("A-3", "Belt")]:
+        create_level(bin_name, {"name": name})
+    first_page = get_body(
+        technician_client.get(f"/stores/{store.id}/stock", params={"q": "belt", "limit": 1})
+    )
+
+    assert list_bins(technician_client, store, q="belt", cursor=first_page["nextCursor"]) == ["A-3"]
+
+
 def test_archived_item_is_listed_only_while_it_has_stock(technician_client, store, create_level):
     create_level("A-1", {"archived": True}, on_hand=1)
     create_level("A-2", {"archived": True}, on_hand=0)

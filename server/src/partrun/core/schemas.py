@@ -4,6 +4,7 @@ from typing import Annotated, Self
 
 from pydantic import AfterValidator, BaseModel, ConfigDict, EmailStr, Field, StringConstraints
 from pydantic.alias_generators import to_camel
+from sqlalchemy import Row
 
 MAX_QTY = 9999
 
@@ -20,7 +21,10 @@ class ApiModel(BaseModel):
     @classmethod
     def from_row(cls, row: object, /, **values: object) -> Self:
         """Create a model from `values`, and read each remaining field from that attribute of `row`."""
-        attributes = {name: getattr(row, name) for name in cls.model_fields if name not in values}
+        if isinstance(row, Row):
+            attributes = row._asdict()
+        else:
+            attributes = {name: getattr(row, name) for name in cls.model_fields if name not in values}
         return cls.model_validate(attributes | values, by_alias=False, by_name=True)
 
 
