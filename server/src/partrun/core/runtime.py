@@ -12,8 +12,6 @@ from partrun.core.settings import Settings
 
 # Connections for transactions that open and close within one thread, outside the request semaphore.
 OVERFLOW_CONNECTION_COUNT = 5
-# The routes use more distinct statements than the 100 that psycopg keeps prepared by default.
-MAX_PREPARED_STATEMENT_COUNT = 300
 
 
 @dataclass(frozen=True)
@@ -29,9 +27,8 @@ class Runtime:
     outbound_client: OutboundClient = field(default_factory=OutboundClient)
 
 
-def _configure_connection(connection: psycopg.Connection, _pool_entry: object) -> None:
-    connection.prepared_max = MAX_PREPARED_STATEMENT_COUNT
-    # Raw cursors use PostgreSQL's placeholders, so psycopg does not parse a long statement per execution.
+def _configure_raw_cursors(connection: psycopg.Connection, _pool_entry: object) -> None:
+    """Use PostgreSQL's own placeholders, so that psycopg does not parse a long statement per execution."""
     connection.cursor_factory = psycopg.RawCursor
     connection.server_cursor_factory = psycopg.RawServerCursor
 
@@ -47,7 +44,7 @@ def create_database_engine(database_url: str, *, pool_size: int = 1) -> Engine:
         hide_parameters=True,
         connect_args={"connect_timeout": 5, "options": "-c timezone=UTC -c jit=off"},
     )
-    event.listen(engine, "connect", _configure_connection)
+    event.listen(engine, "connect", _configure_raw_cursors)
     return engine
 
 
