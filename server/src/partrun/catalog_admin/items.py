@@ -3,11 +3,11 @@
 from uuid import UUID
 
 from psycopg.errors import UniqueViolation
-from sqlalchemy import literal, select
+from sqlalchemy import select
 from sqlalchemy.exc import IntegrityError
 from sqlalchemy.orm import Session
 
-from partrun.catalog.items import get_visible_item, is_currency_in_scope
+from partrun.catalog.items import can_see_catalog, get_visible_item
 from partrun.catalog.models import Item, Supplier
 from partrun.catalog_admin.errors import CatalogUnavailableError, ItemNotEditableError, SkuTakenError
 from partrun.catalog_admin.prices import ItemPrices, resolve_prices
@@ -23,7 +23,7 @@ def resolve_currency(db_session: Session, currency: str | None, *, user: User) -
     """Return `currency` if it is that of a business unit in scope. None means the user's own."""
     if currency is None:
         return user.business_unit.currency
-    if not db_session.scalar(select(is_currency_in_scope(literal(currency), user))):
+    if not can_see_catalog(db_session, currency, user):
         raise CatalogUnavailableError(f"No business unit in scope has currency={currency}", currency=currency)
     return currency
 

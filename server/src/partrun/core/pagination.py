@@ -29,7 +29,7 @@ class Page(ApiModel, Generic[ItemT]):
 
 @dataclass(frozen=True)
 class RowPage(Generic[ItemT]):
-    """A page of database rows. `Page[Schema].model_validate` converts it to a response."""
+    """A page of database rows. `Page[Schema].from_row` converts it to a response."""
 
     items: list[ItemT]
     next_cursor: str | None

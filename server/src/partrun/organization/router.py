@@ -13,7 +13,7 @@ router = APIRouter(tags=["organization"])
 
 @router.get("/me")
 def get_profile(user: CurrentUser) -> ProfileResponse:
-    return ProfileResponse.model_validate(user)
+    return ProfileResponse.from_row(user)
 
 
 @router.patch("/me")
@@ -21,7 +21,7 @@ def update_profile(
     body: ProfileUpdateRequest, db_session: DatabaseSession, user: CurrentUser
 ) -> ProfileResponse:
     profile.update_profile(db_session, user=user, changes=body)
-    return ProfileResponse.model_validate(user)
+    return ProfileResponse.from_row(user)
 
 
 @router.get("/stores")
@@ -32,4 +32,4 @@ def list_stores(
     user: CurrentUser,
 ) -> Page[StoreResponse]:
     store_page = stores.list_stores(db_session, user=user, filters=filters, page=page)
-    return Page[StoreResponse].model_validate(store_page)
+    return Page[StoreResponse].from_row(store_page)

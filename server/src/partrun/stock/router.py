@@ -26,4 +26,4 @@ def list_item_stock_levels(
 ) -> Page[StockLevelResponse]:
     item = get_visible_item(db_session, item_id=item_id, user=user)
     level_page = levels.list_item_stock_levels(db_session, item_id=item.id, user=user, page=page)
-    return Page[StockLevelResponse].model_validate(level_page)
+    return Page[StockLevelResponse].from_row(level_page)

@@ -32,7 +32,7 @@ router = APIRouter()
 def list_open_stock_counts(
     store: RequestedStore, page: RequestedPage, db_session: DatabaseSession
 ) -> Page[StockCountDetails]:
-    return Page[StockCountDetails].model_validate(counting.list_open_counts(db_session, store, page))
+    return Page[StockCountDetails].from_row(counting.list_open_counts(db_session, store, page))
 
 
 @router.post("/stock/counts", status_code=HTTPStatus.CREATED)

@@ -60,7 +60,7 @@ def list_pending_deliveries(
 ) -> Page[OrderSummary]:
     """itemId keeps the orders in which that item is outstanding."""
     order_page = fulfillment.list_pending_deliveries(db_session, store, user=user, item_id=item_id, page=page)
-    return Page[OrderSummary].model_validate(order_page)
+    return Page[OrderSummary].from_row(order_page)
 
 
 @router.get("/labels", response_class=PdfResponse)
