@@ -32,8 +32,8 @@ import reports from './reports.json';
 import scanner from './scanner.json';
 import stock from './stock.json';
 import suggestions from './suggestions.json';
-import supplierAdmin from './supplierAdmin.json';
-import workOrder from './workOrder.json';
+import supplierAdmin from './supplier-admin.json';
+import workOrder from './work-order.json';
 
 export const es = {
   admin,
