@@ -35,35 +35,35 @@ export function connectLiveSocket({ url, token, onMessage, onUnauthorized }: Liv
 
   function openSocket(): void {
     socket = new WebSocket(url);
-    restartTimer(scheduleReconnect, HANDSHAKE_TIMEOUT_MS);
+    restartTimer(reopenAfterBackoff, HANDSHAKE_TIMEOUT_MS);
 
     // Proxies log URLs, so the token is sent as the first message.
     socket.onopen = () => socket.send(JSON.stringify({ token } satisfies LiveAuthentication));
     socket.onmessage = ({ data }) => {
       const message: LiveMessage = JSON.parse(data);
       if (message.type === 'ready') retryCount = 0;
-      restartTimer(scheduleReconnect, HEARTBEAT_TIMEOUT_MS);
+      restartTimer(reopenAfterBackoff, HEARTBEAT_TIMEOUT_MS);
       onMessage(message);
     };
     socket.onclose = ({ code }) => {
-      scheduleReconnect();
+      reopenAfterBackoff();
       if (code === UNAUTHORIZED_CLOSE_CODE) onUnauthorized();
     };
   }
 
-  function closeSocket(): void {
+  function discardSocket(): void {
     clearTimeout(timer);
     // On a dead connection the close event can arrive after the next socket has opened.
     socket.onopen = socket.onmessage = socket.onclose = null;
     socket.close();
   }
 
-  function scheduleReconnect(): void {
-    closeSocket();
+  function reopenAfterBackoff(): void {
+    discardSocket();
     restartTimer(openSocket, getRetryDelay(retryCount));
     retryCount += 1;
   }
 
   openSocket();
-  return closeSocket;
+  return discardSocket;
 }

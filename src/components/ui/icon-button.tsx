@@ -1,12 +1,11 @@
-import { Pressable, View } from 'react-native';
+import { Pressable } from 'react-native';
 import { twJoin } from 'tailwind-merge';
 
 import type { IconName } from '@/constants/icons';
 
+import { CountBadge } from './count-badge';
 import { Icon } from './icon';
-import { Text } from './text';
 
-const MAX_BADGE_COUNT = 99;
 const VARIANTS = {
   surface: { className: 'bg-surface', color: 'content' },
   fill: { className: 'bg-fill', color: 'content' },
@@ -37,13 +36,7 @@ export function IconButton({ icon, label, onPress, variant = 'surface', badgeCou
       )}
     >
       <Icon name={icon} color={VARIANTS[variant].color} />
-      {badgeCount > 0 && (
-        <View className="absolute -right-1 -top-1 h-5 min-w-5 items-center justify-center rounded-full bg-content px-1">
-          <Text maxFontSizeMultiplier={1} className="font-inter-bold text-xs text-surface">
-            {badgeCount > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : badgeCount}
-          </Text>
-        </View>
-      )}
+      <CountBadge count={badgeCount} className="-right-1 -top-1" />
     </Pressable>
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { StoreStockResponse } from '@/api/generated';
+import { ActionTile } from '@/components/stock/action-tile';
 import { OutboxBanner } from '@/components/stock/outbox-banner';
 import { StockLevelBar } from '@/components/stock/stock-level-card';
 import { Card, RowGroup } from '@/components/ui/card';
@@ -17,7 +18,6 @@ import { useLocaleFormat } from '@/hooks/use-locale-format';
 import { describeTimeLeft } from '@/lib/stock-level-text';
 import { joinParts } from '@/lib/text';
 import { MovementList } from '@/screens/stock/movement-list';
-import { QuickAction } from '@/screens/stock/quick-action';
 import { CountEntrySheet } from '@/screens/stock-count/count-entry-sheet';
 import { useCanOperateStore } from '@/stores/selected-store';
 
@@ -56,26 +56,26 @@ function ItemActions({ store, item, isNotStocked }: StockItem) {
     <>
       <View className="flex-row gap-2">
         {canWithdraw && (
-          <QuickAction
+          <ActionTile
             {...MOVEMENT_TILES.issue}
             label={t('stock.actions.issue')}
             onPress={() => navigation.navigate('StockIssue', params)}
           />
         )}
-        <QuickAction
+        <ActionTile
           {...MOVEMENT_TILES.return}
           label={t('stock.actions.return')}
           onPress={() => navigation.navigate('StockReturn', params)}
         />
         {canWithdraw && (
-          <QuickAction
+          <ActionTile
             {...MOVEMENT_TILES.transfer_out}
             label={t('stock.actions.transfer')}
             onPress={() => navigation.navigate('StockTransfer', params)}
           />
         )}
         {canOperate && (
-          <QuickAction {...MOVEMENT_TILES.count} label={t('stock.actions.count')} onPress={countSheet.open} />
+          <ActionTile {...MOVEMENT_TILES.count} label={t('stock.actions.count')} onPress={countSheet.open} />
         )}
       </View>
       <RowGroup>

@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { ScannerSheet } from '@/components/scanner/scanner-sheet';
+import { ActionTile } from '@/components/stock/action-tile';
 import { MOVEMENT_TILES } from '@/constants/movement-tiles';
 import { useDisclosure } from '@/hooks/use-disclosure';
-
-import { QuickAction } from './quick-action';
 
 const ACTIONS = {
   issue: { screen: 'StockIssue', tile: MOVEMENT_TILES.issue },
@@ -21,7 +20,7 @@ export function ScanAction({ action, storeId }: { action: keyof typeof ACTIONS; 
   const { screen, tile } = ACTIONS[action];
   return (
     <>
-      <QuickAction {...tile} label={t(`stock.actions.${action}`)} onPress={scanner.open} />
+      <ActionTile {...tile} label={t(`stock.actions.${action}`)} onPress={scanner.open} />
       <ScannerSheet
         isOpen={scanner.isOpen}
         onClose={scanner.close}

@@ -2,8 +2,8 @@ import type { StoreResponse } from '@/api/generated';
 import { useStoreOverviewQuery } from '@/api/stock';
 import { OutboxBanner } from '@/components/stock/outbox-banner';
 
-import { QuickActions } from './quick-actions';
 import { ReplenishmentCard } from './replenishment-card';
+import { StoreActions } from './store-actions';
 import { StoreShortcuts } from './store-shortcuts';
 
 /** The actions and notices above a store's lists. The quick actions need no response, so they work offline. */
@@ -11,7 +11,7 @@ export function StoreSummary({ store }: { store: StoreResponse }) {
   const { data: overview } = useStoreOverviewQuery(store.id);
   return (
     <>
-      <QuickActions store={store} deliveryCount={overview?.pendingDeliveryCount} />
+      <StoreActions store={store} deliveryCount={overview?.pendingDeliveryCount} />
       <OutboxBanner />
       {overview && <ReplenishmentCard overview={overview} />}
       {overview && <StoreShortcuts overview={overview} />}

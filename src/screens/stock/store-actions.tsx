@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { StoreResponse } from '@/api/generated';
+import { ActionTile } from '@/components/stock/action-tile';
 import { InlineMessage } from '@/components/ui/notice';
 import { MOVEMENT_TILES } from '@/constants/movement-tiles';
 import { useCanOperateStore } from '@/stores/selected-store';
 
-import { QuickAction } from './quick-action';
 import { ScanAction } from './scan-action';
 
-export function QuickActions({
+export function StoreActions({
   store,
   deliveryCount,
 }: {
@@ -26,7 +26,7 @@ export function QuickActions({
     <>
       <View className="flex-row gap-2">
         <ScanAction action={canOperate ? 'issue' : 'return'} storeId={storeId} />
-        <QuickAction
+        <ActionTile
           {...MOVEMENT_TILES.receipt}
           label={t('fulfillment.receive')}
           badgeCount={deliveryCount}
@@ -35,7 +35,7 @@ export function QuickActions({
         {canOperate && (
           <>
             <ScanAction action="transfer" storeId={storeId} />
-            <QuickAction
+            <ActionTile
               {...MOVEMENT_TILES.count}
               label={t('stock.actions.count')}
               onPress={() => navigation.navigate('StockCounts')}

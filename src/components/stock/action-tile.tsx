@@ -1,12 +1,13 @@
 import { View } from 'react-native';
 
 import { Card } from '@/components/ui/card';
+import { CountBadge } from '@/components/ui/count-badge';
 import { IconTile } from '@/components/ui/icon-tile';
 import { Text } from '@/components/ui/text';
 import type { IconName } from '@/constants/icons';
 import type { TileTint } from '@/constants/palettes';
 
-interface QuickActionProps {
+interface ActionTileProps {
   icon: IconName;
   tint: TileTint;
   label: string;
@@ -14,7 +15,7 @@ interface QuickActionProps {
   onPress: () => void;
 }
 
-export function QuickAction({ icon, tint, label, badgeCount = 0, onPress }: QuickActionProps) {
+export function ActionTile({ icon, tint, label, badgeCount = 0, onPress }: ActionTileProps) {
   return (
     <Card
       onPress={onPress}
@@ -23,13 +24,7 @@ export function QuickAction({ icon, tint, label, badgeCount = 0, onPress }: Quic
     >
       <View>
         <IconTile icon={icon} tint={tint} size={44} />
-        {badgeCount > 0 && (
-          <View className="absolute -right-2 -top-1.5 h-5 min-w-5 items-center justify-center rounded-full bg-content px-1">
-            <Text maxFontSizeMultiplier={1} className="font-inter-bold text-xs text-surface">
-              {badgeCount}
-            </Text>
-          </View>
-        )}
+        <CountBadge count={badgeCount} className="-right-2 -top-1.5" />
       </View>
       <Text
         variant="label"
