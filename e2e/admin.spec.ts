@@ -32,8 +32,36 @@ test("acceptance 2: an existing user's email is read-only", async ({ page }) => 
 
   await page.getByRole('button', { name: TECHNICIAN }).click();
 
-  await expect(page.getByText('dana.ortiz@example.com', { exact: true })).toBeVisible();
+  await expect(page.getByText("An email can't be changed.")).toBeVisible();
+  await expect(
+    page.getByText('dana.ortiz@example.com', { exact: true }).filter({ visible: true }),
+  ).toHaveCount(1);
   await expect(page.getByRole('textbox', { name: 'Work email' })).toHaveCount(0);
+});
+
+test('a list fills the screen when its rows replace the skeleton', async ({ page }) => {
+  await signIn(page, ADMIN, '/admin/users');
+
+  await expect(page.getByRole('button', { name: /@example\.com/ }).nth(5)).toBeInViewport();
+});
+
+test('a list that a search has emptied shows its message in view', async ({ page }) => {
+  await signIn(page, ADMIN, '/admin/users');
+  await page.getByRole('button', { name: 'Aisha Rahman' }).waitFor();
+
+  await page.getByRole('searchbox').fill('no such user');
+
+  await expect(page.getByRole('heading', { name: 'No results' })).toBeInViewport();
+});
+
+test("clearing a search without results restores the list's rows", async ({ page }) => {
+  await signIn(page, ADMIN, '/admin/users');
+  await page.getByRole('button', { name: 'Aisha Rahman' }).waitFor();
+  await page.getByRole('searchbox').fill('no such user');
+
+  await page.getByRole('button', { name: 'Clear search and filters' }).click();
+
+  await expect(page.getByRole('button', { name: /@example\.com/ }).nth(5)).toBeInViewport();
 });
 
 test('acceptance 2: creating a second user with the same email fails', async ({ page }) => {

@@ -11,3 +11,8 @@ export function getInitials(fullName: string): string {
   const [firstInitial, ...otherInitials] = fullName.split(/\s+/).map(([initial]) => initial);
   return [firstInitial, otherInitials.at(-1)].join('').toUpperCase();
 }
+
+/** Inserts a zero-width space, so that a long email wraps at its @ and not inside the domain. */
+export function addEmailWrapPoint(email: string): string {
+  return email.replace('@', '\u200B@');
+}

@@ -19,7 +19,7 @@ const VARIANTS = {
   danger: { className: 'bg-danger-fill', color: 'white' },
 } satisfies Record<string, { className: string; color: ColorName }>;
 
-const DISABLED_STYLE = { className: 'bg-fill opacity-60', color: 'muted' } as const;
+const DISABLED_STYLE = { className: 'bg-fill opacity-80', color: 'muted' } as const;
 
 export interface ButtonProps {
   label: string;

@@ -10,7 +10,7 @@ export function ReadOnlyField({ label, value, hint }: { label: string; value: st
   return (
     <Field label={label} hint={hint}>
       <View className={twMerge(FIELD_BOX_CLASSES, 'bg-fill py-2')}>
-        <Text tone="muted" selectable className="min-w-0 flex-1 text-lg">
+        <Text tone="muted" className="min-w-0 flex-1 text-lg">
           {value}
         </Text>
         <Icon name="lock" size={18} color="muted" />

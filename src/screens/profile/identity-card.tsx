@@ -5,7 +5,7 @@ import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { InitialsBadge } from '@/components/ui/initials-badge';
 import { Text } from '@/components/ui/text';
-import { joinParts } from '@/lib/text';
+import { addEmailWrapPoint, joinParts } from '@/lib/text';
 import { useCurrentUser } from '@/stores/session-store';
 
 export function IdentityCard() {
@@ -22,7 +22,7 @@ export function IdentityCard() {
           className="flex-row items-center gap-1"
         >
           <Text variant="caption" className="shrink">
-            {email}
+            {addEmailWrapPoint(email)}
           </Text>
           <Icon name="lock" size={14} color="muted" />
         </View>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { twJoin } from 'tailwind-merge';
 
 import { useBusinessUnitsQuery } from '@/api/business-units';
 import type { BusinessUnitNode } from '@/api/generated';
@@ -17,13 +18,14 @@ import { joinParts } from '@/lib/text';
 // Deeper levels would leave no room for the name on a narrow phone.
 const MAX_INDENT_COUNT = 5;
 
-function BusinessUnitRow({ node }: { node: BusinessUnitNode }) {
+/** `nextDepth` is the depth of the next row, down to which the indent lines continue. */
+function BusinessUnitRow({ node, nextDepth }: { node: BusinessUnitNode; nextDepth: number }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <View className="flex-row">
       {Array.from({ length: Math.min(node.depth, MAX_INDENT_COUNT) }, (_, index) => (
-        <View key={index} className="-mt-3 me-2.5 ms-2 w-0.5 bg-muted/25" />
+        <View key={index} className={twJoin('me-2.5 ms-2 w-0.5 bg-muted/25', index < nextDepth && '-mb-3')} />
       ))}
       <View className="flex-1">
         <RecordCard
@@ -46,6 +48,8 @@ export function BusinessUnitsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const treeQuery = useBusinessUnitsQuery();
+  const nodes = treeQuery.data ?? [];
+  const rows = nodes.map((node, index) => ({ node, nextDepth: nodes[index + 1]?.depth ?? 0 }));
 
   return (
     <Screen
@@ -59,9 +63,9 @@ export function BusinessUnitsScreen() {
       }
     >
       <ScreenList
-        items={treeQuery.data ?? []}
-        getKey={(node) => node.id}
-        renderItem={(node) => <BusinessUnitRow node={node} />}
+        items={rows}
+        getKey={({ node }) => node.id}
+        renderItem={(row) => <BusinessUnitRow {...row} />}
         header={<StaleDataBanner query={treeQuery} />}
         footer={
           !treeQuery.data && (

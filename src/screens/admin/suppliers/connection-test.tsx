@@ -4,16 +4,16 @@ import { useTranslation } from 'react-i18next';
 import type { ConnectionCheck } from '@/api/generated';
 import { useConnectionTestMutation } from '@/api/suppliers';
 import { Button } from '@/components/ui/button';
-import { ErrorNotice, Notice, OfflineHint } from '@/components/ui/notice';
+import { ErrorNotice, InlineMessage, OfflineHint } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { useIsOnline } from '@/hooks/use-is-online';
 
 function CheckResult({ target, failure, supplierMessage }: ConnectionCheck) {
   const { t } = useTranslation();
-  if (!failure) return <Notice tone="success" message={t(`supplierAdmin.test.passed.${target}`)} />;
+  if (!failure) return <InlineMessage tone="success" message={t(`supplierAdmin.test.passed.${target}`)} />;
   return (
     <>
-      <Notice
+      <InlineMessage
         tone="danger"
         message={t(`supplierAdmin.test.failed.${target}`, { cause: t(`purchasing.failures.${failure}`) })}
       />

@@ -6,12 +6,7 @@ import type { AdminUserResponse } from '@/api/generated';
 import { RecordCard } from '@/components/admin/record-card';
 import { StatusBadge } from '@/components/orders/status-badge';
 import { InitialsBadge } from '@/components/ui/initials-badge';
-import { joinParts } from '@/lib/text';
-
-/** Inserts a zero-width space, so that a long email wraps at its @ and not inside the domain. */
-function addEmailWrapPoint(email: string): string {
-  return email.replace('@', '\u200B@');
-}
+import { addEmailWrapPoint, joinParts } from '@/lib/text';
 
 export function UserCard({ user }: { user: AdminUserResponse }) {
   const { t } = useTranslation();

@@ -10,6 +10,7 @@ import { createNextKeyProps } from '@/components/ui/next-key-props';
 import { Notice } from '@/components/ui/notice';
 import { ReadOnlyField } from '@/components/ui/read-only-field';
 import { MAX_NAME_LENGTH } from '@/constants/limits';
+import { addEmailWrapPoint } from '@/lib/text';
 import { useCurrentUser } from '@/stores/session-store';
 
 import { HomeStoreField } from './home-store-field';
@@ -44,7 +45,11 @@ export function UserFields({ form, user }: { form: UserForm; user?: AdminUserRes
         maxLength={MAX_NAME_LENGTH}
       />
       {user ? (
-        <ReadOnlyField label={t('auth.email')} value={user.email} hint={t('admin.users.emailReadOnly')} />
+        <ReadOnlyField
+          label={t('auth.email')}
+          value={addEmailWrapPoint(user.email)}
+          hint={t('admin.users.emailReadOnly')}
+        />
       ) : (
         <FormTextField
           control={control}
