@@ -95,3 +95,16 @@ def test_search_filters_rows_and_totals(client):
     report_page = client.get("/reports/consolidated/rows", params={"q": "nguyen"}).json()
 
     assert (get_employee_ids(report_page), report_page["employeeCount"]) == (["ID-2"], 1)
+
+
+def test_consolidated_report_counts_each_business_unit(client, business_unit):
+    groups = client.get("/reports/consolidated/rows").json()["groups"]
+
+    counts = {group["name"]: (group["employeeCount"], group["inactiveCount"]) for group in groups}
+    assert counts == {business_unit.name: (3, 0), "East": (1, 1)}
+
+
+def test_consolidated_report_omits_business_unit_without_matches(client):
+    groups = client.get("/reports/consolidated/rows", params={"q": "bernard"}).json()["groups"]
+
+    assert [group["name"] for group in groups] == ["East"]
