@@ -64,6 +64,16 @@ def test_on_time_rate_counts_complete_and_overdue_lines(db_session, get_figures,
     ]
 
 
+def test_line_completed_after_due_date_is_late_despite_earlier_receipt(
+    db_session, get_figures, create_order, item
+):
+    [line] = create_order(build_line(item, qty=2, promised_date=DUE_DATE)).lines
+    create_past_receipt(db_session, line, received_at=datetime.fromisoformat("2026-12-05T18:00Z"), qty=1)
+    create_past_receipt(db_session, line, received_at=datetime.fromisoformat("2026-12-12T18:00Z"), qty=1)
+
+    assert get_figures()["onTime"]["rate"] == 0
+
+
 def test_postponed_expected_date_does_not_improve_on_time_rate(db_session, get_figures, create_order, item):
     order = create_order(build_line(item, promised_date=DUE_DATE, expected_date=date(2026, 12, 20)))
     create_past_receipt(db_session, order.lines[0], received_at=datetime.fromisoformat("2026-12-19T18:00Z"))

@@ -2,7 +2,14 @@ import pytest
 
 from partrun.orders.enums import OrderKind, OrderStatus
 from partrun.stock.models import MovementKind
-from tests.factories import create_business_unit, create_item, create_site, create_store, create_user
+from tests.factories import (
+    create_business_unit,
+    create_item,
+    create_site,
+    create_store,
+    create_supplier,
+    create_user,
+)
 from tests.history_factories import build_line, build_stock_line, create_past_reversal
 
 
@@ -101,6 +108,16 @@ def test_spend_is_grouped_by_each_dimension(
     assert get_amounts(spend["byWorkOrder"]["groups"]) == [("WO-1", "35.00"), ("WO-2", "8.00")]
 
 
+def test_item_bought_from_two_suppliers_counts_toward_each(db_session, get_figures, create_order, item):
+    other_line = build_line(item, price="5.00")
+    other_line.supplier_id = create_supplier(db_session, name="Acme").id
+    create_order(build_line(item, price="30.00"), other_line)
+
+    groups = get_figures()["spend"]["bySupplier"]["groups"]
+
+    assert get_amounts(groups) == [("Northfield", "30.00"), ("Acme", "5.00")]
+
+
 def test_groups_after_the_fifth_are_summed_as_other(get_figures, create_order, item):
     for price in range(1, 8):
         create_order(build_line(item, price=price), work_order_no=f"WO-{price}")
@@ -156,14 +173,22 @@ def test_report_over_two_currencies_has_two_totals(admin_client, create_order, i
     assert totals == [("USD", "10.00"), ("CAD", "25.00")]
 
 
-def test_approver_cannot_report_on_child_business_unit(approver_client, site, canadian_user):
-    site_params = {"siteId": str(canadian_user.home_store.site_id)}
+def test_approver_cannot_report_on_site_of_child_business_unit(approver_client, canadian_user):
+    response = approver_client.get("/reports/overview", params={"siteId": canadian_user.home_store.site_id})
 
-    assert approver_client.get("/reports/overview", params=site_params).status_code == 404
+    assert response.status_code == 404
+
+
+@pytest.mark.usefixtures("canadian_user")
+def test_approver_cannot_report_in_currency_of_child_business_unit(approver_client):
     assert approver_client.get("/reports/figures/spend", params={"currency": "CAD"}).status_code == 404
-    assert [row["id"] for row in approver_client.get("/reports/overview/sites").json()["items"]] == [
-        str(site.id)
-    ]
+
+
+@pytest.mark.usefixtures("canadian_user")
+def test_approver_site_list_excludes_child_business_unit(approver_client, site):
+    sites = approver_client.get("/reports/overview/sites").json()["items"]
+
+    assert [row["id"] for row in sites] == [str(site.id)]
 
 
 def test_technician_cannot_open_overview(technician_client):

@@ -2,7 +2,7 @@
 
 from datetime import date
 
-from sqlalchemy import ColumnElement, Date, Double, Subquery, Text, case, func, literal, select
+from sqlalchemy import ColumnElement, Date, Double, Subquery, Text, case, exists, func, literal, select
 
 from partrun.catalog.models import Supplier
 from partrun.core.models import get_current_time
@@ -68,7 +68,7 @@ def select_approval_time_rows(scope: ReportScope) -> Subquery:
 def select_on_time_rows(scope: ReportScope) -> Subquery:
     """Select the supplier lines that were received in full, or were outstanding after their due date.
 
-    A line with days_late=0 was on time. A line whose remainder was closed is late until its closing date.
+    A line whose remainder was closed is late until its closing date.
     """
     last_received_at = (
         select(func.max(Receipt.created_at))
@@ -82,10 +82,14 @@ def select_on_time_rows(scope: ReportScope) -> Subquery:
     last_outstanding_date = _convert_to_order_date(
         case((OrderLine.qty_outstanding > 0, get_current_time()), else_=OrderLine.closed_at)
     )
-    # The lines of an order that was delivered in time need no lookup of their receipts.
     is_order_on_time = (Order.status == OrderStatus.DELIVERED) & (
         _convert_to_order_date(Order.delivered_at) <= due_date
     )
+    has_receipt_by_due_date = exists().where(
+        Receipt.order_id == Order.id, _convert_to_order_date(Receipt.created_at) <= due_date
+    )
+    # The two conditions on the order decide most lines without a lookup of the line's own receipts.
+    is_on_time = is_order_on_time | (is_received & has_receipt_by_due_date & (received_date <= due_date))
     end_date = func.coalesce(received_date, last_outstanding_date)
     days_late = case((is_order_on_time, 0), else_=func.greatest(end_date - due_date, 0))
     return (
@@ -95,6 +99,7 @@ def select_on_time_rows(scope: ReportScope) -> Subquery:
             Supplier.name.label("supplier_name"),
             due_date.label("due_date"),
             received_date.label("received_date"),
+            is_on_time.label("is_on_time"),
             days_late.label("days_late"),
         )
         .join_from(Order, OrderLine)

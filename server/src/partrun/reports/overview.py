@@ -17,7 +17,7 @@ from partrun.reports.overview_schemas import (
     SupplierOnTimeRate,
 )
 from partrun.reports.overview_scope import ReportScope
-from partrun.reports.spend import summarize_spend
+from partrun.reports.spend_groups import summarize_spend
 
 LISTED_SUPPLIER_COUNT = 20
 
@@ -36,11 +36,11 @@ def _summarize_approval_time(db_session: Session, scope: ReportScope) -> Approva
 
 
 def _summarize_on_time_rate(db_session: Session, scope: ReportScope) -> OnTimeSummary:
-    rows = order_figures.select_on_time_rows(scope)
+    columns = order_figures.select_on_time_rows(scope).c["supplier_id", "supplier_name", "is_on_time"]
+    # Unless materialized, whole lines are sorted by supplier, and their receipts are then read out of order.
+    rows = select(*columns).cte().prefix_with("MATERIALIZED")
     statement = (
-        select(
-            rows.c.supplier_id, rows.c.supplier_name, func.count().filter(rows.c.days_late == 0), func.count()
-        )
+        select(rows.c.supplier_id, rows.c.supplier_name, func.count().filter(rows.c.is_on_time), func.count())
         .group_by(rows.c.supplier_id, rows.c.supplier_name)
         .order_by(func.count().desc(), rows.c.supplier_name)
     )

@@ -10,7 +10,7 @@ from partrun.core.pdf.response import PdfResponse
 from partrun.core.spreadsheets import SPREADSHEET_RESPONSES, SpreadsheetFormat, create_spreadsheet_response
 from partrun.organization.dependencies import CurrentApprover
 from partrun.organization.schemas import SiteSummary
-from partrun.reports import figures, overview_scope, spend
+from partrun.reports import figures, overview_scope, spend_groups
 from partrun.reports.figure_export import create_figure_document, iterate_figure_cells
 from partrun.reports.overview import get_overview
 from partrun.reports.overview_export import create_localizer, create_overview_document, iterate_overview_cells
@@ -79,7 +79,7 @@ def list_spend_groups(
     user: CurrentApprover,
 ) -> Page[SpendGroup]:
     scope = get_report_scope(db_session, filters, user=user)
-    return spend.list_spend_groups(db_session, scope, dimension=dimension, page=page)
+    return spend_groups.list_spend_groups(db_session, scope, dimension=dimension, page=page)
 
 
 @router.get("/reports/figures/{figure}")
