@@ -10,25 +10,24 @@ from sqlalchemy import ARRAY, Uuid, any_, bindparam, select
 from sqlalchemy.orm import Session
 
 from partrun.catalog.models import Item
+from partrun.core.models import ColumnRow
 from partrun.favorites.schemas import SavedLine, UnavailableReason
 from partrun.orders.schemas import OrderLineRequest
 from partrun.organization.models import User
-from partrun.organization.stores import is_active_store_of
 from partrun.punchout.matching import find_matching_items, get_visible_quotes
 from partrun.punchout.models import PunchoutLine
-from partrun.stock.levels import STOCK_LEVEL_QUERY
 from partrun.stock.models import StockKey, StockLevel
 from partrun.stock.schemas import LineSource
+from partrun.stock.sourcing import SOURCE_LEVEL_QUERY
 
 LineReference = SavedLine | OrderLineRequest
 
 CATALOG_ITEM_QUERY = select(Item).where(
     Item.id == any_(bindparam("item_ids", type_=ARRAY(Uuid))), Item.currency == bindparam("currency")
 )
-SOURCE_LEVEL_QUERY = STOCK_LEVEL_QUERY.where(
+SAVED_LEVEL_QUERY = SOURCE_LEVEL_QUERY.where(
     StockLevel.item_id == any_(bindparam("item_ids", type_=ARRAY(Uuid))),
     StockLevel.store_id == any_(bindparam("store_ids", type_=ARRAY(Uuid))),
-    is_active_store_of(bindparam("business_unit_id")),
 )
 
 
@@ -37,12 +36,13 @@ class ItemOffer:
     """qty units from `level`, or qty packs from the catalog when `level` is None."""
 
     item: Item
-    level: StockLevel | None
+    level: ColumnRow | None
     qty: int
 
     @property
     def line_total(self) -> Decimal:
-        return self.qty * (self.level.unit_cost if self.level else self.item.pack_price)
+        unit_price: Decimal = self.level.unit_cost if self.level else self.item.pack_price
+        return self.qty * unit_price
 
     @property
     def unavailable_reason(self) -> UnavailableReason | None:
@@ -74,7 +74,7 @@ class PriceList:
     """The current items, stock levels and quotes behind a set of lines, as one user may order them."""
 
     items: Mapping[UUID, Item]
-    levels: Mapping[StockKey, StockLevel]
+    levels: Mapping[StockKey, ColumnRow]
     quotes: Mapping[UUID, PunchoutLine]
     items_by_quote_id: Mapping[UUID, Item]
 
@@ -104,7 +104,7 @@ def load_price_list(db_session: Session, lines: Sequence[LineReference], user: U
     matches = find_matching_items(db_session, quotes.values(), currency=currency)
 
     item_ids = {line.item_id for line in lines if line.item_id}
-    items = db_session.scalars(CATALOG_ITEM_QUERY, {"item_ids": list(item_ids), "currency": currency})
+    items = db_session.scalars(CATALOG_ITEM_QUERY, {"item_ids": list(item_ids), "currency": currency}).all()
 
     inventory_lines = [line for line in lines if line.source == LineSource.INVENTORY]
     level_parameters = {
@@ -112,9 +112,10 @@ def load_price_list(db_session: Session, lines: Sequence[LineReference], user: U
         "store_ids": list({line.source_store_id for line in inventory_lines}),
         "business_unit_id": user.business_unit_id,
     }
+    levels = db_session.execute(SAVED_LEVEL_QUERY, level_parameters)
     return PriceList(
         items={item.id: item for item in items},
-        levels={level.key: level for level in db_session.scalars(SOURCE_LEVEL_QUERY, level_parameters)},
+        levels={StockKey(level.item_id, level.store_id): level for level in levels},
         quotes=quotes,
         items_by_quote_id={quote_id: items[0] for quote_id, items in matches.items() if items},
     )

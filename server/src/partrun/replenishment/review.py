@@ -2,13 +2,13 @@
 
 from collections import defaultdict
 from collections.abc import Sequence
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import ARRAY, Select, Uuid, any_, bindparam, func
-from sqlalchemy.orm import Bundle, Session
+from sqlalchemy import ARRAY, Uuid, any_, bindparam, func
+from sqlalchemy.orm import Session
 
 from partrun.catalog.models import Item
+from partrun.core.models import ColumnQuery, JsonObject
 from partrun.core.schemas import MAX_QTY
 from partrun.orders.schemas import MAX_LINE_COUNT
 from partrun.organization.models import Store, User
@@ -24,21 +24,21 @@ from partrun.stock.models import DAYS_LEFT_SORT_KEY, StockLevel
 from partrun.storeroom.access import can_operate_store, get_store_currency
 
 # A review has eight times the rows of a page, so it selects only the columns of its response.
-REVIEW_QUERY: Select[Any, int, int] = (
+REVIEW_QUERY: ColumnQuery = (
     DUE_LEVEL_QUERY.with_only_columns(
-        Bundle(
-            "stock",
-            StockLevel.item_id,
-            StockLevel.bin,
-            StockLevel.reserved,
-            StockLevel.available_qty,
-            StockLevel.is_low,
-            StockLevel.max,
-            ON_ORDER_QTY.label("on_order_qty"),
-            Bundle(
-                "item", Item.id, Item.name, Item.thumbnail_url, Item.pack_size, Item.pack_price, Item.currency
-            ),
-        ),
+        StockLevel.item_id,
+        StockLevel.bin,
+        StockLevel.reserved,
+        StockLevel.available_qty,
+        StockLevel.is_low,
+        StockLevel.max,
+        Item.id,
+        Item.name,
+        Item.thumbnail_url,
+        Item.pack_size,
+        Item.pack_price,
+        Item.currency,
+        ON_ORDER_QTY.label("on_order_qty"),
         NEEDED_QTY.label("needed_qty"),
         func.count().over().label("item_count"),
     )
@@ -87,17 +87,27 @@ def _suggest_transfer(
     )
 
 
+def _create_suggestion(row: JsonObject, transfer: SuggestedTransfer | None) -> ReplenishmentSuggestion:
+    """DueStock and DueItem each read their own fields from `row`."""
+    return ReplenishmentSuggestion(
+        stock={**row, "item": row}, needed_qty=row["needed_qty"], transfer=transfer
+    )
+
+
 def get_replenishment_review(db_session: Session, store: Store, user: User) -> ReplenishmentReview:
-    rows = db_session.execute(REVIEW_QUERY, {"store_id": store.id}).all()
-    item_ids = [row.stock.item_id for row in rows]
-    surplus_levels = _list_surplus_levels(db_session, store, item_ids=item_ids, user=user)
+    result = db_session.execute(REVIEW_QUERY, {"store_id": store.id})
+    column_names = list(result.keys())
+    rows = [dict(zip(column_names, row, strict=True)) for row in result]
+    surplus_levels = _list_surplus_levels(
+        db_session, store, item_ids=[row["item_id"] for row in rows], user=user
+    )
     return ReplenishmentReview(
-        item_count=rows[0].item_count if rows else 0,
+        item_count=rows[0]["item_count"] if rows else 0,
         currency=get_store_currency(db_session, store),
         can_order=store.site.business_unit_id == user.business_unit_id,
         suggestions=[
-            ReplenishmentSuggestion.from_row(
-                row, transfer=_suggest_transfer(store, surplus_levels[row.stock.item_id], row.needed_qty)
+            _create_suggestion(
+                row, _suggest_transfer(store, surplus_levels[row["item_id"]], row["needed_qty"])
             )
             for row in rows
         ],
