@@ -12,9 +12,14 @@ from partrun.core.money import round_total, serialize_money
 from partrun.core.pdf.document import Column, LabeledText, Table, TableDocument
 from partrun.core.spreadsheets import CellValue
 from partrun.reports.figures import FIGURE_DEFINITIONS, select_figure_rows
-from partrun.reports.overview import sum_figure_rows
+from partrun.reports.overview import sum_figure_rows, summarize_approval_time, summarize_on_time_rate
 from partrun.reports.overview_errors import FigureExportTooLargeError
-from partrun.reports.overview_export import describe_scope, round_to_tenth
+from partrun.reports.overview_export import (
+    create_hours_entry,
+    create_rate_entry,
+    describe_scope,
+    round_to_tenth,
+)
 from partrun.reports.overview_schemas import FigureFilters, ReportFigure
 from partrun.reports.overview_scope import ReportScope
 
@@ -28,7 +33,7 @@ SPEND_PDF_COLUMNS = ("occurred_at", "work_order_no", "description", "supplier_na
 NUMBER_COLUMNS = ("qty", "amount", "approval_hours", "days_late")
 COLUMN_WEIGHTS = {
     "description": 1.8,
-    "ref_order_no": 1.35,
+    "ref_order_no": 1.55,
     "supplier_name": 1.15,
     "qty": 0.5,
     "days_late": 0.65,
@@ -94,6 +99,23 @@ def _describe_filters(
     ]
 
 
+def _describe_total(
+    db_session: Session, figure: ReportFigure, rows: Subquery, scope: ReportScope, localizer: Localizer
+) -> LabeledText:
+    match figure:
+        case ReportFigure.APPROVAL_TIME:
+            median_hours = summarize_approval_time(db_session, rows).median_hours
+            entry = create_hours_entry(localizer.translate("median_approval_time"), median_hours, localizer)
+            return LabeledText(entry.name, entry.text)
+        case ReportFigure.ON_TIME:
+            rate = summarize_on_time_rate(db_session, rows).rate
+            entry = create_rate_entry(localizer.translate("figure_on_time"), rate, localizer)
+            return LabeledText(entry.name, entry.text)
+        case _:
+            total = localizer.format_money(sum_figure_rows(db_session, rows).amount, scope.currency)
+            return LabeledText(localizer.translate("total", currency=scope.currency), total)
+
+
 def create_figure_document(
     db_session: Session,
     figure: ReportFigure,
@@ -113,16 +135,13 @@ def create_figure_document(
         [_format_cell(name, cell, scope, localizer) for name, cell in zip(names, cells, strict=True)]
         for cells in _iterate_cells(db_session, rows, figure, scope, names)
     ]
-    totals = []
-    if "amount" in names:
-        total = localizer.format_money(sum_figure_rows(db_session, rows).amount, scope.currency)
-        totals.append(LabeledText(localizer.translate("total", currency=scope.currency), total))
+    no_data_texts = [localizer.translate("no_data")] + [""] * (len(names) - 1)
     return TableDocument(
         title=localizer.translate(f"figure_{figure}"),
         subtitle=describe_scope(scope, localizer, has_period=figure not in PRESENT_STATE_FIGURES),
         header_blocks=_describe_filters(db_session, rows, filters, localizer) if texts else [],
-        tables=[Table(columns, texts)],
-        totals=totals,
+        tables=[Table(columns, texts or [no_data_texts])],
+        totals=[_describe_total(db_session, figure, rows, scope, localizer)],
     )
 
 

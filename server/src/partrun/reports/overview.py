@@ -27,16 +27,15 @@ def sum_figure_rows(db_session: Session, rows: Subquery) -> FigureTotal:
     return FigureTotal(amount=round_total(amount or Decimal(0)), row_count=row_count)
 
 
-def _summarize_approval_time(db_session: Session, scope: ReportScope) -> ApprovalTimeSummary:
-    rows = order_figures.select_approval_time_rows(scope)
+def summarize_approval_time(db_session: Session, rows: Subquery) -> ApprovalTimeSummary:
     median_hours, order_count = db_session.execute(
         select(func.percentile_cont(0.5).within_group(rows.c.approval_hours), func.count())
     ).one()
     return ApprovalTimeSummary(median_hours=median_hours, order_count=order_count)
 
 
-def _summarize_on_time_rate(db_session: Session, scope: ReportScope) -> OnTimeSummary:
-    columns = order_figures.select_on_time_rows(scope).c["supplier_id", "supplier_name", "is_on_time"]
+def summarize_on_time_rate(db_session: Session, on_time_rows: Subquery) -> OnTimeSummary:
+    columns = on_time_rows.c["supplier_id", "supplier_name", "is_on_time"]
     # Unless materialized, whole lines are sorted by supplier, and their receipts are then read out of order.
     rows = select(*columns).cte().prefix_with("MATERIALIZED")
     statement = (
@@ -69,8 +68,8 @@ def _create_currency_overview(db_session: Session, scope: ReportScope) -> Curren
         currency=scope.currency,
         spend=summarize_spend(db_session, scope),
         savings=sum_figure_rows(db_session, order_figures.select_savings_rows(scope)),
-        approval_time=_summarize_approval_time(db_session, scope),
-        on_time=_summarize_on_time_rate(db_session, scope),
+        approval_time=summarize_approval_time(db_session, order_figures.select_approval_time_rows(scope)),
+        on_time=summarize_on_time_rate(db_session, order_figures.select_on_time_rows(scope)),
         late_orders=sum_figure_rows(db_session, order_figures.select_late_order_rows(scope)),
         stock_value=sum_figure_rows(db_session, stock_figures.select_stock_value_rows(scope)),
         idle_stock=sum_figure_rows(db_session, stock_figures.select_idle_stock_rows(scope)),

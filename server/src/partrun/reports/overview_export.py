@@ -44,13 +44,13 @@ def round_to_tenth(number: float) -> Decimal:
     return round(Decimal(number), 1)
 
 
-def _create_hours_entry(name: str, hours: float | None, localizer: Localizer) -> Entry:
+def create_hours_entry(name: str, hours: float | None, localizer: Localizer) -> Entry:
     if hours is None:
         return Entry(name, None, "h", localizer.translate("no_data"))
     return Entry(name, round_to_tenth(hours), "h", f"{localizer.format_number(round_to_tenth(hours))} h")
 
 
-def _create_rate_entry(name: str, rate: float | None, localizer: Localizer) -> Entry:
+def create_rate_entry(name: str, rate: float | None, localizer: Localizer) -> Entry:
     if rate is None:
         return Entry(name, None, "%", localizer.translate("no_data"))
     return Entry(name, round_to_tenth(rate * 100), "%", localizer.format_percent(rate))
@@ -78,10 +78,12 @@ def _create_sections(overview: CurrencyOverview, localizer: Localizer) -> dict[s
             create_money_entry(translate("figure_spend"), spend.total),
             create_money_entry(translate("previous_spend"), spend.previous_total),
             create_money_entry(translate("figure_savings"), overview.savings.amount),
-            _create_hours_entry(
+            create_hours_entry(
                 translate("median_approval_time"), overview.approval_time.median_hours, localizer
             ),
-            _create_rate_entry(translate("figure_on_time"), overview.on_time.rate, localizer),
+            create_rate_entry(translate("figure_on_time"), overview.on_time.rate, localizer),
+        ],
+        "today": [
             Entry(
                 translate("figure_late_orders"),
                 Decimal(overview.late_orders.row_count),
@@ -99,7 +101,7 @@ def _create_sections(overview: CurrencyOverview, localizer: Localizer) -> dict[s
         "spend_by_supplier": list_breakdown_entries(spend.by_supplier),
         "spend_by_work_order": list_breakdown_entries(spend.by_work_order),
         "on_time_by_supplier": [
-            _create_rate_entry(supplier.name, supplier.rate, localizer)
+            create_rate_entry(supplier.name, supplier.rate, localizer)
             for supplier in overview.on_time.by_supplier
         ],
     }
