@@ -1,9 +1,9 @@
 import pytest
-from sqlalchemy import select, update
+from sqlalchemy import update
 from sqlalchemy.exc import IntegrityError
 
-from partrun.notifications.models import Notification
 from partrun.organization.models import Role, User
+from tests.emails import list_email_recipients
 from tests.factories import create_business_unit, create_site, create_store, create_user
 
 
@@ -26,10 +26,6 @@ def list_user_names(client, **params):
     return [user["fullName"] for user in client.get("/admin/users", params=params).json()["items"]]
 
 
-def list_queued_emails(db_session):
-    return db_session.execute(select(Notification.email, Notification.kind)).all()
-
-
 def test_acceptance_2_email_is_read_only(admin_client, technician):
     response = patch_user(admin_client, technician, email="other@example.com")
 
@@ -50,7 +46,7 @@ def test_email_is_immutable_in_the_database(db_session, technician):
 def test_invite_queues_an_invitation(admin_client, db_session, business_unit):
     post_user(admin_client, business_unit, email=" Mia@Example.com ")
 
-    assert list_queued_emails(db_session) == [("mia@example.com", "invitation")]
+    assert list_email_recipients(db_session, "invitation") == ["mia@example.com"]
 
 
 def test_invite_sets_the_home_store(admin_client, business_unit, store):
@@ -62,7 +58,7 @@ def test_invite_sets_the_home_store(admin_client, business_unit, store):
 def test_resend_queues_an_invitation(admin_client, db_session, technician):
     admin_client.post(f"/admin/users/{technician.id}/invitation")
 
-    assert list_queued_emails(db_session) == [(technician.email, "invitation")]
+    assert list_email_recipients(db_session, "invitation") == [technician.email]
 
 
 def test_resend_is_refused_for_a_user_with_a_password(admin_client, db_session, business_unit):

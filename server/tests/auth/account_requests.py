@@ -1,8 +1,9 @@
+EMAIL = "dana@example.com"
 PASSWORD = "old-password"
 NEW_PASSWORD = "new-password"
 
 
-def post_sign_in(client, email, password=PASSWORD):
+def post_sign_in(client, email=EMAIL, password=PASSWORD):
     return client.post("/auth/login", json={"email": email, "password": password})
 
 

@@ -73,12 +73,16 @@ def test_request_reveals_no_existing_account(anonymous_client, business_unit, us
     assert post_access_request(anonymous_client, business_unit, email=user.email).status_code == 204
 
 
-def test_requests_are_rate_limited_by_email(anonymous_client, business_unit):
+@pytest.mark.parametrize(
+    ("email", "expected_status_code"), [(REQUESTER_EMAIL, 429), ("kim@example.com", 204)]
+)
+def test_requests_are_rate_limited_by_email(anonymous_client, business_unit, email, expected_status_code):
     for _ in range(EMAIL_REQUEST_LIMIT.max_attempts):
         post_access_request(anonymous_client, business_unit)
 
-    assert post_access_request(anonymous_client, business_unit).status_code == 429
-    assert post_access_request(anonymous_client, business_unit, email="kim@example.com").status_code == 204
+    response = post_access_request(anonymous_client, business_unit, email=email)
+
+    assert response.status_code == expected_status_code
 
 
 def test_invitation_signs_approved_requester_in(
@@ -111,6 +115,18 @@ def test_rejected_requester_is_emailed_reason(admin_client, access_request, runt
 
     assert message["To"] == REQUESTER_EMAIL
     assert "Contractors order through their foreman" in get_body(message)
+
+
+def test_approval_is_refused_in_inactive_business_unit(
+    anonymous_client, admin_client, db_session, business_unit
+):
+    plant = create_business_unit(db_session, parent_id=business_unit.id)
+    post_access_request(anonymous_client, plant)
+    admin_client.patch(f"/admin/business-units/{plant.id}", json={"active": False})
+
+    response = post_approval(admin_client, list_pending_requests(admin_client)[0])
+
+    assert response.json()["code"] == "requested_business_unit_inactive"
 
 
 def test_second_decision_is_refused(admin_client, access_request):

@@ -6,29 +6,17 @@ from unittest.mock import patch
 
 import bcrypt
 import pytest
-import time_machine
 
 from partrun.app import MAX_CONCURRENT_SIGN_IN_COUNT
 from partrun.auth.passwords import hash_password
 from partrun.auth.sign_in import ADDRESS_FAILURE_LIMIT, EMAIL_FAILURE_LIMIT
+from partrun.core.models import get_current_time
 from partrun.core.rate_limit import consume_attempt
+from tests.auth.account_requests import EMAIL, PASSWORD, post_sign_in
 from tests.concurrency import run_concurrently
-from tests.factories import create_user
 from tests.responses import get_error
 
-EMAIL = "dana@example.com"
-PASSWORD = "correct password"
-
-
-@pytest.fixture(autouse=True)
-def user(db_session, settings, business_unit):
-    return create_user(
-        db_session, business_unit, email=EMAIL, password_hash=hash_password(settings, PASSWORD)
-    )
-
-
-def post_sign_in(client, email=EMAIL, password=PASSWORD):
-    return client.post("/auth/login", json={"email": email, "password": password})
+pytestmark = pytest.mark.usefixtures("user")
 
 
 def exhaust_attempts(client, email=EMAIL, password="wrong password"):
@@ -89,8 +77,7 @@ def test_user_without_password_is_refused(anonymous_client, technician):
     assert get_error(post_sign_in(anonymous_client, email=technician.email)) == (401, "invalid_credentials")
 
 
-def test_inactive_business_unit_is_refused(anonymous_client, db_session, business_unit):
-    """Acceptance check 1."""
+def test_acceptance_1_inactive_business_unit_is_refused(anonymous_client, db_session, business_unit):
     business_unit.active = False
     db_session.commit()
 
@@ -148,11 +135,12 @@ def test_failures_are_limited_per_address(anonymous_client, db_session):
     assert get_error(post_sign_in(anonymous_client)) == (429, "rate_limited")
 
 
-def test_limit_expires_after_window(anonymous_client):
+def test_limit_expires_after_window(anonymous_client, time_machine):
     exhaust_attempts(anonymous_client)
 
-    with time_machine.travel(EMAIL_FAILURE_LIMIT.window):
-        assert post_sign_in(anonymous_client).status_code == 200
+    time_machine.move_to(get_current_time() + EMAIL_FAILURE_LIMIT.window)
+
+    assert post_sign_in(anonymous_client).status_code == 200
 
 
 def test_successful_sign_ins_are_not_limited(anonymous_client):
