@@ -32,6 +32,11 @@ async function arrangeSurplusReview() {
   return `/replenishment?storeId=${store.id}`;
 }
 
+async function arrangeFullStore() {
+  const { store } = await createStockedItem(12);
+  return `/replenishment?storeId=${store.id}`;
+}
+
 async function arrangePickList() {
   const stockedItem = await createStockedItem(12);
   await createInventoryOrder(stockedItem);
@@ -62,13 +67,19 @@ async function submitReview(page: Page, t: TFunction) {
 
 defineScenes('replenishment', [
   { name: 'stock-tab', account: APPROVER, path: '/stock' },
-  { name: 'stores', account: APPROVER, path: '/replenishment', states: ['empty'] },
+  {
+    name: 'stores',
+    account: APPROVER,
+    path: '/replenishment',
+    states: ['loading', 'empty', 'error', 'offline'],
+  },
   {
     name: 'review',
     account: APPROVER,
     path: createHomeStorePath('/replenishment?storeId=:storeId'),
     states: ['loading', 'error', 'offline'],
   },
+  { name: 'nothing-due', account: APPROVER, path: arrangeFullStore },
   { name: 'review-with-transfer', account: APPROVER, path: arrangeSurplusReview },
   { name: 'confirmation', account: TECHNICIAN, path: arrangeSurplusReview, prepare: submitReview },
   {
@@ -83,12 +94,17 @@ defineScenes('replenishment', [
     path: arrangePickList,
     states: ['loading', 'empty', 'error', 'offline'],
   },
-  { name: 'bin-labels', account: APPROVER, path: createHomeStorePath('/stores/:storeId/labels') },
+  {
+    name: 'bin-labels',
+    account: APPROVER,
+    path: createHomeStorePath('/stores/:storeId/labels'),
+    states: ['offline'],
+  },
   {
     name: 'suggestions',
     account: APPROVER,
     path: createHomeStorePath('/stores/:storeId/suggestions'),
-    states: ['empty'],
+    states: ['loading', 'empty', 'error', 'offline'],
   },
   {
     name: 'suggestions-selected',
@@ -96,7 +112,7 @@ defineScenes('replenishment', [
     path: createHomeStorePath('/stores/:storeId/suggestions'),
     prepare: (page, t) => page.getByRole('button', { name: t('suggestions.selectAll') }).click(),
   },
-  { name: 'work-order', account: APPROVER, path: arrangeWorkOrder, states: ['loading', 'error'] },
+  { name: 'work-order', account: APPROVER, path: arrangeWorkOrder, states: ['loading', 'error', 'offline'] },
   {
     name: 'work-order-return',
     account: APPROVER,

@@ -6,7 +6,14 @@ import { ADMIN, APPROVER, TECHNICIAN } from '../support/accounts';
 import { API_URL } from '../support/addresses';
 import { getItem, getJson } from '../support/ordering';
 
-const FIGURES = ['spend', 'savings', 'approval_time', 'on_time', 'late_orders', 'idle_stock'] as const;
+const OTHER_FIGURES = [
+  'savings',
+  'approval_time',
+  'on_time',
+  'late_orders',
+  'stock_value',
+  'idle_stock',
+] as const;
 
 function pressButton(page: Page, name: string) {
   return page.getByRole('button', { name }).first().click();
@@ -16,6 +23,15 @@ function scrollToHeading(page: Page, name: string) {
   return page
     .getByRole('heading', { name })
     .evaluate((heading) => heading.scrollIntoView({ block: 'center' }));
+}
+
+/** Moves the overview's request to a period before the seeded history. */
+function requestEmptyPeriod(page: Page) {
+  const url = `${API_URL}/reports/overview?dateFrom=2020-01-01&dateTo=2020-06-30`;
+  return page.route(
+    ({ pathname }) => pathname === '/reports/overview',
+    (route) => route.continue({ url }),
+  );
 }
 
 async function openUsage(page: Page, t: TFunction) {
@@ -56,6 +72,7 @@ async function approveWithConflict(page: Page, t: TFunction) {
 
 defineScenes('reports', [
   { name: 'overview', account: ADMIN, path: '/reports', states: ['loading', 'error', 'offline'] },
+  { name: 'overview-without-spend', account: ADMIN, path: '/reports', registerRoutes: requestEmptyPeriod },
   {
     name: 'overview-breakdowns',
     account: APPROVER,
@@ -97,19 +114,44 @@ defineScenes('reports', [
     account: ADMIN,
     path: '/reports',
     prepare: (page, t) => pressButton(page, t('common.seeAll')),
+    states: ['loading', 'empty', 'error', 'offline'],
+    interceptedPaths: '/reports/spend/**',
   },
-  ...FIGURES.map((figure) => ({
+  {
+    name: 'rows-spend',
+    account: ADMIN,
+    path: '/reports',
+    prepare: (page, t) => pressButton(page, t('reports.figures.spend.title')),
+    states: ['loading', 'empty', 'error', 'offline'],
+    interceptedPaths: '/reports/figures/**',
+  },
+  ...OTHER_FIGURES.map((figure) => ({
     name: `rows-${figure}`,
     account: ADMIN,
     path: '/reports',
     prepare: (page: Page, t: TFunction) => pressButton(page, t(`reports.figures.${figure}.title`)),
   })),
-  ...(['site', 'consolidated'] as const).map((tab) => ({
-    name: `employees-${tab}`,
+  {
+    name: 'employees-site',
     account: ADMIN,
     path: '/reports',
-    prepare: (page: Page, t: TFunction) => page.getByRole('tab', { name: t(`reports.tabs.${tab}`) }).click(),
-  })),
+    prepare: (page, t) => page.getByRole('tab', { name: t('reports.tabs.site') }).click(),
+    states: ['loading', 'empty', 'error', 'offline'],
+    interceptedPaths: '/reports/site/**',
+  },
+  {
+    name: 'employees-consolidated',
+    account: ADMIN,
+    path: '/reports',
+    prepare: (page, t) => page.getByRole('tab', { name: t('reports.tabs.consolidated') }).click(),
+  },
+  {
+    name: 'export',
+    account: ADMIN,
+    path: '/reports',
+    prepare: (page, t) => pressButton(page, t('documents.export')),
+    states: ['offline'],
+  },
   {
     name: 'usage',
     account: TECHNICIAN,

@@ -29,10 +29,28 @@ async function createCountPath(api: APIRequestContext) {
   return `/stock/counts/${id}`;
 }
 
+async function createDiscardedCountPath(api: APIRequestContext) {
+  const countPath = await createCountPath(api);
+  await api.post(`${countPath}/discard`);
+  return countPath;
+}
+
+async function startCountOffline(page: Page, t: TFunction) {
+  await page.context().setOffline(true);
+  await pressButton(page, t('stock.count.start'));
+}
+
 async function submitIssue(page: Page, t: TFunction, qty: number) {
   await page.getByLabel(t('common.quantity.label', { name: '' }).trim()).fill(String(qty));
   await page.getByLabel(t('cart.workOrder.label'), { exact: true }).fill(OPEN_WORK_ORDER_NO);
   await pressButton(page, t('stock.issue.submit', { qty }));
+}
+
+async function queueIssue(page: Page, t: TFunction) {
+  await page.getByText(t('stock.onHand'), { exact: true }).waitFor();
+  await page.context().setOffline(true);
+  await pressButton(page, t('stock.actions.issue'));
+  await submitIssue(page, t, 2);
 }
 
 /** Leaves one refused and one queued use in the outbox, and opens it. */
@@ -56,8 +74,25 @@ async function scanUnknownCode(page: Page, t: TFunction) {
 
 defineScenes('stock', [
   { name: 'low', account: TECHNICIAN, path: '/stock', states: ['loading', 'empty', 'error', 'offline'] },
-  { name: 'all', account: TECHNICIAN, path: '/stock?view=all' },
-  { name: 'history', account: APPROVER, path: '/stock?view=history', states: ['empty'] },
+  { name: 'all', account: TECHNICIAN, path: '/stock?view=all', states: ['empty'] },
+  {
+    name: 'no-results',
+    account: TECHNICIAN,
+    path: '/stock?view=all',
+    prepare: (page) => page.getByRole('searchbox').fill('turbine'),
+  },
+  {
+    name: 'store-menu',
+    account: APPROVER,
+    path: '/stock',
+    prepare: (page, t) => pressButton(page, new RegExp(`^${t('stock.chooseStore')}`)),
+  },
+  {
+    name: 'history',
+    account: APPROVER,
+    path: '/stock?view=history',
+    states: ['loading', 'empty', 'error', 'offline'],
+  },
   {
     name: 'undo',
     account: APPROVER,
@@ -69,15 +104,26 @@ defineScenes('stock', [
         .click(),
   },
   { name: 'without-store', account: 'Noah Reed', path: '/stock' },
-  { name: 'item', account: APPROVER, path: createItemPathGetter('') },
-  { name: 'use', account: TECHNICIAN, path: createItemPathGetter('/use') },
+  {
+    name: 'item',
+    account: APPROVER,
+    path: createItemPathGetter(''),
+    states: ['loading', 'empty', 'error', 'offline'],
+  },
+  {
+    name: 'use',
+    account: TECHNICIAN,
+    path: createItemPathGetter('/use'),
+    states: ['loading', 'error', 'offline'],
+  },
+  { name: 'use-queued', account: TECHNICIAN, path: createItemPathGetter(''), prepare: queueIssue },
   {
     name: 'use-refused',
     account: TECHNICIAN,
     path: createItemPathGetter('/use'),
     prepare: (page, t) => submitIssue(page, t, 900),
   },
-  { name: 'return', account: TECHNICIAN, path: createItemPathGetter('/return') },
+  { name: 'return', account: TECHNICIAN, path: createItemPathGetter('/return'), states: ['offline'] },
   {
     name: 'transfer',
     account: TECHNICIAN,
@@ -88,7 +134,14 @@ defineScenes('stock', [
     },
     states: ['offline'],
   },
-  { name: 'count', account: TECHNICIAN, path: createCountPath },
+  {
+    name: 'count',
+    account: TECHNICIAN,
+    path: createCountPath,
+    states: ['loading', 'empty', 'error', 'offline'],
+  },
+  { name: 'count-started-offline', account: TECHNICIAN, path: '/stock/counts', prepare: startCountOffline },
+  { name: 'count-discarded', account: TECHNICIAN, path: createDiscardedCountPath },
   {
     name: 'count-entry',
     account: TECHNICIAN,
@@ -99,8 +152,14 @@ defineScenes('stock', [
       await page.getByLabel(t('common.quantity.label', { name: '' }).trim()).fill('20');
     },
   },
-  { name: 'count-review', account: TECHNICIAN, path: async (api) => `${await createCountPath(api)}/review` },
-  { name: 'counts', account: TECHNICIAN, path: '/stock/counts' },
+  {
+    name: 'count-review',
+    account: TECHNICIAN,
+    path: async (api) => `${await createCountPath(api)}/review`,
+    states: ['loading', 'empty', 'error', 'offline'],
+  },
+  { name: 'counts', account: TECHNICIAN, path: '/stock/counts', states: ['loading', 'error', 'offline'] },
+  { name: 'outbox-without-entries', account: TECHNICIAN, path: '/stock/outbox' },
   { name: 'outbox', account: TECHNICIAN, path: createItemPathGetter(''), prepare: openFilledOutbox },
   {
     name: 'outbox-correction',
