@@ -26,9 +26,13 @@ export function SiteStock({ item, levelsQuery }: { item: SourcedItem; levelsQuer
           <IconTile icon="stock" tint={store.id === homeStoreId ? 'blue' : 'grey'} />
           <View className="flex-1">
             <Text variant="strong">{store.name}</Text>
-            {bin !== '' && <Text variant="caption">{t('item.bin', { bin })}</Text>}
+            <View className="flex-row flex-wrap justify-between gap-x-2">
+              {bin !== '' && <Text variant="caption">{t('item.bin', { bin })}</Text>}
+              <Text variant="label" tone="content">
+                {t('cart.available', { count: availableQty })}
+              </Text>
+            </View>
           </View>
-          <Text variant="strong">{t('cart.available', { count: availableQty })}</Text>
         </View>
       ))}
     </RowGroup>
