@@ -2,7 +2,7 @@ import { type PropsWithChildren, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { type DocumentRequest, useDocumentMutation } from '@/api/documents';
-import { Button } from '@/components/ui/button';
+import { Button, ButtonRow } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { ErrorNotice, OfflineHint } from '@/components/ui/notice';
 import { Sheet, type SheetProps } from '@/components/ui/sheet';
@@ -41,20 +41,23 @@ export function ExportActions({ requests, onExported }: ExportActionsProps) {
     <>
       <OfflineHint />
       <ErrorNotice error={error} />
-      {choices.map(({ name, icon, action, request }, index) => (
-        <Button
-          key={name}
-          variant={index === 0 ? 'primary' : 'secondary'}
-          icon={icon}
-          label={t(`documents.${name}`)}
-          isPending={isPending && name === pressedName}
-          disabled={!isOnline || (isPending && name !== pressedName)}
-          onPress={() => {
-            setPressedName(name);
-            mutate({ action, request }, { onSuccess: onExported });
-          }}
-        />
-      ))}
+      <ButtonRow>
+        {choices.map(({ name, icon, action, request }, index) => (
+          <Button
+            key={name}
+            variant={index === 0 ? 'primary' : 'secondary'}
+            icon={icon}
+            label={t(`documents.${name}`)}
+            isPending={isPending && name === pressedName}
+            disabled={!isOnline || (isPending && name !== pressedName)}
+            onPress={() => {
+              setPressedName(name);
+              mutate({ action, request }, { onSuccess: onExported });
+            }}
+            className="grow"
+          />
+        ))}
+      </ButtonRow>
     </>
   );
 }

@@ -74,11 +74,33 @@ interface MovementCardProps {
   showsItemName: boolean;
 }
 
+function MovementLinks({
+  movement: { order, workOrderNo },
+  businessUnitId,
+}: Omit<MovementCardProps, 'showsItemName'>) {
+  const navigation = useNavigation();
+  return (
+    <View className="max-w-full flex-row flex-wrap gap-x-8 gap-y-1">
+      {workOrderNo ? (
+        <LinkButton
+          label={workOrderNo}
+          onPress={() => navigation.navigate('WorkOrder', { workOrderNo, businessUnitId })}
+        />
+      ) : null}
+      {order && (
+        <LinkButton
+          label={order.refOrderNo}
+          onPress={() => navigation.navigate('Order', { orderId: order.id })}
+        />
+      )}
+    </View>
+  );
+}
+
 export function MovementCard({ movement, businessUnitId, showsItemName }: MovementCardProps) {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { formatDayAndTime } = useLocaleFormat();
-  const { order, workOrderNo, isReversed, qtyDelta } = movement;
+  const { isReversed, qtyDelta } = movement;
   const description = describeMovement(t, movement);
   const caption = joinParts(showsItemName && description, movement.reason);
   const flag = describeMovementFlag(t, movement);
@@ -88,7 +110,7 @@ export function MovementCard({ movement, businessUnitId, showsItemName }: Moveme
     <Card className="gap-2 p-3">
       <View className="flex-row gap-3">
         <IconTile {...MOVEMENT_TILES[movement.kind]} />
-        <View className="flex-1">
+        <View className="flex-1 gap-0.5">
           <View className="flex-row gap-3">
             <Text variant="strong" numberOfLines={2} className={twJoin('flex-1', reversedClasses)}>
               {showsItemName ? movement.item.name : description}
@@ -97,34 +119,23 @@ export function MovementCard({ movement, businessUnitId, showsItemName }: Moveme
               {formatQtyDelta(qtyDelta)}
             </Text>
           </View>
-          <View className="flex-row items-center gap-2">
-            <View className="flex-1 flex-row flex-wrap gap-x-2">
-              {caption ? (
-                <Text variant="caption" tone="content">
-                  {caption}
-                </Text>
-              ) : null}
-              <View className="flex-row flex-wrap gap-x-8 gap-y-1">
-                {workOrderNo ? (
-                  <LinkButton
-                    label={workOrderNo}
-                    onPress={() => navigation.navigate('WorkOrder', { workOrderNo, businessUnitId })}
-                  />
+          <View className="flex-row items-end gap-2">
+            <View className="flex-1 gap-0.5">
+              <View className="flex-row flex-wrap gap-x-2 gap-y-0.5">
+                {caption ? (
+                  <Text variant="caption" tone="content">
+                    {caption}
+                  </Text>
                 ) : null}
-                {order && (
-                  <LinkButton
-                    label={order.refOrderNo}
-                    onPress={() => navigation.navigate('Order', { orderId: order.id })}
-                  />
-                )}
+                <MovementLinks movement={movement} businessUnitId={businessUnitId} />
               </View>
+              <Text variant="caption">
+                {joinParts(movement.user.fullName, formatDayAndTime(movement.occurredAt))}
+              </Text>
             </View>
             {isReversed && <Text variant="label">{t('stock.movements.reversal')}</Text>}
             <UndoButton movement={movement} />
           </View>
-          <Text variant="caption">
-            {joinParts(movement.user.fullName, formatDayAndTime(movement.occurredAt))}
-          </Text>
         </View>
       </View>
       {flag ? <InlineMessage tone="warning" message={flag} /> : null}

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { twJoin } from 'tailwind-merge';
 
 import type { StoreStockResponse } from '@/api/generated';
 import { ItemImage } from '@/components/catalog/item-image';
@@ -10,7 +11,7 @@ import { useLocaleFormat } from '@/hooks/use-locale-format';
 import { describeBin, describeCommitments, describeTimeLeft, getStockTone } from '@/lib/stock-level-text';
 import { joinParts } from '@/lib/text';
 
-/** On hand as a share of max. */
+/** On hand as a share of max. The track is tinted when nothing is available, since the bar may then be empty. */
 export function StockLevelBar({ stock, className }: { stock: StoreStockResponse; className?: string }) {
   const tone = getStockTone(stock);
   return (
@@ -18,7 +19,7 @@ export function StockLevelBar({ stock, className }: { stock: StoreStockResponse;
       value={stock.onHand}
       max={stock.max || stock.onHand}
       color={tone === 'content' ? 'accent-strong' : tone}
-      className={className}
+      className={twJoin(tone === 'danger' && 'bg-danger/20', className)}
     />
   );
 }

@@ -21,7 +21,7 @@ function SettingChange({ label, currentValue, suggestedValue }: SettingChangePro
       accessible
       role="group"
       aria-label={t('suggestions.change', { label, currentValue, suggestedValue })}
-      className="min-w-[36%] grow rounded-[14px] bg-background px-3.5 py-2.5"
+      className="flex-1 justify-between rounded-[14px] bg-background px-3.5 py-2.5"
     >
       <Text variant="caption">{label}</Text>
       <Text variant="heading">
@@ -38,7 +38,7 @@ export function SuggestionDetails({ suggestion }: { suggestion: StockSuggestionR
   const { formatMoney } = useLocaleFormat();
   return (
     <>
-      <View className="flex-row flex-wrap gap-2">
+      <View className="flex-row gap-2">
         <SettingChange
           label={t('item.reorderPoint')}
           currentValue={suggestion.currentReorderPoint}

@@ -6,6 +6,7 @@ import { Card } from '@/components/ui/card';
 import { MenuRow } from '@/components/ui/menu-row';
 import { QueryList } from '@/components/ui/query-list';
 import { Screen } from '@/components/ui/screen';
+import { CardListSkeleton } from '@/components/ui/skeleton';
 import { joinParts } from '@/lib/text';
 
 import { NothingDueState } from './nothing-due-state';
@@ -31,6 +32,7 @@ export function DueStoreList() {
             />
           </Card>
         )}
+        skeleton={<CardListSkeleton cardCount={3} hasIconTile />}
         emptyState={<NothingDueState />}
       />
     </Screen>

@@ -3,8 +3,8 @@ import { randomUUID } from 'expo-crypto';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { StoreResponse } from '@/api/generated';
-import { flattenPages, loadNextPage } from '@/api/paged-query';
+import type { StockCountDetails, StoreResponse } from '@/api/generated';
+import { flattenPages, loadNextPage, type PagedQuery } from '@/api/paged-query';
 import { useOpenCountsQuery } from '@/api/stock-counts';
 import { useSubmitEntryMutation } from '@/api/stock-outbox';
 import { BinRangeFields } from '@/components/stock/bin-range-fields';
@@ -13,6 +13,7 @@ import { Card, RowGroup } from '@/components/ui/card';
 import { LinkButton } from '@/components/ui/link-button';
 import { MenuRow } from '@/components/ui/menu-row';
 import { ErrorNotice } from '@/components/ui/notice';
+import { QueryPlaceholder, StaleDataBanner } from '@/components/ui/query-states';
 import { Screen } from '@/components/ui/screen';
 import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
 import { GroupTitle } from '@/components/ui/section-title';
@@ -29,11 +30,10 @@ import { useOutboxEntries } from '@/stores/stock-outbox-store';
 import { CountSheets, useCountSheets } from './count-sheets';
 
 /** The store's open counts, including those whose start is still in the outbox. */
-function OpenCounts({ storeId }: { storeId: string }) {
+function OpenCounts({ storeId, query }: { storeId: string; query: PagedQuery<StockCountDetails> }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDayAndTime } = useLocaleFormat();
-  const query = useOpenCountsQuery(storeId);
   const sentCounts = flattenPages(query.data).map((count) => ({
     ...count,
     description: joinParts(count.user.fullName, formatDayAndTime(count.createdAt)),
@@ -44,8 +44,10 @@ function OpenCounts({ storeId }: { storeId: string }) {
     .map((entry) => ({ ...entry, description: t('stock.outbox.notSent') }));
   const counts = [...unsentCounts, ...sentCounts];
 
-  if (counts.length === 0)
-    return query.isLoading ? <CardListSkeleton cardCount={1} /> : <ErrorNotice error={query.error} />;
+  if (counts.length === 0) {
+    const skeleton = <CardListSkeleton cardCount={1} hasIconTile />;
+    return query.data ? null : <QueryPlaceholder query={query} skeleton={skeleton} isCompact />;
+  }
   return (
     <>
       <GroupTitle title={t('stock.count.inProgress')} />
@@ -70,6 +72,7 @@ function StoreCountsScreen({ store }: { store: StoreResponse }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const sheets = useCountSheets();
+  const openCountsQuery = useOpenCountsQuery(store.id);
   const startMutation = useSubmitEntryMutation();
   const { control, handleSubmit, reset } = useForm<BinRange>({ defaultValues: { binFrom: '', binTo: '' } });
 
@@ -106,7 +109,8 @@ function StoreCountsScreen({ store }: { store: StoreResponse }) {
 
   return (
     <Screen title={t('stock.count.title')} subtitle={store.name} footer={footer}>
-      <ScreenScrollView>
+      <ScreenScrollView onRefresh={openCountsQuery.refetch}>
+        <StaleDataBanner query={openCountsQuery} />
         <RowGroup>
           <MenuRow
             icon="scan"
@@ -116,7 +120,7 @@ function StoreCountsScreen({ store }: { store: StoreResponse }) {
             onPress={sheets.scanner.open}
           />
         </RowGroup>
-        <OpenCounts storeId={store.id} />
+        <OpenCounts storeId={store.id} query={openCountsQuery} />
         <GroupTitle title={t('stock.count.new')} />
         <Card>
           <BinRangeFields control={control} />

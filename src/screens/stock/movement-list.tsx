@@ -6,6 +6,7 @@ import { MovementCard } from '@/components/stock/movement-card';
 import { Chip, ChipRow } from '@/components/ui/chip';
 import { EmptyState, NoResultsState } from '@/components/ui/empty-state';
 import { QueryList } from '@/components/ui/query-list';
+import { CardListSkeleton } from '@/components/ui/skeleton';
 import { useIsApprover } from '@/stores/session-store';
 
 interface MovementListProps {
@@ -44,6 +45,7 @@ export function MovementList({ storeId, itemId, header }: MovementListProps) {
           )}
         </>
       }
+      skeleton={<CardListSkeleton hasIconTile />}
       emptyState={
         flagged ? (
           <NoResultsState message={t('stock.flags.none')} onClear={() => setFlagged(false)} />

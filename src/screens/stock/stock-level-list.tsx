@@ -13,10 +13,12 @@ import { CardListSkeleton } from '@/components/ui/skeleton';
 interface StockLevelListProps {
   storeId: string;
   view: StoreStockView;
-  header: ReactNode;
+  /** Hidden during a search, so that the matches appear above the keyboard. */
+  summary: ReactNode;
+  viewSelector: ReactNode;
 }
 
-export function StockLevelList({ storeId, view, header }: StockLevelListProps) {
+export function StockLevelList({ storeId, view, summary, viewSelector }: StockLevelListProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [searchText, setSearchText] = useState('');
@@ -33,9 +35,11 @@ export function StockLevelList({ storeId, view, header }: StockLevelListProps) {
           onPress={() => navigation.navigate('StockItem', { itemId: stock.itemId })}
         />
       )}
+      scrollResetKey={q}
       header={
         <>
-          {header}
+          {q === '' && summary}
+          {viewSelector}
           {view === 'all' && (
             <DebouncedSearchField
               placeholder={t('stock.searchPlaceholder')}

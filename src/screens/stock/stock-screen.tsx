@@ -21,15 +21,13 @@ export function StockScreen({ route }: StaticScreenProps<{ view?: (typeof VIEWS)
   const view = VIEWS.find((name) => name === route.params?.view) ?? 'low';
   if (!store) return <NoStoreScreen />;
 
-  const header = (
-    <>
-      <StoreSummary store={store} />
-      <SegmentedControl
-        options={VIEWS.map((value) => ({ value, label: t(`stock.views.${value}`) }))}
-        value={view}
-        onChange={(selectedView) => navigation.dispatch(CommonActions.setParams({ view: selectedView }))}
-      />
-    </>
+  const summary = <StoreSummary store={store} />;
+  const viewSelector = (
+    <SegmentedControl
+      options={VIEWS.map((value) => ({ value, label: t(`stock.views.${value}`) }))}
+      value={view}
+      onChange={(selectedView) => navigation.dispatch(CommonActions.setParams({ view: selectedView }))}
+    />
   );
 
   return (
@@ -45,9 +43,24 @@ export function StockScreen({ route }: StaticScreenProps<{ view?: (typeof VIEWS)
       }
     >
       {view === 'history' ? (
-        <MovementList key={store.id} storeId={store.id} header={header} />
+        <MovementList
+          key={store.id}
+          storeId={store.id}
+          header={
+            <>
+              {summary}
+              {viewSelector}
+            </>
+          }
+        />
       ) : (
-        <StockLevelList key={store.id} storeId={store.id} view={view} header={header} />
+        <StockLevelList
+          key={store.id}
+          storeId={store.id}
+          view={view}
+          summary={summary}
+          viewSelector={viewSelector}
+        />
       )}
     </Screen>
   );

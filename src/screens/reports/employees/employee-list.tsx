@@ -10,6 +10,7 @@ import { Card } from '@/components/ui/card';
 import { InitialsBadge } from '@/components/ui/initials-badge';
 import { QueryList } from '@/components/ui/query-list';
 import { GroupTitle } from '@/components/ui/section-title';
+import { CardListSkeleton } from '@/components/ui/skeleton';
 import { Text } from '@/components/ui/text';
 import { useLocaleFormat } from '@/hooks/use-locale-format';
 import { joinParts } from '@/lib/text';
@@ -108,6 +109,7 @@ export function EmployeeList({ kind, query, ...listProps }: EmployeeListProps) {
       getKey={(employee) => employee.id}
       renderItem={renderEmployee}
       extraData={groupByRowId}
+      skeleton={<CardListSkeleton hasIconTile />}
       header={report && report.employeeCount > 0 && <ReportTotals kind={kind} report={report} />}
     />
   );
