@@ -136,8 +136,18 @@ defineScenes('reports', [
     account: ADMIN,
     path: '/reports',
     prepare: (page, t) => page.getByRole('tab', { name: t('reports.tabs.site') }).click(),
-    states: ['loading', 'empty', 'error', 'offline'],
+    states: ['loading', 'error', 'offline'],
     interceptedPaths: '/reports/site/**',
+  },
+  {
+    name: 'employees-no-results',
+    account: ADMIN,
+    path: '/reports',
+    prepare: async (page, t) => {
+      await page.getByRole('tab', { name: t('reports.tabs.site') }).click();
+      await page.getByRole('searchbox').fill('Zelda');
+      await page.getByText(t('common.noResults'), { exact: true }).waitFor();
+    },
   },
   {
     name: 'employees-consolidated',

@@ -8,25 +8,31 @@ import { ADMIN, APPROVER, TECHNICIAN } from '../support/accounts';
 import { getItem, getJson, OPEN_WORK_ORDER_NO } from '../support/ordering';
 import { pressButton, scanCode } from '../support/scanning';
 
-const COUNT_DIFFERENCES = [-2, 0, 3];
-
 function createItemPathGetter(suffix: string) {
   return async (api: APIRequestContext) =>
     `/stock/items/${(await getItem(api, 'FLT-20252-M13')).id}${suffix}`;
 }
 
-async function createCountPath(api: APIRequestContext) {
+/** Starts a count of a bin range, whose first lines are counted with `differences`. */
+async function createCountPath(
+  api: APIRequestContext,
+  { binFrom = 'A-01', binTo = 'C-20', differences = [-2, 0, 3] } = {},
+) {
   const id = randomUUID();
   const { homeStoreId } = await getJson(api, '/me');
-  await api.post('/stock/counts', { data: { id, storeId: homeStoreId, binFrom: 'A-01', binTo: 'C-20' } });
+  await api.post('/stock/counts', { data: { id, storeId: homeStoreId, binFrom, binTo } });
   const { items: lines } = await getJson(api, `/stock/counts/${id}/lines`);
-  for (const [index, difference] of COUNT_DIFFERENCES.entries()) {
+  for (const [index, difference] of differences.entries()) {
     await api.post(`/stock/counts/${id}/entries`, {
       data: { itemId: lines[index].item.id, countedQty: Math.max(lines[index].expectedQty + difference, 0) },
       headers: { 'Idempotency-Key': randomUUID() },
     });
   }
   return `/stock/counts/${id}`;
+}
+
+function createMatchingCountPath(api: APIRequestContext) {
+  return createCountPath(api, { binFrom: 'A-01-2', binTo: 'A-01-2', differences: [0] });
 }
 
 async function createDiscardedCountPath(api: APIRequestContext) {
@@ -138,8 +144,9 @@ defineScenes('stock', [
     name: 'count',
     account: TECHNICIAN,
     path: createCountPath,
-    states: ['loading', 'empty', 'error', 'offline'],
+    states: ['loading', 'error', 'offline'],
   },
+  { name: 'count-complete', account: TECHNICIAN, path: createMatchingCountPath },
   { name: 'count-started-offline', account: TECHNICIAN, path: '/stock/counts', prepare: startCountOffline },
   { name: 'count-discarded', account: TECHNICIAN, path: createDiscardedCountPath },
   {
@@ -156,7 +163,12 @@ defineScenes('stock', [
     name: 'count-review',
     account: TECHNICIAN,
     path: async (api) => `${await createCountPath(api)}/review`,
-    states: ['loading', 'empty', 'error', 'offline'],
+    states: ['loading', 'error', 'offline'],
+  },
+  {
+    name: 'count-review-matching',
+    account: TECHNICIAN,
+    path: async (api) => `${await createMatchingCountPath(api)}/review`,
   },
   { name: 'counts', account: TECHNICIAN, path: '/stock/counts', states: ['loading', 'error', 'offline'] },
   { name: 'outbox-without-entries', account: TECHNICIAN, path: '/stock/outbox' },
