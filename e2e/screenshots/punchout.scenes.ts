@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto';
+
 import type { APIRequestContext, Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
@@ -60,11 +62,30 @@ function pressButton(page: Page, name: string) {
   return page.getByRole('button', { name, exact: true }).first().click();
 }
 
+/** Replaces the status of every punchout, which the shop reads when it opens. */
+function overridePunchoutStatus(page: Page, changes: { status: string; errorCode?: string }) {
+  return page.route(`${API_URL}/punchout/sessions/*`, async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, json: { ...(await response.json()), ...changes } });
+  });
+}
+
+async function openInterruptedShop(page: Page, message: string) {
+  await page.getByText(CXML_SUPPLIER, { exact: true }).click();
+  await page.getByText(message).waitFor();
+}
+
 const shopping = { account: SHOPPER, path: '/suppliers' };
 const favorites = { account: TECHNICIAN, path: '/favorites' };
 
 defineScenes('punchout', [
-  { ...shopping, name: 'review', prepare: (page, t) => openReview(page, t, { [FILTER]: 12, [PUMP]: 1 }) },
+  {
+    ...shopping,
+    name: 'review',
+    prepare: (page, t) => openReview(page, t, { [FILTER]: 12, [PUMP]: 2 }),
+    states: ['offline'],
+  },
+  { ...shopping, name: 'review-not-found', path: `/punchouts/${randomUUID()}`, states: ['loading', 'error'] },
   { ...shopping, name: 'review-split', prepare: (page, t) => openReview(page, t, { [FILTER]: 400 }) },
   { ...shopping, name: 'review-attention', prepare: openReviewWithFractionalQty },
   { ...shopping, name: 'shop', prepare: (page) => openShop(page, CXML_SUPPLIER) },
@@ -85,7 +106,20 @@ defineScenes('punchout', [
       await page.getByText(CXML_SUPPLIER, { exact: true }).click();
     },
   },
-  { ...shopping, name: 'suppliers', states: ['loading', 'empty', 'error'] },
+  {
+    ...shopping,
+    name: 'shop-expired',
+    registerRoutes: (page) => overridePunchoutStatus(page, { status: 'expired' }),
+    prepare: (page, t) => openInterruptedShop(page, t('punchout.shop.expired')),
+  },
+  {
+    ...shopping,
+    name: 'shop-refused',
+    registerRoutes: (page) =>
+      overridePunchoutStatus(page, { status: 'refused', errorCode: 'supplier_cart_currency' }),
+    prepare: (page, t) => openInterruptedShop(page, t('punchout.shop.refused')),
+  },
+  { ...shopping, name: 'suppliers', states: ['loading', 'empty', 'error', 'offline'] },
   { name: 'home', account: SHOPPER, path: '/home', states: ['empty'] },
   { ...favorites, name: 'favorites', states: ['loading', 'empty', 'error', 'offline'] },
   {

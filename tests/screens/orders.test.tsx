@@ -30,6 +30,15 @@ test('Orders without an order hides its search field', async () => {
   expect(screen.queryByPlaceholderText('Order or work order number')).toBeNull();
 });
 
+test('a pending order line shows its quantity and rounded total', async () => {
+  const order = buildOrder({ lines: [buildOrderLine({ qty: 10, poUnitPrice: '0.0355' })] });
+  server.state.orders = [order];
+
+  await launchSignedInApp(`orders/${order.id}`);
+
+  expect(await screen.findByText('Qty 10 · $0.36')).toBeOnTheScreen();
+});
+
 test('an order line opens its part', async () => {
   const [item] = server.state.items;
   const order = buildOrder({ lines: [buildOrderLine({ itemId: item.id })] });

@@ -118,6 +118,30 @@ test('a line with a fractional qty gets its options once the user enters a whole
   expect(screen.getByText(/Qty 3$/)).toBeOnTheScreen();
 });
 
+async function openSuppliersWithUnreviewedCarts(cartCount: number) {
+  const items = Array.from({ length: cartCount }, (_, index) =>
+    buildPunchoutReview({ id: `punchout-${index}` }),
+  );
+  server.overrides.get('/punchout/sessions', (_request, response) =>
+    response.json({ items, nextCursor: null }),
+  );
+  await launchSignedInApp('suppliers');
+}
+
+test('unreviewed carts are collapsed to one', async () => {
+  await openSuppliersWithUnreviewedCarts(3);
+
+  expect(await screen.findAllByText('Supplier cart to review')).toHaveLength(1);
+});
+
+test('"Show all" lists every unreviewed cart', async () => {
+  await openSuppliersWithUnreviewedCarts(3);
+
+  await pressControl('Show all 3 carts');
+
+  expect(screen.getAllByText('Supplier cart to review')).toHaveLength(3);
+});
+
 test('a reordered line shows its previous price', async () => {
   await reorderPastOrder({ lines: [buildReorderLine({ changes: ['price'], previousUnitPrice: '9.75' })] });
 

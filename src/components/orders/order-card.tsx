@@ -20,12 +20,12 @@ export function OrderCard({ order, onPress }: { order: OrderSummary; onPress?: (
   const user = useCurrentUser();
   const { formatMoney, formatDay, formatDate } = useLocaleFormat();
 
+  const dueDate = order.isLate ? null : order.expectedDate;
   const caption = joinParts(
     order.urgent && t('orders.urgent'),
     order.requester.id !== user.id && order.requester.fullName,
     order.workOrderNo ?? t('orders.replenishment'),
-    formatDay(order.createdAt),
-    !order.isLate && order.expectedDate && t('orders.due', { date: formatDate(order.expectedDate) }),
+    dueDate ? t('orders.due', { date: formatDate(dueDate) }) : formatDay(order.createdAt),
   );
 
   return (

@@ -20,14 +20,14 @@ export function ApprovalLine({ order, line }: { order: Approval; line: Approval[
         <Text numberOfLines={3} className="text-[14px]">
           {line.description}
         </Text>
-        <View className="flex-row items-baseline gap-3">
-          <Text variant="caption" className="flex-1">
+        <View className="flex-row flex-wrap items-baseline gap-x-3">
+          <Text variant="caption" className="shrink">
             {t('approvals.poUnitPrice', {
               qty: describePacks(t, line) ?? line.qty,
               price: formatMoney(line.poUnitPrice, order.currency),
             })}
           </Text>
-          <Text variant="amount" className="text-base">
+          <Text variant="amount" className="grow text-right text-base">
             {formatMoney(roundAmount(line.lineTotal), order.currency)}
           </Text>
         </View>

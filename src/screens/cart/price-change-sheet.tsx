@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { ItemHeading } from '@/components/catalog/item-heading';
 import { Divider } from '@/components/ui/card';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { DetailRow } from '@/components/ui/detail-row';
@@ -24,10 +25,11 @@ function PriceChangeRows({ changes }: { changes: PriceChange[] }) {
         if (!line) return null;
         const prices = `${formatMoney(line.poUnitPrice)} → ${formatMoney(poUnitPrice)}`;
         return (
-          <DetailRow
+          <ItemHeading
             key={line.id}
-            label={line.description}
-            value={`${prices} / ${describePriceUnit(t, { ...line, packSize })}`}
+            name={line.description}
+            thumbnailUrl={line.thumbnailUrl}
+            caption={`${prices} / ${describePriceUnit(t, { ...line, packSize })}`}
           />
         );
       })}
@@ -57,7 +59,7 @@ export function PriceChangeSheet({ checkout }: { checkout: Checkout }) {
       isOpen={changes.length > 0}
       onClose={adoptPrices}
       title={t('cart.priceChange.title')}
-      description={t('errors.price_changed')}
+      description={t('cart.priceChange.description')}
       cancelLabel={t('cart.priceChange.review')}
       confirmLabel={t('cart.priceChange.confirm')}
       onConfirm={submitAtNewPrices}

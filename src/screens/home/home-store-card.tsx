@@ -39,7 +39,7 @@ export function HomeStoreCard({ lowStockCount }: { lowStockCount: number | undef
 
   return (
     <AccentCard>
-      <View className="absolute -bottom-4 left-[66%]">
+      <View className="absolute -bottom-4 left-[69%]">
         <BinShelves variant="home" width={164} />
       </View>
       <View className="w-[68%] gap-0.5">

@@ -2,20 +2,22 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import type { OrderLineResponse, OrderResponse } from '@/api/generated';
+import type { OrderLineResponse, OrderResponse, OrderStatus } from '@/api/generated';
 import { ItemHeading } from '@/components/catalog/item-heading';
 import { StatusBadge } from '@/components/orders/status-badge';
 import { Card } from '@/components/ui/card';
 import { SplitRow } from '@/components/ui/detail-row';
-import { Icon } from '@/components/ui/icon';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { useLocaleFormat } from '@/hooks/use-locale-format';
+import { roundAmount } from '@/lib/money';
 import { joinParts } from '@/lib/text';
 import { describePriceUnit } from '@/lib/units';
 
 import { CloseRemainderButton } from './close-remainder-button';
 import { LineSupplierUpdates } from './line-supplier-updates';
+
+const STATUSES_WITHOUT_DELIVERY: OrderStatus[] = ['pending_approval', 'rejected', 'cancelled'];
 
 /** Opens the line's part. A supplier line that matches no catalog item has none. */
 function OrderLineHeading({ line }: { line: OrderLineResponse }) {
@@ -27,7 +29,6 @@ function OrderLineHeading({ line }: { line: OrderLineResponse }) {
       name={line.description}
       thumbnailUrl={line.thumbnailUrl}
       caption={joinParts(line.refOrderNo, t('orders.line', { refLineNo: line.refLineNo }))}
-      trailing={itemId !== null && <Icon name="chevronRight" size={18} color="muted" />}
     />
   );
   if (itemId === null) return heading;
@@ -45,6 +46,10 @@ function OrderLineHeading({ line }: { line: OrderLineResponse }) {
 export function OrderLineCard({ order, line }: { order: OrderResponse; line: OrderLineResponse }) {
   const { t } = useTranslation();
   const { formatMoney, formatDate } = useLocaleFormat();
+  const hasDelivery = !STATUSES_WITHOUT_DELIVERY.includes(order.status);
+  const qtyLabel = hasDelivery
+    ? t('orders.receivedOf', { delivered: line.qtyDelivered, qty: line.qty })
+    : joinParts(t('orders.qty', { qty: line.qty }), formatMoney(roundAmount(line.lineTotal), order.currency));
   const origin = joinParts(
     line.sourceStore?.name ?? line.supplier?.name ?? t(`cart.sources.${line.source}`),
     `${formatMoney(line.poUnitPrice, order.currency)} / ${describePriceUnit(t, line)}`,
@@ -57,11 +62,11 @@ export function OrderLineCard({ order, line }: { order: OrderResponse; line: Ord
   return (
     <Card className="gap-2.5">
       <OrderLineHeading line={line} />
-      <ProgressBar value={line.qtyDelivered} max={line.qty} />
+      {hasDelivery && <ProgressBar value={line.qtyDelivered} max={line.qty} />}
       <View className="gap-1">
         <SplitRow>
           <Text variant="label" tone="content">
-            {t('orders.receivedOf', { delivered: line.qtyDelivered, qty: line.qty })}
+            {qtyLabel}
           </Text>
           <StatusBadge status={line.status} />
         </SplitRow>

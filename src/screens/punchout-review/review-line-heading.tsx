@@ -23,7 +23,7 @@ export function ReviewLineHeading({ line, trailing }: { line: ReviewLine; traili
       thumbnailUrl={item?.thumbnailUrl ?? null}
       caption={joinParts(
         line.supplierPartNo && t('punchout.review.supplierPart', { partNo: line.supplierPartNo }),
-        packs ?? t('punchout.review.qty', { qty: line.qty.toLocaleString(locale, QTY_FORMAT) }),
+        packs ?? t('orders.qty', { qty: line.qty.toLocaleString(locale, QTY_FORMAT) }),
       )}
       trailing={trailing}
     />

@@ -52,7 +52,7 @@ export function SuppliersScreen() {
         header={
           <>
             {hasSuppliers && <SavingsCard title={t('punchout.intro')} message={t('punchout.introHint')} />}
-            <UnreviewedCarts maxCount={Infinity} />
+            <UnreviewedCarts />
             {hasSuppliers && <GroupTitle title={t('punchout.shops')} />}
           </>
         }
