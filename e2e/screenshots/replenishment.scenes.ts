@@ -37,6 +37,11 @@ async function arrangeFullStore() {
   return `/replenishment?storeId=${store.id}`;
 }
 
+async function arrangeStoreWithoutUsage() {
+  const { store } = await createStockedItem(12);
+  return `/stores/${store.id}/suggestions`;
+}
+
 async function arrangePickList() {
   const stockedItem = await createStockedItem(12);
   await createInventoryOrder(stockedItem);
@@ -104,8 +109,9 @@ defineScenes('replenishment', [
     name: 'suggestions',
     account: APPROVER,
     path: createHomeStorePath('/stores/:storeId/suggestions'),
-    states: ['loading', 'empty', 'error', 'offline'],
+    states: ['loading', 'error', 'offline'],
   },
+  { name: 'no-suggestions', account: APPROVER, path: arrangeStoreWithoutUsage },
   {
     name: 'suggestions-selected',
     account: APPROVER,

@@ -25,6 +25,7 @@ export interface LocaleFormat {
   formatMonthAndYear: (date: string) => string;
   /** "Jan 8", with the year when it is not the current one. */
   formatDate: (date: string) => string;
+  formatDateWithYear: (date: string) => string;
   /** "Today", "Yesterday" or the date. */
   formatDay: (date: string) => string;
   formatDayAndTime: (timestamp: string) => string;
@@ -107,6 +108,7 @@ export function createLocaleFormat(t: TFunction, locale: string, defaultCurrency
     formatMonth: (date) => monthFormat.format(parseISO(date)),
     formatMonthAndYear: (date) => monthYearFormat.format(parseISO(date)),
     formatDate,
+    formatDateWithYear: (date) => fullDateFormat.format(parseISO(date)),
     formatDay,
     formatDayAndTime: (timestamp) => `${formatDay(timestamp)}, ${timeFormat.format(parseISO(timestamp))}`,
     formatTime,

@@ -1,3 +1,5 @@
+import { isSameYear } from 'date-fns/isSameYear';
+import { parseISO } from 'date-fns/parseISO';
 import type { TFunction } from 'i18next';
 
 import type { CurrencyOverview, ReportFigure, SpendSummary } from '@/api/generated';
@@ -39,7 +41,11 @@ export type FigureSelection = ReportScope & {
   groupAmount?: string;
 };
 
-export function describePeriod({ formatDate }: LocaleFormat, { dateFrom, dateTo }: ReportPeriod): string {
+/** A period that spans years names the year of both dates. */
+export function describePeriod(format: LocaleFormat, { dateFrom, dateTo }: ReportPeriod): string {
+  const formatDate = isSameYear(parseISO(dateFrom), parseISO(dateTo))
+    ? format.formatDate
+    : format.formatDateWithYear;
   return `${formatDate(dateFrom)} – ${formatDate(dateTo)}`;
 }
 

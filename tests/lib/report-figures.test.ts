@@ -1,7 +1,7 @@
 import { i18n } from '@/lib/i18n';
 import { createLocaleFormat } from '@/lib/locale-format';
 import { calculateRatio, sumTotalsByCurrency } from '@/lib/money';
-import { formatDuration } from '@/lib/report-figures';
+import { describePeriod, formatDuration } from '@/lib/report-figures';
 import { describeForecast, describeTimeLeft } from '@/lib/usage-text';
 
 const t = i18n.getFixedT('en');
@@ -23,6 +23,14 @@ test.each([
   [60, '2.5 days'],
 ])('%d hours is formatted as %s', (hours, expected) => {
   expect(formatDuration(t, format, hours)).toBe(expected);
+});
+
+test('a period that began last year names both years', () => {
+  const year = new Date().getFullYear();
+
+  const description = describePeriod(format, { dateFrom: `${year - 1}-08-01`, dateTo: `${year}-01-10` });
+
+  expect(description).toBe(`Aug 1, ${year - 1} – Jan 10, ${year}`);
 });
 
 test.each(['0.00', '-5.00'])('there is no ratio to a base of %s', (base) => {

@@ -129,9 +129,10 @@ export function MovementCard({ movement, businessUnitId, showsItemName }: Moveme
                 ) : null}
                 <MovementLinks movement={movement} businessUnitId={businessUnitId} />
               </View>
-              <Text variant="caption">
-                {joinParts(movement.user.fullName, formatDayAndTime(movement.occurredAt))}
-              </Text>
+              <View className="flex-row flex-wrap gap-x-2">
+                <Text variant="caption">{movement.user.fullName}</Text>
+                <Text variant="caption">{formatDayAndTime(movement.occurredAt)}</Text>
+              </View>
             </View>
             {isReversed && <Text variant="label">{t('stock.movements.reversal')}</Text>}
             <UndoButton movement={movement} />

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { twJoin } from 'tailwind-merge';
 
 import type { StoreStockResponse } from '@/api/generated';
 import { ItemImage } from '@/components/catalog/item-image';
@@ -11,15 +10,19 @@ import { useLocaleFormat } from '@/hooks/use-locale-format';
 import { describeBin, describeCommitments, describeTimeLeft, getStockTone } from '@/lib/stock-level-text';
 import { joinParts } from '@/lib/text';
 
-/** On hand as a share of max. The track is tinted when nothing is available, since the bar may then be empty. */
+// An empty bin keeps a short bar, which shows its tone.
+const MIN_BAR_SHARE = 0.025;
+
+/** On hand as a share of max. */
 export function StockLevelBar({ stock, className }: { stock: StoreStockResponse; className?: string }) {
   const tone = getStockTone(stock);
+  const maxQty = stock.max || stock.onHand || 1;
   return (
     <ProgressBar
-      value={stock.onHand}
-      max={stock.max || stock.onHand}
+      value={Math.max(stock.onHand, maxQty * MIN_BAR_SHARE)}
+      max={maxQty}
       color={tone === 'content' ? 'accent-strong' : tone}
-      className={twJoin(tone === 'danger' && 'bg-danger/20', className)}
+      className={className}
     />
   );
 }

@@ -1,6 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import type { WorkOrderLine, WorkOrderResponse } from '@/api/generated';
 import { useWorkOrderPartsQuery } from '@/api/work-order-parts';
@@ -10,27 +9,12 @@ import { QueryContent } from '@/components/ui/query-states';
 import { Screen } from '@/components/ui/screen';
 import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
 import { SectionTitle } from '@/components/ui/section-title';
-import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
 import { useOpenTab } from '@/hooks/use-open-tab';
 
 import { OrderLineRow, StockItemRow } from './part-rows';
 import { ReturnPartButton } from './return-part-button';
+import { WorkOrderSkeleton } from './work-order-skeleton';
 import { WorkOrderSummary } from './work-order-summary';
-
-function WorkOrderSkeleton() {
-  return (
-    <Skeleton>
-      <SkeletonBlock className="h-32 rounded-hero" />
-      <View className="flex-row gap-2">
-        <SkeletonBlock className="h-[70px] flex-1 rounded-card" />
-        <SkeletonBlock className="h-[70px] flex-1 rounded-card" />
-        <SkeletonBlock className="h-[70px] flex-1 rounded-card" />
-      </View>
-      <SkeletonBlock className="my-2 h-5 w-1/3" />
-      <SkeletonBlock className="h-52 rounded-card" />
-    </Skeleton>
-  );
-}
 
 function OrderLineSection({
   title,

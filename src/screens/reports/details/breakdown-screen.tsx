@@ -1,9 +1,9 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { createFigureExportRequests, useSpendGroupsQuery } from '@/api/reports';
 import { ExportButton } from '@/components/documents/export-sheet';
-import { Card } from '@/components/ui/card';
 import { QueryList } from '@/components/ui/query-list';
 import { Screen } from '@/components/ui/screen';
 import { useLocaleFormat } from '@/hooks/use-locale-format';
@@ -44,16 +44,17 @@ export function BreakdownScreen({
       <QueryList
         query={groupsQuery}
         getKey={(group) => `${dimension}:${group.key}`}
+        isGrouped
         extraData={largestGroup}
         renderItem={(group) => (
-          <Card className="py-2">
+          <View className="py-1.5">
             <SpendGroupRow
               group={group}
               largestGroup={largestGroup ?? group}
               dimension={dimension}
               scope={scope}
             />
-          </Card>
+          </View>
         )}
         header={<FigureSummary selection={selection} />}
         emptyState={<NoFigureRows figure="spend" />}

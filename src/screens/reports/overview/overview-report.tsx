@@ -9,7 +9,6 @@ import { QueryPlaceholder, StaleDataBanner } from '@/components/ui/query-states'
 import { Screen } from '@/components/ui/screen';
 import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
 import { SectionTitle } from '@/components/ui/section-title';
-import { Skeleton, SkeletonBlock } from '@/components/ui/skeleton';
 import { useLocaleFormat } from '@/hooks/use-locale-format';
 import { describePeriod, type ReportScope } from '@/lib/report-figures';
 import { joinParts } from '@/lib/text';
@@ -18,20 +17,8 @@ import { BreakdownCard } from './breakdown-card';
 import { FigureTile, TileRow } from './figure-tile';
 import { OnTimeCard } from './on-time-card';
 import { OverviewFilterChips, type OverviewFilters } from './overview-filter-chips';
+import { OverviewSkeleton } from './overview-skeleton';
 import { SpendCard } from './spend-card';
-
-function OverviewSkeleton() {
-  return (
-    <Skeleton>
-      <SkeletonBlock className="h-64 rounded-card" />
-      <TileRow>
-        <SkeletonBlock className="h-20 flex-1 rounded-card" />
-        <SkeletonBlock className="h-20 flex-1 rounded-card" />
-      </TileRow>
-      <SkeletonBlock className="h-64 rounded-card" />
-    </Skeleton>
-  );
-}
 
 function OverviewFigures(props: { overview: CurrencyOverview; scope: ReportScope }) {
   const { t } = useTranslation();
