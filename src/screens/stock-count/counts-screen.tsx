@@ -120,12 +120,12 @@ function StoreCountsScreen({ store }: { store: StoreResponse }) {
             onPress={sheets.scanner.open}
           />
         </RowGroup>
-        <OpenCounts storeId={store.id} query={openCountsQuery} />
         <GroupTitle title={t('stock.count.new')} />
         <Card>
           <BinRangeFields control={control} />
           <Text variant="caption">{t('stock.count.newHint')}</Text>
         </Card>
+        <OpenCounts storeId={store.id} query={openCountsQuery} />
       </ScreenScrollView>
       <CountSheets sheets={sheets} store={store} countId={null} />
     </Screen>
