@@ -14,7 +14,7 @@ import {
   server,
   setOnline,
 } from '../support/render-app';
-import { buildReplenishmentSuggestion } from '../support/replenishment-records';
+import { buildStoreStock } from '../support/replenishment-records';
 
 jest.mock('expo-camera', () => ({ CameraView: 'CameraView', useCameraPermissions: jest.fn() }));
 
@@ -218,7 +218,7 @@ describe('outbox', () => {
 
   test('a count says that the recorded quantity excludes an unsent use', async () => {
     const [item] = server.state.items;
-    const stock = { ...buildReplenishmentSuggestion().stock, item };
+    const stock = buildStoreStock({ item });
     server.overrides.get(`/stores/store-1/stock/${item.id}`, (_request, response) => response.json(stock));
     await launchSignedInApp(`stock/items/${item.id}`);
     await screen.findByText('On hand');

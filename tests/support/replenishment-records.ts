@@ -1,4 +1,4 @@
-import type { ReplenishmentSuggestion, StockSuggestionResponse } from '@/api/generated';
+import type { ReplenishmentSuggestion, StockSuggestionResponse, StoreStockResponse } from '@/api/generated';
 
 import { buildItem, HOME_STORE } from '../../dev/in-memory-server/records';
 
@@ -20,6 +20,23 @@ export function buildReplenishmentSuggestion(): ReplenishmentSuggestion {
     },
     neededQty: 10,
     transfer: { fromStore: WAREHOUSE, bin: 'G-02-2', qty: 3, surplusQty: 3 },
+  };
+}
+
+/** The stock level of buildReplenishmentSuggestion, with the fields that a review omits. */
+export function buildStoreStock(overrides: Partial<StoreStockResponse> = {}): StoreStockResponse {
+  return {
+    ...buildReplenishmentSuggestion().stock,
+    store: HOME_STORE,
+    storeId: HOME_STORE.id,
+    onHand: 2,
+    unitCost: '8.75',
+    min: 2,
+    reorderPoint: 4,
+    leadTimeDays: 5,
+    weeklyForecast: null,
+    daysLeft: null,
+    ...overrides,
   };
 }
 
