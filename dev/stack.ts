@@ -7,7 +7,7 @@ import waitOn from 'wait-on';
 import { PORT_OFFSETS } from './ports';
 
 const SERVER_COMMAND = 'poetry -C server run python -m dev';
-const STARTUP_TIMEOUT_MS = 180_000;
+const STARTUP_TIMEOUT_MS = 360_000;
 
 export interface StackOptions {
   apiPort: number;
@@ -86,7 +86,7 @@ export async function startStack(options: StackOptions): Promise<() => Promise<v
   } catch {
     await stopStack();
     throw new Error(
-      `A dev server did not start with PARTRUN_DEV_PORT=${options.apiPort}; its output is above`,
+      `A dev server exited, or did not listen within ${STARTUP_TIMEOUT_MS} ms, with apiPort=${options.apiPort}`,
     );
   }
   return stopStack;

@@ -44,7 +44,8 @@ test('refused rows download with their cause', async ({ page }) => {
   await previewFile(page, createCsvFile('dampers.csv', lines));
 
   await page.getByRole('button', { name: 'Download refused rows' }).click();
-  const content = await readFile(await downloadFile(page, 'Share CSV file'), 'utf8');
+  const { path } = await downloadFile(page, 'Share CSV file');
+  const content = await readFile(path, 'utf8');
 
   const [, ...rows] = content.trim().split('\n');
   expect(rows).toEqual([expect.stringContaining('Unit price “free” is not a number.')]);
@@ -62,7 +63,7 @@ test('choosing another sheet matches its columns', async ({ page }) => {
 test('an exported catalog imports back unchanged', async ({ page }) => {
   await page.goto('/admin/catalog');
   await page.getByRole('button', { name: 'Export', exact: true }).click();
-  const workbookPath = await downloadFile(page, 'Share Excel file');
+  const { path: workbookPath } = await downloadFile(page, 'Share Excel file');
 
   await page.getByRole('button', { name: 'Import', exact: true }).click();
   await previewFile(page, workbookPath);

@@ -1,23 +1,12 @@
-import { type APIRequestContext, expect } from '@playwright/test';
+import { expect } from '@playwright/test';
 
 import { ADMIN, createApiClient, signIn } from './support/accounts';
+import { createItem } from './support/administration';
 import { pickFile } from './support/files';
 import { test } from './support/installation';
 import { getHomeStockLevel, getItem, getJson } from './support/ordering';
 
 const FRENCH_ADMIN = 'Amélie Roy';
-
-async function createItem(api: APIRequestContext, sku: string, name: string) {
-  const data = {
-    sku,
-    name,
-    category: 'HVAC',
-    itemType: 'Spare part',
-    unitOfMeasure: 'each',
-    unitPrice: '5.00',
-  };
-  return (await api.post('/admin/items', { data })).json();
-}
 
 test('an item is created with a photo', async ({ page }) => {
   const api = await createApiClient(ADMIN);
@@ -40,7 +29,7 @@ test('an item is created with a photo', async ({ page }) => {
 
 test('27,83 typed in fr-CA and saved twice is 27.83', async ({ page }) => {
   const api = await createApiClient(FRENCH_ADMIN);
-  const item = await createItem(api, 'PRG-27', 'Purgeur automatique');
+  const item = await createItem(api, { sku: 'PRG-27', name: 'Purgeur automatique', unitPrice: '5.00' });
   await signIn(page, FRENCH_ADMIN, `/items/${item.id}`);
   const editButton = page.getByRole('button', { name: 'Modifier la pièce' });
   const priceField = page.getByRole('textbox', { name: 'Prix unitaire' });
@@ -59,7 +48,7 @@ test('27,83 typed in fr-CA and saved twice is 27.83', async ({ page }) => {
 
 test('a store gets a bin, limits and opening stock', async ({ page }) => {
   const api = await createApiClient(ADMIN);
-  const item = await createItem(api, 'DMP-ACT-5', 'Damper actuator 5 Nm');
+  const item = await createItem(api, { sku: 'DMP-ACT-5', name: 'Damper actuator 5 Nm', unitPrice: '5.00' });
   await signIn(page, ADMIN, `/admin/catalog/${item.id}/stores`);
 
   await page.getByRole('button', { name: 'Central Warehouse' }).click();
@@ -74,7 +63,7 @@ test('a store gets a bin, limits and opening stock', async ({ page }) => {
 
 test('an archived item leaves search until it is restored', async ({ page }) => {
   const api = await createApiClient(ADMIN);
-  const item = await createItem(api, 'HUM-PAD-35', 'Humidifier pad');
+  const item = await createItem(api, { sku: 'HUM-PAD-35', name: 'Humidifier pad', unitPrice: '5.00' });
   const searchItems = async () => (await getJson(api, '/items?q=HUM-PAD-35')).items;
   await signIn(page, ADMIN, `/admin/catalog/${item.id}`);
 

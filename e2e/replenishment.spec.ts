@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { APPROVER, signIn, TECHNICIAN } from './support/accounts';
+import { downloadFile } from './support/files';
 import { test } from './support/installation';
 import { OPEN_WORK_ORDER_NO } from './support/ordering';
 import {
@@ -117,8 +118,7 @@ test('bin labels download as a PDF', async ({ page }) => {
   await pressButton(page, 'Bin labels');
   await page.getByLabel('To bin').fill('A-01');
 
-  const download = page.waitForEvent('download');
-  await pressButton(page, 'Share PDF');
+  const { filename } = await downloadFile(page, 'Share PDF');
 
-  expect((await download).suggestedFilename()).toMatch(/^North.Plant.Crib\.pdf$/);
+  expect(filename).toMatch(/^North.Plant.Crib\.pdf$/);
 });

@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { expect, type Page } from '@playwright/test';
 
 import { ADMIN, APPROVER, createApiClient, signIn } from './support/accounts';
+import { downloadFile } from './support/files';
 import { test } from './support/installation';
 import { getJson } from './support/ordering';
 
@@ -14,10 +15,8 @@ async function openReports(page: Page, fullName: string) {
 
 async function downloadExport(page: Page, choice: string) {
   await page.getByRole('button', { name: 'Export' }).click();
-  const downloadEvent = page.waitForEvent('download');
-  await page.getByRole('button', { name: choice }).click();
-  const download = await downloadEvent;
-  return { filename: download.suggestedFilename(), content: await readFile(await download.path(), 'utf8') };
+  const { filename, path } = await downloadFile(page, choice);
+  return { filename, content: await readFile(path, 'utf8') };
 }
 
 test('acceptance 12: the consolidated report lists every employee ID and exports as a PDF', async ({

@@ -1,11 +1,10 @@
-import { randomUUID } from 'node:crypto';
-
 import { expect, type Page } from '@playwright/test';
 
 import { ADMIN, APPROVER, createApiClient, signIn, TECHNICIAN } from './support/accounts';
+import { createUniqueCode } from './support/administration';
 import { test } from './support/installation';
 import { getItem, OPEN_WORK_ORDER_NO, submitCatalogOrder } from './support/ordering';
-import { createStockedItem, pressButton, scanCode } from './support/scanning';
+import { createHomeStoreItem, pressButton, scanCode } from './support/scanning';
 
 async function openScanner(page: Page, path: string, buttonName: string | RegExp = 'Scan a part') {
   await page.goto(path);
@@ -45,7 +44,7 @@ test('one label works in search, cart, receive, use and count', async ({ page })
 test('scanning a part and ordering it against a recent work order takes five taps from Home', async ({
   page,
 }) => {
-  const item = await createStockedItem(10);
+  const item = await createHomeStoreItem(10);
   await submitCatalogOrder(await createApiClient(TECHNICIAN), { 'BLT-A42': 1 });
   await signIn(page, TECHNICIAN);
 
@@ -60,7 +59,7 @@ test('scanning a part and ordering it against a recent work order takes five tap
 });
 
 test('a label held before the camera for 3 s counts once', async ({ page }) => {
-  const item = await createStockedItem(20);
+  const item = await createHomeStoreItem(20);
   await signIn(page, TECHNICIAN, '/cart');
   await pressButton(page, 'Scan a part');
 
@@ -73,7 +72,7 @@ test('a label held before the camera for 3 s counts once', async ({ page }) => {
 });
 
 test('ten keyboard-scanner inputs 100 ms apart count ten times', async ({ page }) => {
-  const item = await createStockedItem(20);
+  const item = await createHomeStoreItem(20);
   await signIn(page, TECHNICIAN, '/cart');
   await pressButton(page, 'Scan a part');
   await expect(page.getByLabel('Handheld scanner input')).toBeFocused();
@@ -87,8 +86,8 @@ test('ten keyboard-scanner inputs 100 ms apart count ten times', async ({ page }
 });
 
 test('an administrator attaches an unknown code to a part', async ({ page }) => {
-  const item = await createStockedItem(1);
-  const code = `BOX-${randomUUID().slice(0, 8)}`;
+  const item = await createHomeStoreItem(1);
+  const code = `BOX-${createUniqueCode()}`;
   await signIn(page, ADMIN);
   await pressButton(page, 'Scan a part');
   await scanCode(page, code);

@@ -3,8 +3,9 @@ import { expect, type Page } from '@playwright/test';
 import { signIn, TECHNICIAN } from './support/accounts';
 import { API_URL } from './support/addresses';
 import { test } from './support/installation';
+import { waitForCache } from './support/offline';
 import { OPEN_WORK_ORDER_NO } from './support/ordering';
-import { createStockedItem, pressButton, scanCode } from './support/scanning';
+import { createHomeStoreItem, pressButton, scanCode } from './support/scanning';
 
 async function submitCharge(page: Page, action: 'Use' | 'Return', qty: number) {
   await page.getByLabel(/^Quantity of /).fill(String(qty));
@@ -13,7 +14,7 @@ async function submitCharge(page: Page, action: 'Use' | 'Return', qty: number) {
 }
 
 async function openStockedItem(page: Page, onHand: number) {
-  const item = await createStockedItem(onHand);
+  const item = await createHomeStoreItem(onHand);
   await signIn(page, TECHNICIAN, `/stock/items/${item.id}`);
   return item;
 }
@@ -69,7 +70,7 @@ test('a transfer is undone from the history', async ({ page }) => {
 });
 
 test('a count is resumed after a restart, reviewed with its value, and posted', async ({ page }) => {
-  const item = await createStockedItem(10);
+  const item = await createHomeStoreItem(10);
   await signIn(page, TECHNICIAN, '/stock/counts');
   await page.getByLabel('From bin').fill(item.bin);
   await page.getByLabel('To bin').fill(item.bin);
@@ -92,7 +93,7 @@ test('a count is resumed after a restart, reviewed with its value, and posted', 
 test.describe('offline', () => {
   async function openStockOffline(page: Page) {
     await signIn(page, TECHNICIAN);
-    await page.waitForFunction(() => Object.keys(localStorage).some((key) => key.includes('catalog')));
+    await waitForCache(page, 'catalog');
     await page.getByRole('tab', { name: 'Stock' }).click();
     await page.context().setOffline(true);
   }
@@ -114,7 +115,7 @@ test.describe('offline', () => {
 
   test('20 entries, a restart and dropped responses give exactly 20 movements', async ({ page }) => {
     test.slow();
-    const item = await createStockedItem(50);
+    const item = await createHomeStoreItem(50);
     await openStockOffline(page);
     for (let index = 0; index < 20; index++) {
       await pressButton(page, 'Use');
@@ -137,7 +138,7 @@ test.describe('offline', () => {
   });
 
   test('a count that was started offline can be reviewed after reconnection', async ({ page }) => {
-    const item = await createStockedItem(10);
+    const item = await createHomeStoreItem(10);
     await openStockOffline(page);
     await pressButton(page, 'Count');
     await page.getByLabel('From bin').fill(item.bin);

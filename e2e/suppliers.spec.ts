@@ -2,6 +2,7 @@ import { type APIRequestContext, expect, type Page } from '@playwright/test';
 
 import { ADMIN, APPROVER, createApiClient, signIn, TECHNICIAN } from './support/accounts';
 import { SUPPLIER_URL } from './support/addresses';
+import { downloadFile } from './support/files';
 import { test } from './support/installation';
 import { submitCatalogOrder } from './support/ordering';
 
@@ -36,10 +37,9 @@ test('an approver shares the PDF of a failed purchase order and marks it as orde
   request,
 }) => {
   const purchaseOrder = await openFailedPurchaseOrder(page, request);
-  const download = page.waitForEvent('download');
   await purchaseOrder.getByRole('button', { name: 'Purchase order PDF' }).click();
-  await page.getByRole('button', { name: 'Share PDF' }).click();
-  expect((await download).suggestedFilename()).toMatch(/-1\.pdf$/);
+  const { filename } = await downloadFile(page, 'Share PDF');
+  expect(filename).toMatch(/-1\.pdf$/);
 
   await purchaseOrder.getByRole('button', { name: 'Mark as ordered' }).click();
   await page.getByRole('dialog').getByRole('button', { name: 'Mark as ordered' }).click();

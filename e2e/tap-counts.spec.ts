@@ -4,8 +4,7 @@ import { expect, type Page } from '@playwright/test';
 import { ADMIN, createApiClient, signInWithCredentials } from './support/accounts';
 import { createBusinessUnit } from './support/administration';
 import { test } from './support/installation';
-import { getJson, OPEN_WORK_ORDER_NO, submitCatalogOrder } from './support/ordering';
-import { postJson } from './support/replenishment';
+import { getJson, OPEN_WORK_ORDER_NO, postJson, submitCatalogOrder } from './support/ordering';
 import { scanCode } from './support/scanning';
 import { createTechnician } from './support/users';
 

@@ -7,13 +7,14 @@ import express from 'express';
 import Provider from 'oidc-provider';
 
 import accounts from '../accounts.json';
+import { PORT_OFFSETS } from '../ports';
 import { renderLoginPage, type Identity } from './identity-provider-page';
 
-// The defaults, port offset and client credentials match server/dev/settings.py.
+// The defaults and client credentials match server/dev/settings.py.
 const bindHost = process.env.PARTRUN_DEV_BIND_HOST ?? '127.0.0.1';
 const publicHost = process.env.PARTRUN_DEV_PUBLIC_HOST ?? '127.0.0.1';
 const apiPort = Number(process.env.PARTRUN_DEV_PORT ?? 8000);
-const port = apiPort + 4;
+const port = apiPort + PORT_OFFSETS.identityProvider;
 
 const LIFETIME_SECONDS = 600;
 

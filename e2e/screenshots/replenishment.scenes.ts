@@ -3,12 +3,11 @@ import type { TFunction } from 'i18next';
 
 import { defineScenes } from './scene';
 import { APPROVER, TECHNICIAN } from '../support/accounts';
-import { getItem, getJson } from '../support/ordering';
+import { getItem, getJson, postJson } from '../support/ordering';
 import {
   countStock,
   createInventoryOrder,
   createStockedItem,
-  postJson,
   stockItemAtNewStore,
 } from '../support/replenishment';
 

@@ -3,6 +3,7 @@ import { expect, type Page, request } from '@playwright/test';
 import type { SessionResponse } from '@/api/generated';
 
 import { API_URL, APP_URL } from './addresses';
+import { postJson } from './ordering';
 import accounts from '../../dev/accounts.json';
 
 interface Credentials {
@@ -52,17 +53,20 @@ export async function signOut(page: Page) {
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
 }
 
+/** Returns an HTTP client that throws on an error status. Without `token`, it is signed out. */
+export function createTokenClient(token?: string) {
+  return request.newContext({
+    baseURL: API_URL,
+    failOnStatusCode: true,
+    extraHTTPHeaders: token ? { Authorization: `Bearer ${token}` } : {},
+  });
+}
+
 export async function createSession(fullName: string) {
-  const anonymousApi = await request.newContext({ baseURL: API_URL, failOnStatusCode: true });
-  return (await anonymousApi.post('/auth/login', { data: getAccount(fullName) })).json();
+  return postJson(await createTokenClient(), '/auth/login', getAccount(fullName));
 }
 
 /** Returns an HTTP client that is signed in as the account, for arranging and checking server state. */
 export async function createApiClient(fullName: string) {
-  const { token } = await createSession(fullName);
-  return request.newContext({
-    baseURL: API_URL,
-    failOnStatusCode: true,
-    extraHTTPHeaders: { Authorization: `Bearer ${token}` },
-  });
+  return createTokenClient((await createSession(fullName)).token);
 }

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import type { APIRequestContext, Page } from '@playwright/test';
 
-import { getJson } from './ordering';
+import { getJson, postJson } from './ordering';
 
 export function createUniqueCode() {
   return randomUUID().slice(0, 8).toUpperCase();
@@ -17,7 +17,7 @@ export function createPerson() {
 export async function inviteTechnician(api: APIRequestContext, overrides = {}) {
   const { businessUnitId } = await getJson(api, '/me');
   const data = { ...createPerson(), employeeId: createUniqueCode(), role: 'technician', businessUnitId };
-  return (await api.post('/admin/users', { data: { ...data, ...overrides } })).json();
+  return postJson(api, '/admin/users', { ...data, ...overrides });
 }
 
 /** Creates a business unit below the caller's through the API, and returns it. */
@@ -25,7 +25,13 @@ export async function createBusinessUnit(api: APIRequestContext) {
   const { id, country, currency, timeZone } = (await getJson(api, '/me')).businessUnit;
   const code = createUniqueCode();
   const data = { parentId: id, code, name: `Unit ${code}`, country, currency, timeZone };
-  return (await api.post('/admin/business-units', { data })).json();
+  return postJson(api, '/admin/business-units', data);
+}
+
+/** Creates an item through the API, and returns it. `fields` has its SKU, name and price. */
+export function createItem(api: APIRequestContext, fields: object) {
+  const defaults = { category: 'Plumbing', itemType: 'Spare part', unitOfMeasure: 'each' };
+  return postJson(api, '/admin/items', { ...defaults, ...fields });
 }
 
 /** Approves a request from the Access requests screen. */

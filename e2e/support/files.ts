@@ -13,9 +13,10 @@ export async function pickFile(page: Page, buttonName: string, file: PickableFil
   await (await fileChooser).setFiles(file);
 }
 
-/** Presses the button that shares a file, and returns the path of the browser's download. */
+/** Presses the button that shares a file, and returns the name and path of the browser's download. */
 export async function downloadFile(page: Page, buttonName: string) {
-  const download = page.waitForEvent('download');
+  const downloadPromise = page.waitForEvent('download');
   await page.getByRole('button', { name: buttonName }).click();
-  return (await download).path();
+  const download = await downloadPromise;
+  return { filename: download.suggestedFilename(), path: await download.path() };
 }

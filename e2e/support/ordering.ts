@@ -8,6 +8,10 @@ export async function getJson(api: APIRequestContext, url: string) {
   return (await api.get(url)).json();
 }
 
+export async function postJson(api: APIRequestContext, url: string, data: object = {}) {
+  return (await api.post(url, { data, headers: { 'Idempotency-Key': randomUUID() } })).json();
+}
+
 export function getItem(api: APIRequestContext, sku: string) {
   return getJson(api, `/items/lookup?code=${sku}`);
 }
@@ -32,11 +36,7 @@ export async function submitCatalogOrder(api: APIRequestContext, qtyBySku: Recor
     lines.push({ source: 'catalog', itemId: item.id, qty, poUnitPrice: item.packPrice });
   }
   const { homeStoreId } = await getJson(api, '/me');
-  const response = await api.post('/orders', {
-    data: { workOrderNo: OPEN_WORK_ORDER_NO, deliveryStoreId: homeStoreId, lines },
-    headers: { 'Idempotency-Key': randomUUID() },
-  });
-  return response.json();
+  return postJson(api, '/orders', { workOrderNo: OPEN_WORK_ORDER_NO, deliveryStoreId: homeStoreId, lines });
 }
 
 /** Adds a part to the cart from the Catalog tab. */

@@ -1,21 +1,13 @@
 /** Arranges stores, items and orders that no other test uses. */
-import { randomUUID } from 'node:crypto';
-
-import type { APIRequestContext } from '@playwright/test';
-
 import type { ItemResponse, OrderResponse, StockSettingsRequest, StoreSummary } from '@/api/generated';
 
 import { ADMIN, APPROVER, createApiClient, TECHNICIAN } from './accounts';
-import { createUniqueCode } from './administration';
-import { getJson, OPEN_WORK_ORDER_NO } from './ordering';
+import { createItem, createUniqueCode } from './administration';
+import { getJson, OPEN_WORK_ORDER_NO, postJson } from './ordering';
 
 export interface StockedItem {
   item: ItemResponse;
   store: StoreSummary;
-}
-
-export async function postJson(api: APIRequestContext, url: string, data: object = {}) {
-  return (await api.post(url, { data, headers: { 'Idempotency-Key': randomUUID() } })).json();
 }
 
 /** Stocks `item` at a new self-service store. */
@@ -40,12 +32,9 @@ export async function stockItemAtNewStore(
 /** Creates an item sold in packs of 4 for 600.00, with a reorder point of 4 and a max of 12. */
 export async function createStockedItem(openingQty: number) {
   const suffix = createUniqueCode();
-  const item = await postJson(await createApiClient(ADMIN), '/admin/items', {
+  const item = await createItem(await createApiClient(ADMIN), {
     sku: `IMP-${suffix}`,
     name: `Bronze impeller ${suffix}`,
-    category: 'Plumbing',
-    itemType: 'Spare part',
-    unitOfMeasure: 'each',
     packSize: 4,
     packPrice: '600.00',
   });

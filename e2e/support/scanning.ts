@@ -1,8 +1,7 @@
-import { randomUUID } from 'node:crypto';
-
 import type { Page } from '@playwright/test';
 
 import { ADMIN, createApiClient, createSession, TECHNICIAN } from './accounts';
+import { createItem, createUniqueCode } from './administration';
 import { getJson } from './ordering';
 
 /** Presents `code` to the open scanner's camera once. */
@@ -16,16 +15,13 @@ export async function pressButton(page: Page, name: string | RegExp) {
 }
 
 /** Creates an item that costs 2.50, with `onHand` units at the technician's home store. */
-export async function createStockedItem(onHand: number) {
+export async function createHomeStoreItem(onHand: number) {
   const api = await createApiClient(ADMIN);
   const storeId = (await createSession(TECHNICIAN)).user.homeStoreId;
-  const suffix = randomUUID().slice(0, 8).toUpperCase();
+  const suffix = createUniqueCode();
   const bin = `Z-${suffix}`;
-  const fields = { sku: `GSK-${suffix}`, name: `Gasket ${suffix}`, unitPrice: '2.50', unitOfMeasure: 'each' };
-  const response = await api.post('/admin/items', {
-    data: { ...fields, category: 'Plumbing', itemType: 'Spare part' },
-  });
-  const { id } = await response.json();
+  const fields = { sku: `GSK-${suffix}`, name: `Gasket ${suffix}`, unitPrice: '2.50' };
+  const { id } = await createItem(api, fields);
   await api.put(`/admin/items/${id}/stores/${storeId}`, {
     data: { bin, openingQty: onHand, unitCost: '2.50' },
   });

@@ -1,10 +1,7 @@
-import { request } from '@playwright/test';
-
-import { ADMIN, createApiClient } from './accounts';
-import { API_URL } from './addresses';
+import { ADMIN, createApiClient, createTokenClient } from './accounts';
 import { inviteTechnician } from './administration';
 import { extractPasswordCode, waitForEmail } from './mailbox';
-import { getJson } from './ordering';
+import { getJson, postJson } from './ordering';
 
 const PASSWORD = 'initial-password';
 
@@ -23,15 +20,10 @@ export async function createInvitedTechnician(overrides = {}) {
 /** Creates a technician with a password. `api` is an HTTP client that is signed in as them. */
 export async function createTechnician(overrides = {}) {
   const { id, email, invitation } = await createInvitedTechnician(overrides);
-  const options = { baseURL: API_URL, failOnStatusCode: true };
-  const anonymousApi = await request.newContext(options);
-  const response = await anonymousApi.post('/auth/set-password', {
-    data: { email, code: extractPasswordCode(invitation), password: PASSWORD },
+  const { token } = await postJson(await createTokenClient(), '/auth/set-password', {
+    email,
+    code: extractPasswordCode(invitation),
+    password: PASSWORD,
   });
-  const { token } = await response.json();
-  const api = await request.newContext({
-    ...options,
-    extraHTTPHeaders: { Authorization: `Bearer ${token}` },
-  });
-  return { id, email, password: PASSWORD, api };
+  return { id, email, password: PASSWORD, api: await createTokenClient(token) };
 }
