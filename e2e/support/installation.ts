@@ -17,7 +17,12 @@ const STACK_OPTIONS: StackOptions = {
   apiPort: API_PORT,
   bindHost: HOST,
   publicHost: HOST,
-  env: { PARTRUN_DATABASE_URL: getDatabaseUrl(), PARTRUN_BCRYPT_ROUNDS: '4' },
+  env: {
+    PARTRUN_DATABASE_URL: getDatabaseUrl(),
+    PARTRUN_BCRYPT_ROUNDS: '4',
+    // The tests cause outages and refusals, which the server logs as warnings.
+    PARTRUN_DEV_LOG_LEVEL: 'ERROR',
+  },
 };
 
 export const test = baseTest.extend<object, { isSeeded: boolean; installation: void }>({

@@ -1,6 +1,7 @@
 """The commands that `npm run dev`, the end-to-end tests and `npm run generate:api` call."""
 
 import json
+import logging
 import shutil
 import warnings
 
@@ -24,6 +25,11 @@ from partrun.core.migration import migrate_database
 from partrun.worker import run_worker
 
 cli = typer.Typer(pretty_exceptions_enable=False)
+
+
+@cli.callback()
+def set_log_level() -> None:
+    logging.getLogger("partrun").setLevel(settings.LOG_LEVEL)
 
 
 @cli.command("drop")

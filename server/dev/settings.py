@@ -8,6 +8,7 @@ from partrun.core.settings import Settings
 SERVER_DIRECTORY = Path(__file__).parent.parent
 DATABASE_URL = os.environ.get("PARTRUN_DATABASE_URL", "postgresql://localhost/partrun_dev")
 REDIS_URL = os.environ.get("PARTRUN_REDIS_URL", "redis://localhost:6379")
+LOG_LEVEL = os.environ.get("PARTRUN_DEV_LOG_LEVEL", "WARNING")
 BIND_HOST = os.environ.get("PARTRUN_DEV_BIND_HOST", "127.0.0.1")
 # The host at which a phone or browser reaches this machine.
 PUBLIC_HOST = os.environ.get("PARTRUN_DEV_PUBLIC_HOST", "127.0.0.1")
