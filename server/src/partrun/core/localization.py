@@ -84,7 +84,3 @@ class Localizer:
 
     def format_month(self, value: date) -> str:
         return dates.format_skeleton("yMMMM", value, locale=self.locale)
-
-    def format_timestamp(self, timestamp: datetime) -> str:
-        local_time = dates.format_time(timestamp, "short", ZoneInfo(self.region.time_zone), self.locale)
-        return f"{self.format_date(timestamp)}, {local_time}"
