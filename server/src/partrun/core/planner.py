@@ -1,4 +1,6 @@
-from sqlalchemy import func, select, text
+from collections.abc import Mapping
+
+from sqlalchemy import Executable, func, select, text
 from sqlalchemy.orm import Session
 
 REPORT_PLANNER_SETTINGS = {
@@ -11,6 +13,11 @@ REPORT_PLANNER_SETTINGS = {
 }
 
 
+def build_settings_statement(settings: Mapping[str, str]) -> Executable:
+    """Return a statement that applies `settings` until the transaction ends."""
+    return select(*[func.set_config(name, value, True) for name, value in settings.items()])
+
+
 def force_custom_plans(db_session: Session) -> None:
     """Plan the transaction's statements for their parameter values.
 
@@ -20,7 +27,4 @@ def force_custom_plans(db_session: Session) -> None:
 
 
 def configure_report_planner(db_session: Session) -> None:
-    """Apply REPORT_PLANNER_SETTINGS until the transaction ends."""
-    db_session.execute(
-        select(*[func.set_config(name, value, True) for name, value in REPORT_PLANNER_SETTINGS.items()])
-    )
+    db_session.execute(build_settings_statement(REPORT_PLANNER_SETTINGS))
