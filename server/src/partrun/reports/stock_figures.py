@@ -2,7 +2,7 @@
 
 from datetime import timedelta
 
-from sqlalchemy import Subquery, Text, func, select
+from sqlalchemy import Subquery, Text, exists, func, select
 
 from partrun.catalog.models import Item
 from partrun.core.models import get_current_time
@@ -45,14 +45,28 @@ def select_idle_stock_rows(scope: ReportScope) -> Subquery:
     )
     usage_times = movement_times.where(IS_USAGE_KIND, IS_EFFECTIVE_MOVEMENT)
     last_used_at = usage_times.order_by(StockMovement.occurred_at.desc()).limit(1).scalar_subquery()
-    # The redundant condition lets PostgreSQL read the stores' movements once instead of once per level.
-    is_in_stores = StockMovement.store_id.in_(scope.store_ids)
+    # With DISTINCT, PostgreSQL reads the stores' recent movements once instead of once per level.
+    recently_used = (
+        select(StockMovement.store_id, StockMovement.item_id)
+        .join(StockMovement.store)
+        .where(
+            StockMovement.store_id.in_(scope.store_ids),
+            StockMovement.occurred_at >= idle_since,
+            IS_USAGE_KIND,
+            IS_EFFECTIVE_MOVEMENT,
+        )
+        .distinct()
+        .subquery()
+    )
+    is_recently_used = exists().where(
+        recently_used.c.store_id == StockLevel.store_id, recently_used.c.item_id == StockLevel.item_id
+    )
     return (
         STOCK_ROW_QUERY.add_columns(last_used_at.label("last_used_at"))
         .where(
             StockLevel.store_id.in_(scope.store_ids),
-            movement_times.where(is_in_stores, StockMovement.occurred_at < idle_since).exists(),
-            ~usage_times.where(is_in_stores, StockMovement.occurred_at >= idle_since).exists(),
+            ~is_recently_used,
+            movement_times.where(StockMovement.occurred_at < idle_since).exists(),
         )
         .subquery()
     )
