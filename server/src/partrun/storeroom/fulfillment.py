@@ -2,7 +2,7 @@
 
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, Select, select
+from sqlalchemy import ARRAY, ColumnElement, Select, Uuid, any_, bindparam, select
 from sqlalchemy.orm import Session, contains_eager, joinedload
 
 from partrun.core.pagination import Page, PageRequest, RowPage, paginate_rows
@@ -12,6 +12,21 @@ from partrun.orders.queries import ORDER_SUMMARY_QUERY, is_visible_order
 from partrun.organization.models import Store, User
 from partrun.stock.models import StockLevel
 from partrun.storeroom.schemas import PickListLine
+
+IS_SOURCE_LEVEL = (StockLevel.store_id == OrderLine.source_store_id) & (
+    StockLevel.item_id == OrderLine.item_id
+)
+PICK_LINE_OPTIONS = (
+    joinedload(OrderLine.item),
+    contains_eager(OrderLine.order).options(
+        joinedload(Order.requester).load_only(User.full_name, raiseload=True),
+        joinedload(Order.delivery_store),
+    ),
+)
+BIN_QUERY = select(StockLevel.item_id, StockLevel.bin).where(
+    StockLevel.store_id == bindparam("store_id"),
+    StockLevel.item_id == any_(bindparam("item_ids", type_=ARRAY(Uuid))),
+)
 
 
 def _is_receivable_order(user: User) -> ColumnElement[bool]:
@@ -44,37 +59,18 @@ def select_pick_lines(store: Store, user: User) -> Select[OrderLine]:
 def list_pick_lines(
     db_session: Session, store: Store, *, user: User, page: PageRequest
 ) -> Page[PickListLine]:
-    is_store_level = StockLevel.store_id == store.id
-    statement = (
-        select_pick_lines(store, user)
-        .join(StockLevel, is_store_level & (StockLevel.item_id == OrderLine.item_id))
-        .options(
-            joinedload(OrderLine.item),
-            contains_eager(OrderLine.order).options(
-                joinedload(Order.requester), joinedload(Order.delivery_store)
-            ),
-        )
-    )
+    statement = select_pick_lines(store, user).join(StockLevel, IS_SOURCE_LEVEL).options(*PICK_LINE_OPTIONS)
     line_page = paginate_rows(
         db_session,
         statement,
         sort_columns=[StockLevel.bin, StockLevel.item_id, Order.created_at, OrderLine.id],
         page=page,
     )
-    bin_rows = db_session.execute(
-        select(StockLevel.item_id, StockLevel.bin).where(
-            is_store_level, StockLevel.item_id.in_([line.item_id for line in line_page.items])
-        )
-    )
-    bins_by_item_id = {row.item_id: row.bin for row in bin_rows}
+    parameters = {"store_id": store.id, "item_ids": [line.item_id for line in line_page.items]}
+    bins_by_item_id = {row.item_id: row.bin for row in db_session.execute(BIN_QUERY, parameters)}
     lines = [
-        PickListLine(
-            order_line_id=line.id,
-            order=line.order,
-            item=line.item,
-            bin=bins_by_item_id[line.item_id],
-            qty=line.qty_reserved,
-            qty_short=line.qty_short,
+        PickListLine.from_row(
+            line, order_line_id=line.id, bin=bins_by_item_id[line.item_id], qty=line.qty_reserved
         )
         for line in line_page.items
     ]
