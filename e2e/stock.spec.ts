@@ -81,7 +81,7 @@ test('a count is resumed after a restart, reviewed with its value, and posted', 
   await expect(page.getByText('1 of 1 counted')).toBeVisible();
 
   await page.goto('/stock/counts');
-  await pressButton(page, new RegExp(`Bins ${item.bin}`));
+  await pressButton(page, new RegExp(`Bin ${item.bin}`));
   await pressButton(page, 'Review');
   await expect(page.getByText('$0.00 found · $7.50 missing')).toBeVisible();
   expect(await item.getOnHand()).toBe(10);

@@ -19,6 +19,7 @@ export interface BinRange {
 }
 
 export function describeBinRange(t: TFunction, { binFrom, binTo }: BinRange): string {
+  if (binFrom && binFrom === binTo) return describeBin(t, binFrom);
   if (binFrom && binTo) return t('stock.binRange.between', { binFrom, binTo });
   if (binFrom) return t('stock.binRange.from', { binFrom });
   return binTo ? t('stock.binRange.to', { binTo }) : t('stock.binRange.all');
