@@ -135,6 +135,14 @@ def test_failures_are_limited_per_address(anonymous_client, db_session):
     assert get_error(post_sign_in(anonymous_client)) == (429, "rate_limited")
 
 
+def test_successful_sign_ins_do_not_count_toward_address_limit(anonymous_client, db_session):
+    for _ in range(ADDRESS_FAILURE_LIMIT.max_attempts - 1):
+        consume_attempt(db_session, ADDRESS_FAILURE_LIMIT, "testclient")
+    db_session.commit()
+
+    assert [post_sign_in(anonymous_client).status_code for _ in range(3)] == [200, 200, 200]
+
+
 def test_limit_expires_after_window(anonymous_client, time_machine):
     exhaust_attempts(anonymous_client)
 
