@@ -2,6 +2,7 @@
 
 import json
 import os
+from urllib.parse import quote
 
 import schemathesis
 from hypothesis import HealthCheck, Phase, given, settings
@@ -9,7 +10,7 @@ from schemathesis import GenerationMode
 
 from partrun.api import create_api
 from partrun.core.pagination import encode_cursor
-from tests.access_matrix.cases import build_arguments, parametrize_cases
+from tests.access_matrix.cases import PLACEHOLDER, build_arguments, parametrize_cases
 from tests.order_requests import build_idempotency_header
 
 EXAMPLE_COUNT = int(os.environ.get("PARTRUN_FUZZ_EXAMPLE_COUNT", "3"))
@@ -75,6 +76,17 @@ def test_boundary_value_in_query_is_handled(request, caller_client, entry):
     for name in list_query_names(entry):
         for value in FORGED_CURSORS if name == "cursor" else BOUNDARY_VALUES:
             check_response(entry, send_variant(caller_client, arguments, params={name: value}))
+
+
+@parametrize_cases(lambda entry: get_first_caller(entry) if PLACEHOLDER.search(entry.route) else ())
+def test_boundary_value_in_path_is_handled(request, caller_client, entry):
+    arguments = build_arguments(request, entry)
+    path = entry.route.split()[1]
+
+    # An empty segment selects another route.
+    for value in filter(None, BOUNDARY_VALUES):
+        url = PLACEHOLDER.sub(quote(str(value)), path)
+        check_response(entry, send_variant(caller_client, arguments | {"url": url}))
 
 
 @parametrize_cases(lambda entry: get_first_caller(entry) if entry.json else ())
