@@ -20,8 +20,9 @@ def serialize_money(amount: Decimal) -> str:
     return f"{round_unit_price(amount):z.4f}".removesuffix("0").removesuffix("0")
 
 
-# An amount in a response.
 CurrencyCode = Annotated[str, StringConstraints(to_upper=True, pattern=r"^[A-Za-z]{3}$")]
+
+# An amount in a response.
 Money = Annotated[Decimal, PlainSerializer(serialize_money, return_type=str, when_used="json")]
 
 # A price or cost in a request, bounded to numeric(14, 4).
