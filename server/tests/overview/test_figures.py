@@ -4,6 +4,7 @@ from decimal import Decimal
 import pytest
 
 from partrun.orders.line_closing import close_line_remainder
+from partrun.reports import overview
 from partrun.reports.overview_schemas import ReportFigure
 from partrun.stock.models import MovementKind
 from tests.factories import (
@@ -12,6 +13,7 @@ from tests.factories import (
     create_site,
     create_stock_level,
     create_store,
+    create_supplier,
     create_user,
 )
 from tests.history_factories import build_line, build_stock_line, create_past_receipt
@@ -62,6 +64,21 @@ def test_on_time_rate_counts_complete_and_overdue_lines(db_session, get_figures,
     assert [(supplier["name"], supplier["rate"]) for supplier in on_time["bySupplier"]] == [
         ("Northfield", 1 / 3)
     ]
+
+
+def test_supplier_limit_keeps_lowest_on_time_rate(
+    db_session, monkeypatch, business_unit, get_figures, create_order, item
+):
+    monkeypatch.setattr(overview, "LISTED_SUPPLIER_COUNT", 1)
+    on_time_order = create_order(*[build_line(item, promised_date=DUE_DATE) for _ in range(2)])
+    for line in on_time_order.lines:
+        create_past_receipt(db_session, line, received_at=datetime.fromisoformat("2026-12-05T18:00Z"))
+    late_item = create_item(db_session, business_unit, supplier=create_supplier(db_session, name="Acme"))
+    create_order(build_line(late_item, promised_date=DUE_DATE))
+
+    [supplier] = get_figures()["onTime"]["bySupplier"]
+
+    assert (supplier["name"], supplier["rate"]) == ("Acme", 0)
 
 
 def test_line_completed_after_due_date_is_late_despite_earlier_receipt(

@@ -53,6 +53,8 @@ def summarize_on_time_rate(db_session: Session, on_time_rows: Subquery) -> OnTim
         )
         for supplier_id, name, on_time_count, line_count in db_session.execute(statement)
     ]
+    # The sort is stable, so suppliers with equal rates stay in descending order of line_count.
+    suppliers.sort(key=lambda supplier: supplier.on_time_count / supplier.line_count)
     total_on_time_count = sum(supplier.on_time_count for supplier in suppliers)
     total_line_count = sum(supplier.line_count for supplier in suppliers)
     return OnTimeSummary(
