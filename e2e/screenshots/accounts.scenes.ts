@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-import { defineScenes } from './scene';
+import { defineScenes, pressButton } from './scene';
 import type { InboxEntry } from '../../src/api/generated';
 import { ADMIN, TECHNICIAN } from '../support/accounts';
 import { API_URL } from '../support/addresses';
@@ -33,10 +33,6 @@ const PAYLOADS: InboxEntry['payload'][] = [
   { kind: 'order_partially_delivered', ...ORDER, storeName: 'North Plant Crib', qty: 20, qtyDelivered: 14 },
   { kind: 'order_approved', ...ORDER, approverName: 'Sam Keller' },
 ];
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name }).click();
-}
 
 async function openInboxWithEntries(page: Page) {
   const items = PAYLOADS.map((payload, index) => ({

@@ -1,6 +1,6 @@
-import type { APIRequestContext, Page } from '@playwright/test';
+import type { APIRequestContext } from '@playwright/test';
 
-import { defineScenes } from './scene';
+import { defineScenes, pressButton } from './scene';
 import { ADMIN } from '../support/accounts';
 import { getItem, getJson } from '../support/ordering';
 
@@ -10,10 +10,6 @@ async function getEditorPath(api: APIRequestContext) {
 
 async function getStoresPath(api: APIRequestContext) {
   return `${await getEditorPath(api)}/stores`;
-}
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name }).first().click();
 }
 
 defineScenes('catalog-admin', [

@@ -1,7 +1,7 @@
 import type { APIRequestContext, Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-import { defineScenes } from './scene';
+import { defineScenes, pressButton } from './scene';
 import { APPROVER, TECHNICIAN } from '../support/accounts';
 import { API_URL } from '../support/addresses';
 import { getItem, getOrderPath } from '../support/ordering';
@@ -12,10 +12,6 @@ async function getFilterPath(api: APIRequestContext) {
 
 function createOrderPathGetter(status: string, suffix = '') {
   return async (api: APIRequestContext) => `${await getOrderPath(api, status)}${suffix}`;
-}
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name }).first().click();
 }
 
 async function addToCart(page: Page, t: TFunction, name: string, searchText = name) {

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import type { APIRequestContext, Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-import { defineScenes } from './scene';
+import { defineScenes, pressButton } from './scene';
 import { ADMIN, APPROVER, createApiClient, TECHNICIAN } from '../support/accounts';
 import { API_URL } from '../support/addresses';
 import { getJson } from '../support/ordering';
@@ -56,10 +56,6 @@ async function openUnsentOrder(page: Page, t: TFunction) {
 async function getSupplierPath(api: APIRequestContext) {
   const { items } = await getJson(api, `/admin/suppliers?q=${CXML_SUPPLIER}`);
   return `/admin/suppliers/${items[0].id}`;
-}
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).first().click();
 }
 
 /** Replaces the status of every punchout, which the shop reads when it opens. */

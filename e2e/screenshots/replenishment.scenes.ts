@@ -1,7 +1,7 @@
 import type { APIRequestContext, Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-import { defineScenes } from './scene';
+import { defineScenes, pressButton } from './scene';
 import { APPROVER, TECHNICIAN } from '../support/accounts';
 import { getItem, getJson, postJson } from '../support/ordering';
 import {
@@ -65,7 +65,7 @@ async function arrangeWorkOrder(api: APIRequestContext) {
 }
 
 async function submitReview(page: Page, t: TFunction) {
-  await page.getByRole('button', { name: t('replenishment.submit.transferAndOrder') }).click();
+  await pressButton(page, t('replenishment.submit.transferAndOrder'));
   await page.getByText(t('replenishment.result.title')).waitFor();
 }
 
@@ -115,14 +115,14 @@ defineScenes('replenishment', [
     name: 'suggestions-selected',
     account: APPROVER,
     path: createHomeStorePath('/stores/:storeId/suggestions'),
-    prepare: (page, t) => page.getByRole('button', { name: t('suggestions.selectAll') }).click(),
+    prepare: (page, t) => pressButton(page, t('suggestions.selectAll')),
   },
   { name: 'work-order', account: APPROVER, path: arrangeWorkOrder, states: ['loading', 'error', 'offline'] },
   {
     name: 'work-order-return',
     account: APPROVER,
     path: arrangeWorkOrder,
-    prepare: (page, t) => page.getByRole('button', { name: t('workOrder.return.open') }).click(),
+    prepare: (page, t) => pressButton(page, t('workOrder.return.open')),
   },
   { name: 'work-order-without-parts', account: TECHNICIAN, path: '/work-orders/WO-00001' },
   { name: 'shortfall', account: TECHNICIAN, path: arrangeShortfall },
@@ -137,7 +137,7 @@ defineScenes('replenishment', [
     name: 'receipt-reversal',
     account: APPROVER,
     path: getOrderPath,
-    prepare: (page, t) => page.getByRole('button', { name: t('corrections.receipt.reverse') }).click(),
+    prepare: (page, t) => pressButton(page, t('corrections.receipt.reverse')),
   },
   {
     name: 'close-remainder',

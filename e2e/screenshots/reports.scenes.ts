@@ -1,7 +1,7 @@
 import type { APIRequestContext, Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
-import { defineScenes } from './scene';
+import { defineScenes, pressButton } from './scene';
 import { ADMIN, APPROVER, TECHNICIAN } from '../support/accounts';
 import { API_URL } from '../support/addresses';
 import { getItem, getJson } from '../support/ordering';
@@ -14,10 +14,6 @@ const OTHER_FIGURES = [
   'stock_value',
   'idle_stock',
 ] as const;
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name }).first().click();
-}
 
 function scrollToHeading(page: Page, name: string) {
   return page

@@ -38,6 +38,11 @@ interface Scene {
   interceptedPaths?: string;
 }
 
+/** Presses the first button whose accessible name contains `name`. */
+export function pressButton(page: Page, name: string) {
+  return page.getByRole('button', { name }).first().click();
+}
+
 async function storeSessionInLanguage(page: Page, account: string, language: string) {
   const { token, user } = await createSession(account);
   const profile = { ...user, language };
