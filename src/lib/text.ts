@@ -16,3 +16,8 @@ export function getInitials(fullName: string): string {
 export function addEmailWrapPoint(email: string): string {
   return email.replace('@', '\u200B@');
 }
+
+/** Replaces each space with a no-break space, so that a short `text` wraps as one unit. */
+export function preventWrapping(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}

@@ -6,7 +6,7 @@ import type { OrderSummary } from '@/api/generated';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { useLocaleFormat } from '@/hooks/use-locale-format';
-import { joinParts } from '@/lib/text';
+import { joinParts, preventWrapping } from '@/lib/text';
 import { useCurrentUser } from '@/stores/session-store';
 
 import { LateFlag } from './late-flag';
@@ -25,7 +25,7 @@ export function OrderCard({ order, onPress }: { order: OrderSummary; onPress?: (
     order.urgent && t('orders.urgent'),
     order.requester.id !== user.id && order.requester.fullName,
     order.workOrderNo ?? t('orders.replenishment'),
-    dueDate ? t('orders.due', { date: formatDate(dueDate) }) : formatDay(order.createdAt),
+    preventWrapping(dueDate ? t('orders.due', { date: formatDate(dueDate) }) : formatDay(order.createdAt)),
   );
 
   return (
