@@ -9,6 +9,7 @@ import { API_URL } from '../support/addresses';
 const ORDER = { orderId: 'order-1', refOrderNo: 'RIV-20270108-0014' };
 const ENTRY_INTERVAL_MS = 50 * 60_000;
 const UNREAD_COUNT = 4;
+const USER_WITHOUT_NOTIFICATIONS = 'Noah Reed';
 const PAYLOADS: InboxEntry['payload'][] = [
   {
     kind: 'order_submitted',
@@ -107,7 +108,7 @@ defineScenes('accounts', [
   },
   {
     name: 'inbox',
-    account: ADMIN,
+    account: USER_WITHOUT_NOTIFICATIONS,
     path: '/inbox',
     prepare: openInboxWithEntries,
     states: ['loading', 'empty', 'error', 'offline'],

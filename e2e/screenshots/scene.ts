@@ -6,7 +6,7 @@ import { createInstance, type TFunction } from 'i18next';
 
 import { OUTPUT_DIRECTORY } from './contact-sheets';
 import { resources } from '../../src/locales';
-import { createApiClient, createSession, storeSession } from '../support/accounts';
+import { createApiClient, createSession, createTokenClient, storeSession } from '../support/accounts';
 import { API_URL } from '../support/addresses';
 import { test } from '../support/installation';
 
@@ -43,11 +43,12 @@ export function pressButton(page: Page, name: string) {
   return page.getByRole('button', { name }).first().click();
 }
 
+/** Saves `language` on the server too, which translates texts such as import refusals and country names. */
 async function storeSessionInLanguage(page: Page, account: string, language: string) {
-  const { token, user } = await createSession(account);
-  const profile = { ...user, language };
-  await page.route(`${API_URL}/me`, (route) => route.fulfill({ json: profile }));
-  await storeSession(page, { token, user: profile });
+  const { token } = await createSession(account);
+  const api = await createTokenClient(token);
+  const response = await api.patch('/me', { data: { language } });
+  await storeSession(page, { token, user: await response.json() });
 }
 
 async function interceptRequests(page: Page, state: 'loading' | 'empty' | 'error', paths = '/**') {
