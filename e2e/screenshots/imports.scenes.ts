@@ -8,16 +8,19 @@ import { API_URL } from '../support/addresses';
 import { createCsvFile, pickFile } from '../support/files';
 
 const START = { account: ADMIN, path: '/admin/imports' };
+const WORKBOOK_COUNTS = { created: 3, updated: 1, refused: 2 };
 
 async function uploadWorkbook(page: Page, t: TFunction) {
   await pickFile(page, t('imports.chooseFile'), 'e2e/fixtures/parts-list.xlsx');
   await page.getByText(t('imports.steps.mapping'), { exact: true }).waitFor();
 }
 
-async function openPreview(page: Page, t: TFunction, action: 'created' | 'updated' | 'refused') {
+async function openPreview(page: Page, t: TFunction, action: keyof typeof WORKBOOK_COUNTS) {
   await uploadWorkbook(page, t);
   await page.getByRole('button', { name: t('imports.mapping.submit') }).click();
-  await page.getByRole('tab', { name: t(`imports.actions.${action}`) }).click();
+  await page
+    .getByRole('tab', { name: t(`imports.actions.${action}`, { count: WORKBOOK_COUNTS[action] }) })
+    .click();
 }
 
 /** Overrides the import's responses, for a step that is brief or that would change the shared catalog. */
@@ -48,7 +51,7 @@ defineScenes('imports', [
       const lines = ['SKU;Name;Description;Price', 'BLT-A42;V-belt A42;Cogged belt for small pulleys.;9.10'];
       await pickFile(page, t('imports.chooseFile'), createCsvFile('belts.csv', lines));
       await page.getByRole('button', { name: t('imports.mapping.submit') }).click();
-      await page.getByRole('tab', { name: t('imports.actions.updated') }).waitFor();
+      await page.getByRole('tab', { name: t('imports.actions.updated', { count: 1 }) }).waitFor();
     },
   },
   { ...START, name: 'preview-refused', prepare: (page, t) => openPreview(page, t, 'refused') },

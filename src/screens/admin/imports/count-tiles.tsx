@@ -27,6 +27,7 @@ interface CountTilesProps {
 export function CountTiles({ counts, selection }: CountTilesProps) {
   const { t } = useTranslation();
   const { formatNumber } = useLocaleFormat();
+  const getLabel = (action: RowAction) => t(`imports.actions.${action}`, { count: counts[action] });
 
   return (
     <View role={selection ? 'tablist' : 'list'} className="flex-row flex-wrap gap-2">
@@ -35,7 +36,7 @@ export function CountTiles({ counts, selection }: CountTilesProps) {
           key={action}
           accessible
           role={selection ? 'tab' : 'listitem'}
-          aria-label={`${t(`imports.actions.${action}`)}, ${counts[action]}`}
+          aria-label={`${getLabel(action)}, ${counts[action]}`}
           aria-selected={selection && action === selection.value}
           onPress={selection && (() => selection.onChange(action))}
           className={twJoin(
@@ -46,7 +47,7 @@ export function CountTiles({ counts, selection }: CountTilesProps) {
           <IconTile icon={icon} tint={counts[action] > 0 ? tint : 'grey'} size={38} />
           <View className="flex-1">
             <Text variant="heading">{formatNumber(counts[action])}</Text>
-            <Text variant="caption">{t(`imports.actions.${action}`)}</Text>
+            <Text variant="caption">{getLabel(action)}</Text>
           </View>
         </Card>
       ))}
