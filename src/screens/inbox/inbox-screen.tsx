@@ -39,7 +39,7 @@ export function InboxScreen() {
         query={inboxQuery}
         getKey={(entry) => entry.id}
         renderItem={(entry) => <InboxEntryCard entry={entry} />}
-        skeleton={<CardListSkeleton hasImage />}
+        skeleton={<CardListSkeleton hasIconTile />}
         emptyState={
           <EmptyState
             icon="bell"

@@ -11,7 +11,6 @@ import { Text } from '@/components/ui/text';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useLocaleFormat } from '@/hooks/use-locale-format';
-import { joinParts } from '@/lib/text';
 
 import { ApprovalSheet, RejectionSheet } from './decision-sheets';
 
@@ -63,8 +62,9 @@ export function AccessRequestCard({ accessRequest }: { accessRequest: AccessRequ
       <View className="flex-row items-center gap-2.5 rounded-xl bg-background px-3 py-2">
         <Icon name="businessUnit" size={18} />
         <Text variant="caption" tone="content" className="flex-1">
-          {joinParts(businessUnit.name, formatElapsedTime(createdAt))}
+          {businessUnit.name}
         </Text>
+        <Text variant="caption">{formatElapsedTime(createdAt)}</Text>
       </View>
       <Text>{reason}</Text>
       {status === 'pending' && <AccessDecisionButtons accessRequest={accessRequest} />}

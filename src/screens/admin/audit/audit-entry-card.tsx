@@ -47,7 +47,10 @@ export function AuditEntryCard({ entry }: { entry: AuditEntryResponse }) {
         <IconTile {...ENTITY_TILES[entry.entityType]} />
         <View className="flex-1">
           <Text variant="strong">{entry.entityName}</Text>
-          <Text variant="caption">{joinParts(actorLabel, formatDayAndTime(entry.createdAt))}</Text>
+          <View className="flex-row flex-wrap gap-x-3">
+            <Text variant="caption">{actorLabel}</Text>
+            <Text variant="caption">{formatDayAndTime(entry.createdAt)}</Text>
+          </View>
         </View>
       </View>
       <View className="rounded-xl bg-background px-3 py-2">

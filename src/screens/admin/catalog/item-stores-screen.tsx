@@ -17,7 +17,6 @@ import { Text } from '@/components/ui/text';
 import { STORE_ICONS } from '@/constants/icons';
 import { useIsNarrowLayout } from '@/hooks/use-is-narrow-layout';
 import { useLocaleFormat } from '@/hooks/use-locale-format';
-import { joinParts } from '@/lib/text';
 
 function LevelFigures({ level }: { level: StockLevelResponse }) {
   const { t } = useTranslation();
@@ -54,9 +53,10 @@ function StoreCard({ itemId, settings: { store, level } }: { itemId: string; set
         <IconTile icon={STORE_ICONS[store.kind]} tint={level ? 'blue' : 'grey'} />
         <View className="flex-1">
           <Text variant="strong">{store.name}</Text>
-          <Text variant="caption">
-            {joinParts(store.site.name, level?.bin && t('item.bin', { bin: level.bin }))}
-          </Text>
+          <View className="flex-row flex-wrap gap-x-3">
+            <Text variant="caption">{store.site.name}</Text>
+            {level?.bin ? <Text variant="caption">{t('item.bin', { bin: level.bin })}</Text> : null}
+          </View>
           {!level && <Text variant="label">{t('itemEditor.stock.notStocked')}</Text>}
         </View>
         <Icon name={level ? 'chevronRight' : 'plus'} size={20} color="muted" />

@@ -6,11 +6,13 @@ import type { AdminUserResponse } from '@/api/generated';
 import { RecordCard } from '@/components/admin/record-card';
 import { StatusBadge } from '@/components/orders/status-badge';
 import { InitialsBadge } from '@/components/ui/initials-badge';
+import { useIsNarrowLayout } from '@/hooks/use-is-narrow-layout';
 import { addEmailWrapPoint, joinParts } from '@/lib/text';
 
 export function UserCard({ user }: { user: AdminUserResponse }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isNarrow = useIsNarrowLayout();
 
   function renderBadge(): ReactNode {
     if (!user.active) return <StatusBadge status="cancelled" label={t('admin.users.deactivated')} />;
@@ -26,7 +28,7 @@ export function UserCard({ user }: { user: AdminUserResponse }) {
       description={addEmailWrapPoint(user.email)}
       detail={joinParts(
         t(`common.roles.${user.role}`),
-        user.employeeId && t('profile.employeeId', { employeeId: user.employeeId }),
+        !isNarrow && user.employeeId && t('profile.employeeId', { employeeId: user.employeeId }),
         user.businessUnit.code,
       )}
       badge={renderBadge()}
