@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 
 import { APPROVER, signIn, TECHNICIAN } from './support/accounts';
+import { API_URL } from './support/addresses';
 import { downloadFile } from './support/files';
 import { test } from './support/installation';
 import { OPEN_WORK_ORDER_NO } from './support/ordering';
@@ -17,6 +18,20 @@ import { pressButton } from './support/scanning';
 async function selectStore(page: Page, name: string) {
   await pressButton(page, /^Choose a store/);
   await page.getByRole('radio', { name }).click();
+}
+
+/** Appends `count` copies of the pick list's first line, each with its own id and item name. */
+async function extendPickList(page: Page, count: number) {
+  await page.route(`${API_URL}/stores/*/pick-list*`, async (route) => {
+    const body = await (await route.fetch()).json();
+    const [line] = body.items;
+    const copies = Array.from({ length: count }, (_, index) => ({
+      ...line,
+      orderLineId: `line-${index}`,
+      item: { ...line.item, name: `Gasket ${index}` },
+    }));
+    await route.fulfill({ json: { ...body, items: [line, ...copies] } });
+  });
 }
 
 test('a part that runs low is restocked, approved, received and back at max', async ({ page, browser }) => {
@@ -85,6 +100,22 @@ test('a partly picked line stays on the pick list with its remainder', async ({ 
 
   await expect(page.getByLabel(`Quantity of ${stockedItem.item.name}`)).toHaveValue('2');
   expect(await getStock(stockedItem)).toMatchObject({ onHand: 9, reserved: 2 });
+});
+
+test('a quantity to pick is kept while its line is scrolled out of view', async ({ page }) => {
+  const stockedItem = await createStockedItem(12);
+  await createInventoryOrder(stockedItem);
+  await extendPickList(page, 60);
+  await signIn(page, APPROVER, `/stores/${stockedItem.store.id}/pick-list`);
+  const qtyInput = page.getByLabel(`Quantity of ${stockedItem.item.name}`);
+  await qtyInput.fill('3');
+  await qtyInput.hover();
+
+  await page.mouse.wheel(0, 8000);
+  await expect(qtyInput).toHaveCount(0);
+  await page.mouse.wheel(0, -16_000);
+
+  await expect(qtyInput).toHaveValue('3');
 });
 
 test('a shortfall moves to the cart from another source, on the same work order', async ({ page }) => {
