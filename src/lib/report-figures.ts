@@ -6,7 +6,7 @@ import type { CurrencyOverview, ReportFigure, SpendSummary } from '@/api/generat
 
 import type { LocaleFormat } from './locale-format';
 import type { ReportPeriod } from './report-periods';
-import { joinParts } from './text';
+import { joinParts, preventWrapping } from './text';
 
 const MINUTES_PER_HOUR = 60;
 const HOURS_PER_DAY = 24;
@@ -46,7 +46,7 @@ export function describePeriod(format: LocaleFormat, { dateFrom, dateTo }: Repor
   const formatDate = isSameYear(parseISO(dateFrom), parseISO(dateTo))
     ? format.formatDate
     : format.formatDateWithYear;
-  return `${formatDate(dateFrom)} – ${formatDate(dateTo)}`;
+  return `${preventWrapping(formatDate(dateFrom))} – ${preventWrapping(formatDate(dateTo))}`;
 }
 
 /** Returns "All sites · Jan 1 – Jan 10 · USD". */

@@ -30,7 +30,7 @@ test('a period that began last year names both years', () => {
 
   const description = describePeriod(format, { dateFrom: `${year - 1}-08-01`, dateTo: `${year}-01-10` });
 
-  expect(description).toBe(`Aug 1, ${year - 1} – Jan 10, ${year}`);
+  expect(description).toBe(`Aug\u00A01,\u00A0${year - 1} – Jan\u00A010,\u00A0${year}`);
 });
 
 test.each(['0.00', '-5.00'])('there is no ratio to a base of %s', (base) => {

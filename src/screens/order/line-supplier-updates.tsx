@@ -7,7 +7,7 @@ import { Icon } from '@/components/ui/icon';
 import { InlineMessage } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { useLocaleFormat } from '@/hooks/use-locale-format';
-import { joinParts } from '@/lib/text';
+import { joinParts, preventWrapping } from '@/lib/text';
 
 function ShipmentRow({ shipment, isOutstanding }: { shipment: ShipmentResponse; isOutstanding: boolean }) {
   const { t } = useTranslation();
@@ -21,7 +21,9 @@ function ShipmentRow({ shipment, isOutstanding }: { shipment: ShipmentResponse; 
           {joinParts(
             t('purchasing.shipped', { count: qty }),
             carrier,
-            isOutstanding && deliveryDate && t('orders.due', { date: formatDate(deliveryDate) }),
+            isOutstanding &&
+              deliveryDate &&
+              preventWrapping(t('orders.due', { date: formatDate(deliveryDate) })),
           )}
         </Text>
         {trackingNumber ? (

@@ -11,7 +11,7 @@ import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { useLocaleFormat } from '@/hooks/use-locale-format';
 import { roundAmount } from '@/lib/money';
-import { joinParts } from '@/lib/text';
+import { joinParts, preventWrapping } from '@/lib/text';
 import { describePriceUnit } from '@/lib/units';
 
 import { CloseRemainderButton } from './close-remainder-button';
@@ -56,7 +56,7 @@ export function OrderLineCard({ order, line }: { order: OrderResponse; line: Ord
     line.qtyOutstanding > 0 &&
       !line.isLate &&
       line.expectedDate &&
-      t('orders.due', { date: formatDate(line.expectedDate) }),
+      preventWrapping(t('orders.due', { date: formatDate(line.expectedDate) })),
   );
 
   return (

@@ -10,7 +10,7 @@ import { InlineMessage } from '@/components/ui/notice';
 import { Text } from '@/components/ui/text';
 import { useLocaleFormat } from '@/hooks/use-locale-format';
 import { calculateTotal } from '@/lib/money';
-import { joinParts } from '@/lib/text';
+import { joinParts, preventWrapping } from '@/lib/text';
 
 const ROW_CLASSES = 'gap-2 py-3.5 active:opacity-60';
 
@@ -21,7 +21,9 @@ export function OrderLineRow({ line, currency }: { line: WorkOrderLine; currency
   const qty = line.qty - line.qtyClosed;
   const cost = calculateTotal([{ qty, poUnitPrice: line.poUnitPrice }]);
   const dueDate =
-    line.qtyOutstanding > 0 && line.expectedDate && t('orders.due', { date: formatDate(line.expectedDate) });
+    line.qtyOutstanding > 0 &&
+    line.expectedDate &&
+    preventWrapping(t('orders.due', { date: formatDate(line.expectedDate) }));
 
   return (
     <Pressable

@@ -5,7 +5,7 @@ import type { Tone } from '@/components/ui/text';
 import type { LocaleFormat } from '@/lib/locale-format';
 import { roundAmount } from '@/lib/money';
 import { formatDuration } from '@/lib/report-figures';
-import { joinParts } from '@/lib/text';
+import { joinParts, preventWrapping } from '@/lib/text';
 
 interface FigureRowText {
   title: string;
@@ -20,7 +20,8 @@ export function describeFigureRow(
   format: LocaleFormat,
   { figure, row, currency }: { figure: ReportFigure; row: FigureRow; currency: string },
 ): FigureRowText {
-  const { formatDate, formatMoney, formatNumber } = format;
+  const { formatMoney, formatNumber } = format;
+  const formatDate = (isoDate: string) => preventWrapping(format.formatDate(isoDate));
   const title = row.description ?? row.refOrderNo ?? row.storeName;
   const amount = formatMoney(roundAmount(row.amount ?? '0'), currency);
   const qty = t('reports.row.qty', { qty: formatNumber(row.qty ?? 0) });
