@@ -78,6 +78,14 @@ test('Receive is prefilled with the outstanding quantity', async () => {
   expect(await screen.findByLabelText('Quantity of V-belt A42')).toHaveDisplayValue('7');
 });
 
+test('Receive says when its quantities were last updated while offline', async () => {
+  await openReceive([buildOrderLine({ qty: 12 })]);
+
+  setOnline(false);
+
+  expect(await screen.findByText(/^Last updated/)).toBeOnTheScreen();
+});
+
 test('Receive counts the lines that are not mounted', async () => {
   await openReceive(
     Array.from({ length: 200 }, (_, index) => buildOrderLine({ description: `Part ${index + 1}` })),

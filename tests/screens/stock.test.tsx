@@ -123,6 +123,14 @@ describe('outbox', () => {
     expect(await screen.findByText('Everything is sent')).toBeOnTheScreen();
   });
 
+  test('the form of a use says that it is sent later while offline', async () => {
+    await launchSignedInApp(`stock/items/${server.state.items[0].id}/use`);
+
+    setOnline(false);
+
+    expect(await screen.findByText(/This entry will be sent once you're connected/)).toBeOnTheScreen();
+  });
+
   test('a use that does not fit in the outbox stays in its form', async () => {
     server.state.items[0].name = 'x'.repeat(MAX_OUTBOX_BYTES);
     await launchSignedInApp(`stock/items/${server.state.items[0].id}/use`);

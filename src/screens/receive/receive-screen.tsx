@@ -9,6 +9,7 @@ import { Button } from '@/components/ui/button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorNotice, OfflineHint } from '@/components/ui/notice';
 import { PlaceholderScreen } from '@/components/ui/placeholder-screen';
+import { type QueryState, StaleDataBanner } from '@/components/ui/query-states';
 import { Screen } from '@/components/ui/screen';
 import { ScreenList } from '@/components/ui/screen-list';
 import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
@@ -37,7 +38,7 @@ function NothingToReceiveScreen({ order }: { order: OrderResponse }) {
   );
 }
 
-function ReceiveForm({ order }: { order: OrderResponse }) {
+function ReceiveForm({ order, query }: { order: OrderResponse; query: QueryState }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOnline = useIsOnline();
@@ -108,7 +109,12 @@ function ReceiveForm({ order }: { order: OrderResponse }) {
           <ReceiveLineCard line={line} qty={getQty(line)} setQtyByLineId={setQtyByLineId} />
         )}
         extraData={qtyByLineId}
-        header={<ReceiveHeader order={order} isComplete={isComplete} onToggleAll={toggleAllQuantities} />}
+        header={
+          <>
+            <StaleDataBanner query={query} />
+            <ReceiveHeader order={order} isComplete={isComplete} onToggleAll={toggleAllQuantities} />
+          </>
+        }
       />
       <UnsavedChangesPrompt hasUnsavedChanges={!isComplete && totalQty > 0 && !isSubmitted} />
     </Screen>
@@ -126,5 +132,5 @@ export function ReceiveScreen({ route }: StaticScreenProps<{ orderId: string }>)
         skeleton={<CardListSkeleton hasImage />}
       />
     );
-  return <ReceiveForm order={orderQuery.data} />;
+  return <ReceiveForm order={orderQuery.data} query={orderQuery} />;
 }

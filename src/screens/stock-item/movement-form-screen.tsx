@@ -57,7 +57,7 @@ export function MovementFormScreen({
       footer={
         <>
           {error && <Notice tone="danger" message={translateStockError(t, error)} />}
-          {!worksOffline && <OfflineHint />}
+          <OfflineHint message={worksOffline ? t('stock.outbox.offlineHint') : undefined} />
           <Button
             label={submitLabel}
             disabled={!isOnline && !worksOffline}
