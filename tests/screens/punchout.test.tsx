@@ -89,6 +89,13 @@ test('an expired punchout is reported', async () => {
   expect(await screen.findByText('This visit has expired')).toBeOnTheScreen();
 });
 
+test('an expired punchout does not ask for a checkout', async () => {
+  await returnCart({ status: 'expired' });
+
+  await screen.findByText('This visit has expired');
+  expect(screen.queryByText('Check out to bring your cart back')).toBeNull();
+});
+
 test('a refused cart can be corrected in the same punchout', async () => {
   await returnCart({ status: 'refused', errorCode: 'supplier_cart_currency' });
   await screen.findByText(/priced this cart in another currency/);

@@ -13,11 +13,20 @@ interface ShopFrameProps {
   title: string;
   /** From 0 to 1. The bar is hidden at 1. */
   progress: number;
+  /** Whether an error or the end of the session replaces the shop, which hides the checkout hint. */
+  isInterrupted: boolean;
   onBack: () => void;
   onClose: () => void;
 }
 
-export function ShopFrame({ title, progress, onBack, onClose, children }: PropsWithChildren<ShopFrameProps>) {
+export function ShopFrame({
+  title,
+  progress,
+  isInterrupted,
+  onBack,
+  onClose,
+  children,
+}: PropsWithChildren<ShopFrameProps>) {
   const { t } = useTranslation();
   const titleBar = (
     <View className="min-h-[50px] flex-row items-center gap-2">
@@ -26,12 +35,14 @@ export function ShopFrame({ title, progress, onBack, onClose, children }: PropsW
         <Text role="heading" variant="heading" numberOfLines={1}>
           {title}
         </Text>
-        <Text variant="caption" numberOfLines={2} className="text-center">
-          {t('punchout.shop.hint')}
-        </Text>
+        {!isInterrupted && (
+          <Text variant="caption" numberOfLines={2} className="text-center">
+            {t('punchout.shop.hint')}
+          </Text>
+        )}
       </View>
       <IconButton icon="close" label={t('punchout.shop.close')} onPress={onClose} />
-      {progress < 1 && (
+      {!isInterrupted && progress < 1 && (
         <View
           accessible
           role="progressbar"

@@ -29,7 +29,8 @@ export function ShopScreen({ route }: StaticScreenProps<{ supplierId: string; su
   return (
     <ShopFrame
       title={supplierName}
-      progress={error ? 1 : 0}
+      progress={0}
+      isInterrupted={error !== null}
       onBack={navigation.goBack}
       onClose={navigation.goBack}
     >

@@ -57,7 +57,8 @@ export function ShopSession({ session, title, onRestart }: ShopSessionProps) {
   return (
     <ShopFrame
       title={title}
-      progress={isPageVisible ? shop.progress : 1}
+      progress={shop.progress}
+      isInterrupted={!isPageVisible}
       onBack={goBack}
       onClose={requestClose}
     >
