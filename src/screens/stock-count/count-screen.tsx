@@ -28,15 +28,22 @@ export function CountScreen({ route }: StaticScreenProps<{ countId: string }>) {
   if (!details) return <PlaceholderScreen title={t('stock.count.title')} query={countQuery} />;
   if (count && count.status !== 'open') return <ClosedCountScreen status={count.status} />;
 
+  const isFullyCounted = count !== undefined && count.countedLineCount === count.lineCount;
   const footer = (
     <ButtonRow>
       <Button
-        variant="secondary"
+        variant={isFullyCounted ? 'primary' : 'secondary'}
         label={t('stock.count.review')}
         onPress={() => navigation.navigate('StockCountReview', { countId })}
         className="grow"
       />
-      <Button icon="scan" label={t('stock.count.scan')} onPress={sheets.scanner.open} className="grow-[2]" />
+      <Button
+        variant={isFullyCounted ? 'secondary' : 'primary'}
+        icon="scan"
+        label={t('stock.count.scan')}
+        onPress={sheets.scanner.open}
+        className="grow-[2]"
+      />
     </ButtonRow>
   );
 
