@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 
 import type { WorkOrderLine, WorkOrderResponse } from '@/api/generated';
 import { useWorkOrderPartsQuery } from '@/api/work-order-parts';
+import { useSearchCatalogAction } from '@/components/catalog/use-search-catalog-action';
 import { RowGroup } from '@/components/ui/card';
 import { EmptyState } from '@/components/ui/empty-state';
 import { QueryContent } from '@/components/ui/query-states';
 import { Screen } from '@/components/ui/screen';
 import { ScreenScrollView } from '@/components/ui/screen-scroll-view';
 import { SectionTitle } from '@/components/ui/section-title';
-import { useOpenTab } from '@/hooks/use-open-tab';
 
 import { OrderLineRow, StockItemRow } from './part-rows';
 import { ReturnPartButton } from './return-part-button';
@@ -40,7 +40,7 @@ function OrderLineSection({
 
 function WorkOrderParts({ workOrder }: { workOrder: WorkOrderResponse }) {
   const { t } = useTranslation();
-  const openTab = useOpenTab();
+  const searchCatalogAction = useSearchCatalogAction();
   const { orderLines, stockItems, currency } = workOrder;
   const lateLines = orderLines.filter((line) => line.isLate);
   const onScheduleLines = orderLines.filter((line) => line.qtyOutstanding > 0 && !line.isLate);
@@ -51,7 +51,7 @@ function WorkOrderParts({ workOrder }: { workOrder: WorkOrderResponse }) {
       <EmptyState
         title={t('workOrder.empty')}
         message={t('workOrder.emptyHint')}
-        action={{ label: t('workOrder.findParts'), onPress: () => openTab('Catalog') }}
+        action={searchCatalogAction}
       />
     );
   }
