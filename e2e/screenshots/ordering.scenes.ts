@@ -69,7 +69,7 @@ defineScenes('ordering', [
   {
     ...catalog,
     name: 'catalog-filter',
-    prepare: (page, t) => page.getByRole('button', { name: t('catalog.category') }).click(),
+    prepare: (page, t) => pressButton(page, t('catalog.category')),
   },
   { ...catalog, name: 'catalog-no-results', prepare: searchWithoutResults },
   { name: 'item', account: TECHNICIAN, path: getFilterPath, states: ['loading', 'error', 'offline'] },
@@ -123,7 +123,7 @@ defineScenes('ordering', [
     name: 'orders-dates',
     account: APPROVER,
     path: '/orders',
-    prepare: (page, t) => page.getByRole('button', { name: t('orders.dates.title') }).click(),
+    prepare: (page, t) => pressButton(page, t('orders.dates.title')),
   },
   {
     name: 'order',

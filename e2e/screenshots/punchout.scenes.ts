@@ -47,6 +47,7 @@ async function openUnsentOrder(page: Page, t: TFunction) {
   const orderPath = await findOrderPath(api, 'ordered');
   const order = await getJson(api, orderPath);
   Object.assign(order, { status: 'approved', orderedAt: null });
+  for (const line of order.lines) Object.assign(line, { status: 'approved', qtyShipped: 0, shipments: [] });
   Object.assign(order.purchaseOrders[0], { needsAttention: true, failure: 'unreachable', sentAt: null });
   await page.route(API_URL + orderPath, (route) => route.fulfill({ json: order }));
   await page.goto(orderPath);

@@ -143,10 +143,6 @@ defineScenes('replenishment', [
     name: 'close-remainder',
     account: APPROVER,
     path: getOrderPath,
-    prepare: (page, t) =>
-      page
-        .getByRole('button', { name: t('corrections.remainder.close') })
-        .first()
-        .click(),
+    prepare: (page, t) => pressButton(page, t('corrections.remainder.close')),
   },
 ]);
