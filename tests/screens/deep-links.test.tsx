@@ -37,6 +37,15 @@ test('an order link opened while signed out opens after sign-in', async () => {
   expect(await screen.findByRole('heading', { name: order.refOrderNo })).toBeOnTheScreen();
 });
 
+test('a link to a missing order offers no retry', async () => {
+  await launchApp('orders/00000000-0000-4000-8000-000000000000');
+
+  await signIn();
+
+  expect(await screen.findByRole('heading', { name: 'Not available' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Retry' })).not.toBeOnTheScreen();
+});
+
 test("a link to a screen that the user's role lacks opens Home", async () => {
   await launchApp('approvals');
 

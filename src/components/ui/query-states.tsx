@@ -1,4 +1,5 @@
 /** What a screen shows while a query has no current data. */
+import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,7 +7,7 @@ import { Pressable, View } from 'react-native';
 
 import { useIsOnline } from '@/hooks/use-is-online';
 import { useLocaleFormat } from '@/hooks/use-locale-format';
-import { translateError } from '@/lib/api-error';
+import { hasErrorCode, translateError } from '@/lib/api-error';
 
 import { EmptyState } from './empty-state';
 import { Icon } from './icon';
@@ -20,6 +21,20 @@ export interface QueryState<Data = unknown> extends Pick<
 > {
   data: Data | undefined;
   refetch: () => Promise<unknown>;
+}
+
+/** The state of a record that is missing or out of the user's scope, which a retry cannot load. */
+function UnavailableState({ error }: { error: unknown }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <EmptyState
+      icon="search"
+      title={t('common.notAvailable')}
+      message={translateError(t, error)}
+      action={navigation.canGoBack() ? { label: t('common.back'), onPress: navigation.goBack } : undefined}
+    />
+  );
 }
 
 /** The offline, error or loading state of a query without data. */
@@ -44,6 +59,7 @@ export function QueryPlaceholder({
     );
   if (!query.error) return skeleton;
   if (isCompact) return <ErrorNotice error={query.error} onRetry={query.refetch} />;
+  if (hasErrorCode(query.error, 'not_found', 'forbidden')) return <UnavailableState error={query.error} />;
   return (
     <EmptyState
       icon="warning"
