@@ -30,12 +30,14 @@ interface EmptyStateProps {
   /** Adds a badge to the shelf artwork. */
   icon?: IconName;
   action?: ButtonProps;
+  /** Reduces the top padding, for a list that starts in the lower half of its screen. */
+  isCompact?: boolean;
 }
 
-export function EmptyState({ title, message, icon, action }: EmptyStateProps) {
+export function EmptyState({ title, message, icon, action, isCompact }: EmptyStateProps) {
   const isTallWindow = useWindowDimensions().height >= MIN_TALL_WINDOW_HEIGHT;
   return (
-    <View className={twJoin('items-center gap-3 px-3 pb-8', isTallWindow ? 'pt-20' : 'pt-6')}>
+    <View className={twJoin('items-center gap-3 px-3 pb-8', isTallWindow && !isCompact ? 'pt-20' : 'pt-4')}>
       <EmptyArtwork icon={icon} />
       <Text role="heading" variant="heading" className="text-center">
         {title}

@@ -51,6 +51,7 @@ export function MovementList({ storeId, itemId, header }: MovementListProps) {
           <NoResultsState message={t('stock.flags.none')} onClear={() => setFlagged(false)} />
         ) : (
           <EmptyState
+            isCompact
             icon="history"
             title={t('stock.empty.history')}
             message={t('stock.empty.historyHint')}

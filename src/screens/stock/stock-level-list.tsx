@@ -53,6 +53,7 @@ export function StockLevelList({ storeId, view, summary, viewSelector }: StockLe
       emptyState={
         q === '' ? (
           <EmptyState
+            isCompact
             icon={view === 'low' ? 'checkAll' : undefined}
             title={t(`stock.empty.${view}`)}
             message={t(`stock.empty.${view}Hint`)}

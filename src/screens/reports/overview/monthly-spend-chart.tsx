@@ -30,12 +30,18 @@ export function MonthlySpendChart({ months, currency, onPressMonth }: MonthlySpe
     return <Text variant="caption">{t('reports.figures.spend.empty')}</Text>;
   if (months.length === 1) return null;
 
+  function scrollToLatestMonth() {
+    scrollViewRef.current?.scrollToEnd({ animated: false });
+    scrollViewRef.current?.flashScrollIndicators();
+  }
+
   return (
     <>
       <ScrollView
         ref={scrollViewRef}
         horizontal
-        onContentSizeChange={() => scrollViewRef.current?.scrollToEnd({ animated: false })}
+        persistentScrollbar
+        onContentSizeChange={scrollToLatestMonth}
         className="-mx-2"
         contentContainerClassName="grow pb-1"
       >
