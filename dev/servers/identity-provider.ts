@@ -1,7 +1,7 @@
 // An OpenID provider for development and end-to-end tests. Selecting an account signs it in.
 import './ignore-provider-warnings';
 
-import { generateKeyPairSync, randomUUID } from 'node:crypto';
+import { createPrivateKey, generateKeyPairSync, randomUUID } from 'node:crypto';
 
 import express from 'express';
 import Provider from 'oidc-provider';
@@ -39,7 +39,12 @@ const identities: Identity[] = [
   },
 ];
 
-const { privateKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
+// On Node 20, exporting a generated KeyObject as a JWK deadlocks if garbage collection runs during the export.
+const { privateKey } = generateKeyPairSync('rsa', {
+  modulusLength: 2048,
+  publicKeyEncoding: { type: 'spki', format: 'pem' },
+  privateKeyEncoding: { type: 'pkcs8', format: 'pem' },
+});
 
 const provider = new Provider(`http://${publicHost}:${port}`, {
   clients: [
@@ -51,7 +56,7 @@ const provider = new Provider(`http://${publicHost}:${port}`, {
   ],
   claims: { email: ['email', 'email_verified'] },
   cookies: { keys: [randomUUID()] },
-  jwks: { keys: [privateKey.export({ format: 'jwk' })] },
+  jwks: { keys: [createPrivateKey(privateKey).export({ format: 'jwk' })] },
   features: { devInteractions: { enabled: false } },
   ttl: {
     AccessToken: LIFETIME_SECONDS,
