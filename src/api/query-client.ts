@@ -12,10 +12,17 @@ export const queryClient = new QueryClient({
   },
 });
 
+/** invalidateQueries keeps a query's first fetch running, although its response may predate the change. */
+async function invalidateResource(resource: string): Promise<void> {
+  const queryKey = [resource];
+  await queryClient.cancelQueries({ queryKey, type: 'active', predicate: ({ state }) => !state.data });
+  await queryClient.invalidateQueries({ queryKey });
+}
+
 /** Marks every query whose key starts with one of `resources` as stale, and refetches those in use. */
 export function invalidateResources(...resources: string[]): void {
   for (const resource of resources) {
-    void queryClient.invalidateQueries({ queryKey: [resource] });
+    void invalidateResource(resource);
   }
 }
 
